@@ -1,0 +1,20 @@
+import { systemJobs } from "./features/system/jobs";
+import { accountJobs } from "./features/accounts/jobs";
+import { photoJobs } from "./features/photos/jobs";
+import { rosterJobs } from "./features/roster/jobs";
+import { paymentJobs } from "./features/payments/jobs";
+import { transferJobs } from "./features/transfers/jobs";
+import { lifecycleJobs } from "./features/lifecycle/jobs";
+import { activityJobs } from "./features/activity/jobs";
+import type { Job } from "./shared/jobs/job";
+
+export const allJobs: Job[] = [
+  ...systemJobs,
+  ...accountJobs,
+  ...photoJobs,
+  ...rosterJobs,
+  ...paymentJobs,
+  ...transferJobs,
+  ...lifecycleJobs,
+  ...activityJobs,
+];

@@ -1,0 +1,3 @@
+import type { Job } from "../../shared/jobs/job";
+
+export const accountJobs: Job[] = [];

@@ -1,0 +1,35 @@
+import type { Logger } from "pino";
+import type { Database } from "./database/connection";
+import type { Queryable } from "./database/queries";
+import type { Clock } from "./services/clock";
+import type { Mailer } from "./services/mailer";
+import type { PaymentService } from "./services/payments";
+import type { PhotoStore } from "./services/photoStore";
+import type { Settings } from "./settings";
+
+/** What the composition root hands to every feature. */
+export interface Context {
+  settings: Settings;
+  log: Logger;
+  db: Database;
+  clock: Clock;
+  mailer: Mailer;
+  photoStore: PhotoStore;
+  /** Null where the operator has not set payments up. */
+  payments: PaymentService | null;
+  /** Runs a locked pool's overdue steps. It spans subjects, so it is handed in from above them. */
+  catchUpPool: (tx: Transaction, poolId: string) => Promise<void>;
+}
+
+/** Writes all that a transaction collected of one kind, in one statement. */
+export type BatchWriter<Entry> = (tx: Transaction, entries: Entry[]) => Promise<unknown>;
+
+export interface Transaction extends Queryable {
+  context: Context;
+  /** Fixed when first read, which is after the pool's lock, so a pool's history stays in order. */
+  readonly now: Date;
+  /** The same transaction as of another instant, for a step that fell due earlier. */
+  at(instant: Date): Transaction;
+  /** Hands the entry to `writer` just before the commit. */
+  collect<Entry>(writer: BatchWriter<Entry>, entry: Entry): void;
+}

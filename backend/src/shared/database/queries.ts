@@ -1,0 +1,50 @@
+import { camelCase, memoize } from "es-toolkit";
+import type pg from "pg";
+
+type Values = readonly unknown[];
+
+/** Plain SQL in, rows with camelCase keys out. The SQL is a constant: values go in `$n`. */
+export interface Queryable {
+  rows<Row>(sql: string, values?: Values): Promise<Row[]>;
+  first<Row>(sql: string, values?: Values): Promise<Row | undefined>;
+  /** For a statement that always gives a row. */
+  one<Row>(sql: string, values?: Values): Promise<Row>;
+  /** Gives the number of rows changed. */
+  run(sql: string, values?: Values): Promise<number>;
+}
+
+// PostgreSQL parses and plans a named statement once per connection.
+let statementCount = 0;
+const statementName = memoize<(sql: string) => string>(() => `rainpot_${++statementCount}`);
+const keyOfColumn = memoize(camelCase);
+
+export function queriesOn(connection: pg.Pool | pg.ClientBase): Queryable {
+  const send = (text: string, values: Values = []) =>
+    connection.query<unknown[]>({
+      name: statementName(text),
+      text,
+      values: [...values],
+      rowMode: "array",
+    });
+
+  async function rows<Row>(sql: string, values?: Values) {
+    const result = await send(sql, values);
+    const keys = result.fields.map((field) => keyOfColumn(field.name));
+    return result.rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, column) => (row[key] = cells[column]));
+      return row as Row;
+    });
+  }
+
+  return {
+    rows,
+    first: async <Row>(sql: string, values?: Values) => (await rows<Row>(sql, values))[0],
+    async one<Row>(sql: string, values?: Values) {
+      const [row] = await rows<Row>(sql, values);
+      if (row === undefined) throw new Error(`Expected a row from: ${sql}`);
+      return row;
+    },
+    run: async (sql, values) => (await send(sql, values)).rowCount ?? 0,
+  };
+}

@@ -1,0 +1,49 @@
+import type { Readable } from "node:stream";
+import type { Endpoint, Language, ParamsOf, Parsed } from "@rainpot/contract";
+import type { Request, Response } from "express";
+import type { Context, Transaction } from "../context";
+
+/** A request once the contract has parsed it. A path's `id` or `…Id` is a well-formed UUID. */
+export interface Call<E extends Endpoint> {
+  userId: E["access"] extends "public" ? null : string;
+  params: ParamsOf<E>;
+  query: Parsed<E, "query">;
+  body: Parsed<E, "body">;
+  file: E extends { upload: object } ? Buffer : undefined;
+  language: Language;
+  /** For cookies and the caller's address. */
+  http: { request: Request; response: Response };
+}
+
+export interface Download {
+  content: Readable | Buffer;
+  /** With a name, browsers save the file rather than show it. */
+  fileName?: string;
+}
+
+type Answer<E extends Endpoint> = E extends { download: string }
+  ? Download
+  : E extends { reply: object }
+    ? Parsed<E, "reply">
+    : unknown;
+
+export interface Route {
+  endpoint: Endpoint;
+  /** Runs in one transaction with the record of the request's Idempotency-Key. */
+  change?: (tx: Transaction, call: never) => Promise<unknown>;
+  /** Runs outside any transaction, after `change` has committed, and has the last word. */
+  answer?: (context: Context, call: never, changed: never) => unknown;
+}
+
+/** A read, or a route whose service opens its own transactions. */
+export const respond = <E extends Endpoint>(
+  endpoint: E,
+  answer: (context: Context, call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+): Route => ({ endpoint, answer });
+
+/** A write that happens once per Idempotency-Key. `afterCommit` may call outside services. */
+export const write = <E extends Endpoint>(
+  endpoint: E,
+  change: (tx: Transaction, call: Call<E>) => Promise<Answer<E>>,
+  afterCommit?: (context: Context, call: Call<E>, changed: Answer<E>) => Promise<Answer<E>>,
+): Route => ({ endpoint, change, answer: afterCommit });

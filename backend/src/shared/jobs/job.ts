@@ -1,0 +1,26 @@
+import type { Context, Transaction } from "../context";
+
+/** Background work that is retried until it returns, so it must be safe to run twice. */
+export interface Job<Payload = never> {
+  name: string;
+  /** A crontab schedule, for a job that recurs instead of being queued. */
+  schedule?: string;
+  run: (context: Context, payload: Payload) => Promise<void>;
+}
+
+interface QueuedJob {
+  identifier: string;
+  payload: unknown;
+}
+
+const addJobs = (tx: Transaction, jobs: QueuedJob[]) =>
+  tx.run(
+    `SELECT FROM graphile_worker.add_jobs(
+       ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)))`,
+    [JSON.stringify(jobs)],
+  );
+
+/** Queues the job if, and only if, the transaction commits. Payloads hold ids, not personal data. */
+export function enqueue<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload) {
+  tx.collect(addJobs, { identifier: job.name, payload });
+}

@@ -1,0 +1,45 @@
+import type { BatchWriter, Context, Transaction } from "./context";
+import { queriesOn } from "./database/queries";
+
+export async function inTransaction<Result>(
+  context: Context,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const connection = await context.db.connections.connect();
+  const queries = queriesOn(connection);
+  const batches = new Map<BatchWriter<never>, unknown[]>();
+
+  const asOf = (instant?: Date): Transaction => ({
+    ...queries,
+    context,
+    get now() {
+      return (instant ??= context.clock.now());
+    },
+    at: asOf,
+    collect(writer, entry) {
+      const entries = batches.get(writer) ?? [];
+      entries.push(entry);
+      batches.set(writer, entries);
+    },
+  });
+
+  try {
+    await connection.query("BEGIN");
+    const tx = asOf();
+    const result = await work(tx);
+    // A writer may collect for another; the iterator also visits what is added meanwhile.
+    for (const [writer, entries] of batches) {
+      batches.delete(writer);
+      await writer(tx, entries as never[]);
+    }
+    await connection.query("COMMIT");
+    connection.release();
+    return result;
+  } catch (error) {
+    await connection.query("ROLLBACK").then(
+      () => connection.release(),
+      () => connection.release(true),
+    );
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+import { defineEndpoints, defineErrors } from "../core";
+
+export const inviteEndpoints = defineEndpoints({});
+export const inviteErrors = defineErrors<never>({});

@@ -1,0 +1,3 @@
+import { defineEndpoints } from "../core";
+
+export const outlookEndpoints = defineEndpoints({});

@@ -1,0 +1,19 @@
+import { defineConfig } from "vitest/config";
+
+const onPostgres = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: "unit",
+          include: ["{packages/*,backend,frontend}/src/**/*.test.ts"],
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: "api", include: ["test/api/**/*.test.ts"], ...onPostgres } },
+      { test: { name: "proofs", include: ["test/proofs/**/*.test.ts"], ...onPostgres } },
+    ],
+  },
+});

@@ -1,3 +1,25 @@
-import type { Route } from "../../shared/http/route";
+import { api } from "@rainpot/contract";
+import { respond, type Route } from "../../shared/http/route";
+import { Refusal } from "../../shared/refusal";
+import { readPhotoFile } from "./files";
+import { photoUrl, secondsLeftOnLink } from "./links";
+import { storeUpload } from "./upload";
 
-export const photoRoutes: Route[] = [];
+export const photoRoutes: Route[] = [
+  // Not a `write`: that would hold a database connection while the picture waits its turn.
+  respond(api.uploadPhoto, async (context, { userId, file, http }) => {
+    const photoId = await storeUpload(context, userId, file, http.request.get("Idempotency-Key"));
+    return { url: photoUrl(context.settings, photoId) };
+  }),
+
+  respond(api.getPhoto, async ({ settings, photoStore }, { params, query, http }) => {
+    const secondsLeft = secondsLeftOnLink(settings, params.id, query);
+    const content = secondsLeft > 0 && (await readPhotoFile(photoStore, params.id, query.size));
+    if (!content) throw new Refusal("access_denied");
+    http.response.set({
+      "Cache-Control": `private, max-age=${secondsLeft}, immutable`,
+      "Cross-Origin-Resource-Policy": "cross-origin",
+    });
+    return { content };
+  }),
+];

@@ -1,4 +1,4 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const photoEndpoints = defineEndpoints({});
-export const photoErrors = defineErrors<never>({});
+export * from "./endpoints";
+export * from "./errors";
+export * from "./links";
+export * from "./schemas";

@@ -1,4 +1,3 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const accountEndpoints = defineEndpoints({});
-export const accountErrors = defineErrors<never>({});
+export * from "./endpoints";
+export * from "./errors";
+export * from "./schemas";

@@ -75,6 +75,11 @@ export const fieldErrors = defineErrors({
     en: "Enter an e-mail address such as kim@example.org.",
     de: "Gib eine E-Mail-Adresse wie kim@example.org ein.",
   },
+  not_a_mailed_code: {
+    kind: "invalid",
+    en: "Enter the {{digits}} digits from the mail.",
+    de: "Gib die {{digits}} Ziffern aus der E-Mail ein.",
+  },
   not_a_date: {
     kind: "invalid",
     en: "Enter a real date, as YYYY-MM-DD.",

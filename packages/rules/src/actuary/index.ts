@@ -1,1 +1,3 @@
-export {};
+export * from "./pricing";
+export * from "./rates";
+export * from "./terms";

@@ -1,1 +1,4 @@
-export {};
+export * from "./arithmetic";
+export * from "./currencies";
+export { editableAmount, formatMoney, plainAmount } from "./format";
+export * from "./parseAmount";

@@ -1,3 +1,4 @@
-import { defineEndpoints } from "../core";
-
-export const activityEndpoints = defineEndpoints({});
+export * from "./endpoints";
+export * from "./eventTable";
+export * from "./schemas";
+export * from "./sentence";

@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { eventTable, type ActivityParams, type ActivityType } from "@rainpot/contract";
+import type { Transaction } from "../../shared/context";
+import { publish } from "../realtime/publish";
+import { mailActivity } from "./jobs";
+
+interface NewsDetails<Type extends ActivityType> {
+  type: Type;
+  poolId: string;
+  params?: ActivityParams[Type];
+  actorId?: string;
+  memberId?: string;
+  itemId?: string;
+  /** Without it, the news is for the whole pool. */
+  to?: string[];
+  /** A member who is told in other words. */
+  except?: string;
+}
+
+type News<Type extends ActivityType> = NewsDetails<Type> &
+  (keyof ActivityParams[Type] extends never ? unknown : { params: ActivityParams[Type] });
+
+// Jobs run in rising order of this, so a mailing to a large pool holds up no payment or code.
+const MAILING_PRIORITY = 10;
+
+const STORE_AND_QUEUE_MAIL = `
+  WITH entries AS (
+    SELECT * FROM json_to_recordset($1) AS entry (
+      id uuid, type text, "poolId" uuid, "recipientId" uuid, "except" uuid, "actorId" uuid,
+      "memberId" uuid, "itemId" uuid, params jsonb, path text, "createdAt" timestamptz, policy text)
+  ), stored AS (
+    INSERT INTO activity (id, type, pool_id, recipient_id, hidden_from_id, actor_id, member_id,
+                          item_id, params, path, created_at)
+    SELECT id, type, "poolId", "recipientId", "except", "actorId", "memberId",
+           "itemId", params, path, "createdAt"
+    FROM entries
+  ), mails AS (
+    SELECT id, policy, "recipientId" AS user_id FROM entries WHERE policy IS NOT NULL
+    UNION ALL
+    SELECT e.id, e.policy, m.user_id
+    FROM entries e JOIN memberships m ON m.pool_id = e."poolId"
+    WHERE e.policy IS NOT NULL AND e."recipientId" IS NULL
+      AND m.user_id IS DISTINCT FROM e."actorId" AND m.user_id IS DISTINCT FROM e."except"
+  ), jobs AS (
+    SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+      'identifier', '${mailActivity.name}', 'priority', ${MAILING_PRIORITY},
+      'payload', json_build_object('activityId', mails.id, 'userId', u.id)))) AS specs
+    FROM mails JOIN users u ON u.id = mails.user_id
+    WHERE mails.policy = 'always' OR u.optional_mail
+    HAVING count(*) > 0
+  )
+  SELECT FROM jobs, graphile_worker.add_jobs(jobs.specs)`;
+
+const storeEntries = (tx: Transaction, entries: object[]) =>
+  tx.run(STORE_AND_QUEUE_MAIL, [JSON.stringify(entries)]);
+
+/** Adds news to people's feeds, and queues its mail, if the transaction commits. */
+export function recordActivity<Type extends ActivityType>(tx: Transaction, news: News<Type>) {
+  const { to, params = {} as ActivityParams[Type], ...details }: NewsDetails<Type> = news;
+  const { poolId, type } = details;
+  const entry = {
+    ...details,
+    params,
+    path: eventTable[type].path({ ...params, poolId }),
+    policy: eventTable[type].mail?.policy,
+    createdAt: tx.now,
+  };
+  for (const recipientId of to ?? [null]) {
+    tx.collect(storeEntries, { ...entry, id: randomUUID(), recipientId });
+  }
+  publish(tx, { type: "activity.created", poolId }, to);
+}

@@ -1,1 +1,2 @@
-export {};
+export * from "./codes";
+export * from "./limits";

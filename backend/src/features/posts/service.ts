@@ -1,0 +1,36 @@
+import { post } from "@rainpot/contract";
+import type { z } from "zod";
+import type { Transaction } from "../../shared/context";
+import { Refusal } from "../../shared/refusal";
+import { lockPoolAsMember } from "../poolAccess/lock";
+import { publish } from "../realtime/publish";
+
+export async function createPost(tx: Transaction, poolId: string, userId: string, body: string) {
+  await lockPoolAsMember(tx, poolId, userId);
+  const created = await tx.one<z.output<typeof post>>(
+    `INSERT INTO posts (pool_id, author_id, body, created_at) VALUES ($1, $2, $3, $4)
+     RETURNING id, pool_id, author_id, body, created_at,
+               (SELECT display_name FROM users WHERE users.id = author_id) AS author_name`,
+    [poolId, userId, body, tx.now],
+  );
+  // The event carries the post, or each one would bring a request from every open app.
+  publish(tx, {
+    type: "post.created",
+    poolId: created.poolId,
+    postId: created.id,
+    post: post.encode(created),
+  });
+  return created;
+}
+
+export async function deletePost(tx: Transaction, postId: string, userId: string) {
+  const found = await tx.first<{ id: string; poolId: string; authorId: string }>(
+    "SELECT id, pool_id, author_id FROM posts WHERE id = $1",
+    [postId],
+  );
+  if (!found) throw new Refusal("access_denied");
+  const pool = await lockPoolAsMember(tx, found.poolId, userId);
+  if (userId !== found.authorId && userId !== pool.organizerId) throw new Refusal("organizer_only");
+  await tx.run("DELETE FROM posts WHERE id = $1", [found.id]);
+  publish(tx, { type: "post.deleted", poolId: pool.id, postId: found.id });
+}

@@ -1,6 +1,9 @@
 import { chunk, median, range, sumBy } from "es-toolkit";
 import sharp from "sharp";
 
+/** Copies of a picture differ in fewer digits than this; unrelated ones in about 128. */
+export const SAME_PICTURE_DISTANCE = 32;
+
 const GRID = 64;
 const FREQUENCIES = 16;
 

@@ -1,12 +1,13 @@
-import { createHmac, timingSafeEqual } from "node:crypto";
+import { timingSafeEqual } from "node:crypto";
 import { getUnixTime, minutesToSeconds } from "date-fns";
+import { keyedHash } from "../../shared/keys";
 import type { Settings } from "../../shared/settings";
 
 // A link stays the same for one window, so that caches work, and lasts through the next.
 const WINDOW_SECONDS = minutesToSeconds(15);
 
 const sign = (settings: Settings, photoId: string, expires: string) =>
-  createHmac("sha256", settings.secret).update(`photo:${photoId}:${expires}`).digest("base64url");
+  keyedHash(settings.secret, "photo link", `${photoId} ${expires}`).toString("base64url");
 
 /** Whoever holds the link can load the photo, so only those who may see it are given one. */
 export function photoUrl(settings: Settings, photoId: string) {

@@ -1,13 +1,17 @@
 import { api } from "@rainpot/contract";
 import { respond, type Route } from "../../shared/http/route";
+import type { RateLimit } from "../../shared/rateLimits";
 import { Refusal } from "../../shared/refusal";
 import { readPhotoFile } from "./files";
 import { photoUrl, secondsLeftOnLink } from "./links";
 import { storeUpload } from "./upload";
 
+const UPLOADS_PER_PERSON: RateLimit = { purpose: "upload", points: 300, seconds: 24 * 60 * 60 };
+
 export const photoRoutes: Route[] = [
   // Not a `write`: that would hold a database connection while the picture waits its turn.
   respond(api.uploadPhoto, async (context, { userId, file, http }) => {
+    await context.rateLimits.spend(UPLOADS_PER_PERSON, userId);
     const photoId = await storeUpload(context, userId, file, http.request.get("Idempotency-Key"));
     return { url: photoUrl(context.settings, photoId) };
   }),

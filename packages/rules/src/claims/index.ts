@@ -1,1 +1,4 @@
-export {};
+export * from "./deadlines";
+export * from "./filing";
+export * from "./jury";
+export * from "./payouts";

@@ -1,0 +1,61 @@
+import type { ErrorCode, MessageParams } from "@rainpot/contract";
+import type { ClaimRoom } from "@rainpot/rules";
+import type { Transaction } from "../../shared/context";
+import { Refusal } from "../../shared/refusal";
+
+export async function ownCoveredItem(
+  tx: Transaction,
+  poolId: string,
+  itemId: string,
+  userId: string,
+) {
+  const item = await tx.first<{ declaredValue: number; coveredFrom: Date | null }>(
+    "SELECT declared_value, covered_from FROM items WHERE id = $1 AND pool_id = $2 AND owner_id = $3",
+    [itemId, poolId, userId],
+  );
+  if (!item) throw new Refusal("not_the_claimant", { field: "itemId" });
+  if (!item.coveredFrom) throw new Refusal("item_not_covered", { field: "itemId" });
+  return { declaredValue: item.declaredValue, coveredFrom: item.coveredFrom };
+}
+
+export function checkIncidentDate(date: string, room: ClaimRoom) {
+  const refusal = (code: ErrorCode, params?: MessageParams) =>
+    new Refusal(code, { field: "incidentDate", params });
+
+  if (!room.coverStarted || date < room.firstCoveredDate) {
+    throw refusal("incident_before_cover", { date: room.firstCoveredDate });
+  }
+  if (date > room.lastCoveredDate) {
+    throw refusal("incident_after_cover", { date: room.lastCoveredDate });
+  }
+  if (date > room.latestDate) throw refusal("incident_in_future");
+  if (room.heardUntil && date <= room.heardUntil) {
+    throw room.appealableClaimId
+      ? refusal("incident_needs_appeal", { date: room.heardUntil, claimId: room.appealableClaimId })
+      : refusal("incident_already_heard", { date: room.heardUntil });
+  }
+}
+
+// An item is known again in the other period if it was carried over, or has its name or a photo.
+const CLAIMED_IN_OTHER_PERIOD = `
+  SELECT FROM items i
+  JOIN pools p ON p.id = i.pool_id
+  JOIN claims c ON c.claimant_id = i.owner_id AND c.incident_date = $2
+  JOIN pools other ON other.id = c.pool_id AND (other.id = p.renewal_of OR other.renewal_of = p.id)
+  JOIN items twin ON twin.id = c.item_id
+  WHERE i.id = $1 AND (c.status <> 'withdrawn' OR c.bars_refiling)
+    AND (twin.id = i.carried_from_id OR twin.carried_from_id = i.id
+         OR lower(twin.name) = lower(i.name) OR twin.photo_ids && i.photo_ids)`;
+
+/** A renewal starts on the day its predecessor ends, so both cover that day. Only one pays. */
+export async function checkSharedDay(
+  tx: Transaction,
+  itemId: string,
+  date: string,
+  room: ClaimRoom,
+) {
+  if (date !== room.firstCoveredDate && date !== room.lastCoveredDate) return;
+  if (await tx.first(CLAIMED_IN_OTHER_PERIOD, [itemId, date])) {
+    throw new Refusal("claimed_in_other_period", { field: "incidentDate" });
+  }
+}

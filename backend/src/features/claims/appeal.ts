@@ -1,0 +1,45 @@
+import { appealChance, coverLeft, isUndecided } from "@rainpot/rules";
+import { union } from "es-toolkit";
+import type { Transaction } from "../../shared/context";
+import { Refusal } from "../../shared/refusal";
+import { attachPhotos } from "../photos/attach";
+import { ownCoveredItem } from "./admission";
+import { claimsOfItem, lockOwnClaim } from "./claimRow";
+import { openHearing, type Submission } from "./hearing";
+import { holdersOf, seatsOf } from "./seats";
+import { FILED_PHOTO_IDS } from "./view";
+
+const FIRST_SUBMISSION = `
+  SELECT item_id, claimant_id, type, incident_date, description, police_reference, amount_requested,
+         ${FILED_PHOTO_IDS} AS photo_ids
+  FROM claims c WHERE id = $1`;
+
+export async function appealClaim(
+  tx: Transaction,
+  claimId: string,
+  userId: string,
+  input: { reason: string; photoUrls: string[] },
+) {
+  const { pool, claim } = await lockOwnClaim(tx, claimId, userId);
+  const { problem } = appealChance(claim, pool.endAt, tx.now);
+  if (problem) throw new Refusal(problem);
+
+  // Another claim on the item may have been filed, or even approved, since the denial.
+  const history = await claimsOfItem(tx, claim.itemId);
+  if (history.some(({ status }) => isUndecided(status))) throw new Refusal("claim_already_open");
+  const left = coverLeft(await ownCoveredItem(tx, pool.id, claim.itemId, userId), history);
+  if (left === 0) {
+    throw new Refusal("amount_above_cover", { params: { coverLeft: 0, currency: pool.currency } });
+  }
+
+  const first = await tx.one<Submission>(FIRST_SUBMISSION, [claimId]);
+  const appeal = {
+    ...first,
+    amountRequested: Math.min(first.amountRequested, left),
+    photoIds: union(first.photoIds, await attachPhotos(tx, userId, input.photoUrls)),
+    appealOf: claimId,
+    appealReason: input.reason,
+  };
+  const firstJury = holdersOf(await seatsOf(tx, claimId));
+  return openHearing(tx, pool, appeal, { keptIds: [], excludedIds: firstJury });
+}

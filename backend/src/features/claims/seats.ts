@@ -1,0 +1,38 @@
+import type { Decision } from "@rainpot/contract";
+import type { Transaction } from "../../shared/context";
+import { recordActivity } from "../activity/record";
+import type { ClaimRow } from "./claimRow";
+import { aboutClaim } from "./news";
+
+export interface Seat {
+  jurorId: string;
+  decision: Decision | null;
+  recused: boolean;
+}
+
+/** Everyone who was ever appointed to the claim. */
+export const seatsOf = (tx: Transaction, claimId: string) =>
+  tx.rows<Seat>(
+    `SELECT juror_id, decision, recused_at IS NOT NULL AS recused
+     FROM jury_seats WHERE claim_id = $1 AND juror_id IS NOT NULL`,
+    [claimId],
+  );
+
+export const holdersOf = (seats: Seat[]) => seats.map((seat) => seat.jurorId);
+
+export async function paidMemberIds(tx: Transaction, poolId: string) {
+  const members = await tx.rows<{ userId: string }>(
+    "SELECT user_id FROM memberships WHERE pool_id = $1 AND payment_status = 'paid'",
+    [poolId],
+  );
+  return members.map((member) => member.userId);
+}
+
+export async function appoint(tx: Transaction, claim: ClaimRow, jurorIds: string[]) {
+  await tx.run("INSERT INTO jury_seats (claim_id, juror_id) SELECT $1, unnest($2::uuid[])", [
+    claim.id,
+    jurorIds,
+  ]);
+  const about = aboutClaim(claim, { deadline: claim.voteDeadline });
+  recordActivity(tx, { ...about, type: "jury_appointed", to: jurorIds });
+}

@@ -1,0 +1,111 @@
+import { defineEndpoints, pageOf, pageQuery } from "../core";
+import { claimDetail } from "./caseFile";
+import { claimOptions } from "./options";
+import {
+  newAppeal,
+  newCaseStatement,
+  newClaim,
+  newDecision,
+  newQuestion,
+  newVote,
+  privateReason,
+} from "./requests";
+import { claim } from "./schemas";
+
+export const claimEndpoints = defineEndpoints({
+  listClaims: {
+    method: "GET",
+    path: "/pools/:id/claims",
+    summary: "List a pool's claims, newest first",
+    access: "member",
+    query: pageQuery,
+    reply: pageOf(claim),
+  },
+  getClaimOptions: {
+    method: "GET",
+    path: "/pools/:id/claim-options",
+    summary: "See which of your items can be claimed, for how much and for which dates",
+    access: "member",
+    reply: claimOptions,
+  },
+  fileClaim: {
+    method: "POST",
+    path: "/pools/:id/claims",
+    summary: "File a claim on one of your items",
+    access: "member",
+    body: newClaim,
+    reply: claim,
+    status: 201,
+  },
+  getClaim: {
+    method: "GET",
+    path: "/claims/:id",
+    summary: "Read a claim with its case file",
+    access: "member",
+    reply: claimDetail,
+  },
+  withdrawClaim: {
+    method: "POST",
+    path: "/claims/:id/withdrawal",
+    summary: "Withdraw your undecided claim",
+    access: "owner",
+    body: privateReason,
+    reply: claim,
+  },
+  appealClaim: {
+    method: "POST",
+    path: "/claims/:id/appeal",
+    summary: "Bring your denied claim before a new jury",
+    access: "owner",
+    body: newAppeal,
+    reply: claim,
+    status: 201,
+  },
+  addCaseStatement: {
+    method: "POST",
+    path: "/claims/:id/statements",
+    summary: "Answer the jury, or add to your claim's evidence",
+    access: "owner",
+    body: newCaseStatement,
+  },
+  listJuryDuties: {
+    method: "GET",
+    path: "/jury-duties",
+    summary: "List the claims that you are appointed to, those waiting for your vote first",
+    access: "user",
+    query: pageQuery,
+    reply: pageOf(claim),
+  },
+  castVote: {
+    method: "POST",
+    path: "/claims/:id/votes",
+    summary: "Vote on a claim, once",
+    access: "juror",
+    body: newVote,
+    reply: claim,
+    status: 201,
+  },
+  askQuestion: {
+    method: "POST",
+    path: "/claims/:id/questions",
+    summary: "Ask the claimant a question in the jury's name",
+    access: "juror",
+    body: newQuestion,
+  },
+  standAside: {
+    method: "POST",
+    path: "/claims/:id/recusal",
+    summary: "Give up your seat on a jury",
+    access: "juror",
+    body: privateReason,
+    reply: claim,
+  },
+  decideClaim: {
+    method: "POST",
+    path: "/claims/:id/decision",
+    summary: "Decide an escalated claim",
+    access: "organizer",
+    body: newDecision,
+    reply: claim,
+  },
+});

@@ -1,3 +1,4 @@
+export * from "./cover";
 export * from "./pricing";
 export * from "./rates";
 export * from "./terms";

@@ -9,12 +9,13 @@ export type ParsedAmount = { ok: true; amount: number } | { ok: false; problem: 
 const MAX_LENGTH = 40;
 
 /** What stands before the number, the number, and what follows it. */
-const PARTS = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/;
+const PARTS = /^([^\d.,]*)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/;
 /** Digits in groups of three, or of two and then three as in India, all split by the same mark. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
 const refuse = (problem: AmountProblem): ParsedAmount => ({ ok: false, problem });
 
+/** Evens out scripts and typography, and drops the dot of `kr.` and the dash of `24,-`. */
 const tidy = (text: string) =>
   text
     .normalize("NFKC")
@@ -23,7 +24,7 @@ const tidy = (text: string) =>
     .replace(/٫/g, ".")
     .replace(/[’٬]/g, "'")
     .replace(/(\p{L})\./gu, "$1")
-    .replace(/(\d)[.,][-–—]+/, "$1")
+    .replace(/(\d)[.,][-–—]+(?=\D*$)/, "$1")
     .replace(/\s+/g, " ")
     .trim();
 
@@ -32,7 +33,7 @@ const signIn = (text: string) => text.replace(/[\d.,\s]/g, "").toUpperCase();
 const signsOf = (currency: string, locale: string) => [
   currency,
   signIn(tidy(currencyFormatter(currency, locale).format(0))),
-  signIn(tidy(currencyFormatter(currency, locale, "narrowSymbol").format(0))),
+  signIn(tidy(currencyFormatter(currency, "en", "narrowSymbol").format(0))),
 ];
 
 function splitAtDecimals(number: string, locale: string) {

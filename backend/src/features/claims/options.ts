@@ -8,7 +8,7 @@ import {
 } from "@rainpot/rules";
 import type { z } from "zod";
 import type { Context } from "../../shared/context";
-import { photoUrl } from "../photos/links";
+import { photoUrls } from "../photos/links";
 import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
 import { readAsMember } from "../poolAccess/read";
 import { CLAIM_COLUMNS, type ClaimRow } from "./claimRow";
@@ -46,7 +46,7 @@ async function claimableItems(
     const room = claimRoom(item, history, pool, context.clock.now());
     return {
       ...item,
-      photoUrls: photoIds.map((photoId) => photoUrl(context.settings, photoId)),
+      photoUrls: photoUrls(context.settings, photoIds),
       coverLeft: room.coverLeft,
       earliestDate: room.earliestDate,
       latestDate: room.latestDate,

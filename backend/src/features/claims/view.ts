@@ -1,14 +1,25 @@
-import type { claim, Decision } from "@rainpot/contract";
+import { claim, type Decision } from "@rainpot/contract";
 import { decisionDeadline, isUndecided } from "@rainpot/rules";
+import { pick } from "es-toolkit";
 import type { z } from "zod";
 import type { Settings } from "../../shared/settings";
-import { photoUrl } from "../photos/links";
+import { photoUrls } from "../photos/links";
 
 export type ClaimView = z.output<typeof claim>;
 
-type Derived = "photoUrls" | "decisionDeadline" | "partial" | "myRole" | "myVote" | "can";
+// Rows hold more than a viewer may see, so only the contract's own fields are copied from them.
+const SHOWN_AS_STORED = claim
+  .omit({
+    photoUrls: true,
+    decisionDeadline: true,
+    partial: true,
+    myRole: true,
+    myVote: true,
+    can: true,
+  })
+  .keyof().options;
 
-export interface ClaimViewRow extends Omit<ClaimView, Derived> {
+export interface ClaimViewRow extends Pick<ClaimView, (typeof SHOWN_AS_STORED)[number]> {
   photoIds: string[];
   escalatedAt: Date | null;
   nextDueAt: Date | null;
@@ -55,23 +66,13 @@ function roleOf({ isClaimant, isJuror }: ClaimViewRow) {
 }
 
 export function presentClaim(settings: Settings, row: ClaimViewRow): ClaimView {
-  const {
-    photoIds,
-    escalatedAt,
-    nextDueAt,
-    isClaimant,
-    isOrganizer,
-    isJuror,
-    myDecision,
-    myReason,
-    ...shown
-  } = row;
+  const { escalatedAt, isClaimant, isOrganizer, isJuror, myDecision, myReason } = row;
   const escalated = row.status === "escalated";
   const sitting = isJuror && row.status === "in_review";
   const ownAndOpen = isClaimant && isUndecided(row.status);
   return {
-    ...shown,
-    photoUrls: photoIds.map((photoId) => photoUrl(settings, photoId)),
+    ...pick(row, SHOWN_AS_STORED),
+    photoUrls: photoUrls(settings, row.photoIds),
     decisionDeadline: escalated && escalatedAt ? decisionDeadline(escalatedAt) : null,
     partial: row.payout !== null && row.payout < row.fullPayout,
     myRole: roleOf(row),

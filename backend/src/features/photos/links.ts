@@ -17,6 +17,9 @@ export function photoUrl(settings: Settings, photoId: string) {
   return `${settings.publicUrl}/photos/${photoId}?expires=${expires}&signature=${signature}`;
 }
 
+export const photoUrls = (settings: Settings, photoIds: string[]) =>
+  photoIds.map((photoId) => photoUrl(settings, photoId));
+
 /** Zero for a link that has expired, or that this server did not sign. */
 export function secondsLeftOnLink(
   settings: Settings,

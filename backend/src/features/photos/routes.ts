@@ -10,9 +10,9 @@ const UPLOADS_PER_PERSON: RateLimit = { purpose: "upload", points: 300, seconds:
 
 export const photoRoutes: Route[] = [
   // Not a `write`: that would hold a database connection while the picture waits its turn.
-  respond(api.uploadPhoto, async (context, { userId, file, http }) => {
+  respond(api.uploadPhoto, async (context, { userId, file, idempotencyKey }) => {
     await context.rateLimits.spend(UPLOADS_PER_PERSON, userId);
-    const photoId = await storeUpload(context, userId, file, http.request.get("Idempotency-Key"));
+    const photoId = await storeUpload(context, userId, file, idempotencyKey);
     return { url: photoUrl(context.settings, photoId) };
   }),
 

@@ -3,7 +3,7 @@ import type { Context } from "../../shared/context";
 import { writePhotoFiles } from "./files";
 import { preparePicture } from "./picture";
 
-/** Gives the photo's id. The same file under the same key gives the same id again. */
+/** Gives the photo's id. Repeats under one key share it, even if they arrive at the same moment. */
 export async function storeUpload(
   { db, photoStore }: Context,
   userId: string,

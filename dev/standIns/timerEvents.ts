@@ -39,7 +39,8 @@ async function emitEvents(tx: Transaction, showPost: boolean) {
   }
 
   const claims = await tx.rows<OpenClaim>(
-    "SELECT pool_id, id AS claim_id, vote_count, juror_count FROM claims WHERE status = 'in_review'",
+    `SELECT pool_id, id AS claim_id, approvals + denials AS vote_count, juror_count
+     FROM claims WHERE status = 'in_review'`,
   );
   for (const claim of claims) publish(tx, { type: "claim.vote_count", ...claim });
 }

@@ -1,3 +1,7 @@
-import type { Route } from "../../shared/http/route";
+import { api } from "@rainpot/contract";
+import { respond, type Route } from "../../shared/http/route";
+import { getAttention } from "./queries";
 
-export const attentionRoutes: Route[] = [];
+export const attentionRoutes: Route[] = [
+  respond(api.getAttention, (context, { userId }) => getAttention(context, userId)),
+];

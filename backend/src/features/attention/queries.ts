@@ -1,0 +1,75 @@
+import type { task } from "@rainpot/contract";
+import { ORGANIZER_DECISION_DAYS, PAYMENT_GRACE_DAYS } from "@rainpot/rules";
+import type { z } from "zod";
+import type { Context } from "../../shared/context";
+import { UNREAD_COUNT } from "../activity/queries";
+import { readCaughtUp, type PoolStamp } from "../poolAccess/read";
+
+// Each of these gives (kind, pool_id, claim_id, amount, due_at) for user $1 at instant $2.
+
+const VOTES = `
+  SELECT 'vote', c.pool_id, c.id, c.amount_requested, c.vote_deadline
+  FROM jury_seats seat JOIN claims c ON c.id = seat.claim_id
+  WHERE seat.juror_id = $1 AND seat.decision IS NULL AND seat.recused_at IS NULL
+    AND c.status = 'in_review'`;
+
+const DECISIONS = `
+  SELECT 'decide', c.pool_id, c.id, c.amount_requested,
+         c.escalated_at + ${ORGANIZER_DECISION_DAYS} * interval '24 hours'
+  FROM pools p JOIN claims c ON c.pool_id = p.id
+  WHERE p.organizer_id = $1 AND c.status = 'escalated'`;
+
+const QUESTIONS = `
+  SELECT 'answer', c.pool_id, c.id, NULL, CASE c.status WHEN 'in_review' THEN c.vote_deadline END
+  FROM claims c
+  WHERE c.claimant_id = $1 AND c.decided_at IS NULL
+    AND EXISTS (SELECT FROM claim_questions WHERE claim_id = c.id AND answered_at IS NULL)`;
+
+const PAYMENTS = `
+  SELECT CASE WHEN m.payment_status = 'failed' THEN 'retry_payment'
+              WHEN m.premium_paid = 0 AND unpaid.carried_over THEN 'renew'
+              ELSE 'pay' END,
+         p.id, NULL, unpaid.amount,
+         (SELECT min(deadline) FROM (VALUES
+            (p.earliest_start_at),
+            (coalesce(p.start_at + ${PAYMENT_GRACE_DAYS} * interval '24 hours', p.forming_deadline))
+          ) AS deadlines (deadline) WHERE deadline > $2 AND m.premium_paid = 0)
+  FROM (SELECT pool_id, sum(amount_due) AS amount, count(carried_from_id) > 0 AS carried_over
+        FROM items WHERE owner_id = $1 AND amount_due > 0 AND charge_id IS NULL
+        GROUP BY pool_id) unpaid
+  JOIN memberships m ON m.pool_id = unpaid.pool_id AND m.user_id = $1
+  JOIN pools p ON p.id = m.pool_id AND p.status IN ('forming', 'active')`;
+
+const TRANSFERS = `
+  SELECT 'retry_transfer', pool_id, NULL, sum(amount), NULL
+  FROM transfers WHERE user_id = $1 AND status = 'failed' GROUP BY pool_id`;
+
+// Not a task yet: a deadline that has passed unnoticed may turn out to bring one.
+const OVERDUE_POOLS = `
+  SELECT NULL, p.id, NULL, NULL, NULL
+  FROM memberships m JOIN pools p ON p.id = m.pool_id
+  WHERE m.user_id = $1 AND p.next_due_at <= $2`;
+
+const ATTENTION = `
+  WITH tasks (kind, pool_id, claim_id, amount, due_at) AS (
+    ${[VOTES, DECISIONS, QUESTIONS, PAYMENTS, TRANSFERS, OVERDUE_POOLS].join(" UNION ALL ")})
+  SELECT unread.count AS unread_count, tasks.*, p.name AS pool_name, p.currency, p.next_due_at,
+         (SELECT i.name FROM claims c JOIN items i ON i.id = c.item_id
+          WHERE c.id = tasks.claim_id) AS item_name
+  FROM (${UNREAD_COUNT}) unread
+  LEFT JOIN (tasks JOIN pools p ON p.id = tasks.pool_id) ON true
+  ORDER BY tasks.due_at NULLS LAST, p.name`;
+
+type Row = PoolStamp & { unreadCount: number } & (z.output<typeof task> | { kind: null });
+
+export async function getAttention(context: Context, userId: string) {
+  const rows = await readCaughtUp(context, () =>
+    context.db.rows<Row>(ATTENTION, [userId, context.clock.now()]),
+  );
+  const tasks = rows.filter((row) => row.kind !== null);
+  return {
+    unreadCount: rows[0]?.unreadCount ?? 0,
+    votesWaiting: tasks.filter(({ kind }) => kind === "vote").length,
+    tasks,
+  };
+}

@@ -1,4 +1,5 @@
 import { systemJobs } from "./features/system/jobs";
+import { authJobs } from "./features/auth/jobs";
 import { accountJobs } from "./features/accounts/jobs";
 import { photoJobs } from "./features/photos/jobs";
 import { rosterJobs } from "./features/roster/jobs";
@@ -10,6 +11,7 @@ import type { Job } from "./shared/jobs/job";
 
 export const allJobs: Job[] = [
   ...systemJobs,
+  ...authJobs,
   ...accountJobs,
   ...photoJobs,
   ...rosterJobs,

@@ -1,22 +1,30 @@
 import type { Logger } from "pino";
+import type { AccessTokens } from "./accessTokens";
 import type { Database } from "./database/connection";
 import type { Queryable } from "./database/queries";
+import type { RateLimits } from "./rateLimits";
 import type { Clock } from "./services/clock";
 import type { Mailer } from "./services/mailer";
 import type { PaymentService } from "./services/payments";
 import type { PhotoStore } from "./services/photoStore";
 import type { Settings } from "./settings";
 
-/** What the composition root hands to every feature. */
-export interface Context {
-  settings: Settings;
-  log: Logger;
-  db: Database;
+/** The server's links to the outside, which each entry point chooses. */
+export interface Services {
   clock: Clock;
   mailer: Mailer;
   photoStore: PhotoStore;
   /** Null where the operator has not set payments up. */
   payments: PaymentService | null;
+}
+
+/** What the composition root hands to every feature. */
+export interface Context extends Services {
+  settings: Settings;
+  log: Logger;
+  db: Database;
+  accessTokens: AccessTokens;
+  rateLimits: RateLimits;
   /** Runs a locked pool's overdue steps. It spans subjects, so it is handed in from above them. */
   catchUpPool: (tx: Transaction, poolId: string) => Promise<void>;
 }
@@ -32,4 +40,5 @@ export interface Transaction extends Queryable {
   at(instant: Date): Transaction;
   /** Hands the entry to `writer` just before the commit. */
   collect<Entry>(writer: BatchWriter<Entry>, entry: Entry): void;
+  onCommit(listener: () => void): void;
 }

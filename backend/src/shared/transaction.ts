@@ -8,6 +8,7 @@ export async function inTransaction<Result>(
   const connection = await context.db.connections.connect();
   const queries = queriesOn(connection);
   const batches = new Map<BatchWriter<never>, unknown[]>();
+  const commitListeners: (() => void)[] = [];
 
   const asOf = (instant?: Date): Transaction => ({
     ...queries,
@@ -21,6 +22,7 @@ export async function inTransaction<Result>(
       entries.push(entry);
       batches.set(writer, entries);
     },
+    onCommit: (listener) => void commitListeners.push(listener),
   });
 
   try {
@@ -33,6 +35,7 @@ export async function inTransaction<Result>(
       await writer(tx, entries as never[]);
     }
     await connection.query("COMMIT");
+    for (const listener of commitListeners) listener();
     connection.release();
     return result;
   } catch (error) {

@@ -1,10 +1,17 @@
 import pg from "pg";
 import type { Logger } from "pino";
+import { SetupProblem } from "../setupProblem";
 import { queriesOn, type Queryable } from "./queries";
 
 export interface Database extends Queryable {
   connections: pg.Pool;
+  /** For rate limits and the job queue, which a transaction may be waiting on. */
+  sideConnections: pg.Pool;
+  close(): Promise<unknown>;
 }
+
+export const SIDE_CONNECTIONS = 4;
+const CONNECT_TIMEOUT_MS = 20_000;
 
 // Amounts and rates are integers far below 2^53, and a calendar date has no time zone.
 const types = new pg.TypeOverrides();
@@ -12,11 +19,50 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function connectDatabase(url: string, log: Logger): Database {
-  const connections = new pg.Pool({ connectionString: url, types });
+const optionsFor = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  keepAlive: true,
+  types,
+});
+
+function openPool(url: string, max: number, log: Logger) {
+  const pool = new pg.Pool({ ...optionsFor(url), max });
   // Without listeners, a cut connection would end the process.
-  const noteLoss = (err: Error) => log.warn({ err }, "database connection lost");
-  connections.on("error", noteLoss);
-  connections.on("connect", (connection) => connection.on("error", noteLoss));
-  return { ...queriesOn(connections), connections };
+  const noteLoss = (err: Error) => {
+    if (!pool.ending) log.warn({ err }, "database connection lost");
+  };
+  return pool.on("error", noteLoss).on("connect", (connection) => connection.on("error", noteLoss));
+}
+
+export function connectDatabase(url: string, poolSize: number, log: Logger): Database {
+  const connections = openPool(url, poolSize, log);
+  const sideConnections = openPool(url, SIDE_CONNECTIONS, log);
+  return {
+    ...queriesOn(connections),
+    connections,
+    sideConnections,
+    close: () => Promise.all([connections.end(), sideConnections.end()]),
+  };
+}
+
+/** One connection for a start-up step or a command, or else a plain word on what to set. */
+export async function withConnection<Result>(
+  url: string,
+  work: (connection: pg.Client) => Promise<Result>,
+) {
+  const connection = new pg.Client(optionsFor(url));
+  await connection.connect().catch((cause: NodeJS.ErrnoException) => {
+    const { user, host, port, database } = connection;
+    throw new SetupProblem(
+      `Could not connect to PostgreSQL at ${user}@${host}:${port}/${database} (${cause.message || cause.code}).\n` +
+        "Start that server, or set DATABASE_URL in the environment or in .env.",
+      { cause },
+    );
+  });
+  try {
+    return await work(connection);
+  } finally {
+    await connection.end();
+  }
 }

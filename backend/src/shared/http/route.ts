@@ -6,10 +6,12 @@ import type { Context, Transaction } from "../context";
 /** A request once the contract has parsed it. A path's `id` or `…Id` is a well-formed UUID. */
 export interface Call<E extends Endpoint> {
   userId: E["access"] extends "public" ? null : string;
+  sessionId: E["access"] extends "public" ? null : string;
   params: ParamsOf<E>;
   query: Parsed<E, "query">;
   body: Parsed<E, "body">;
   file: E extends { upload: object } ? Buffer : undefined;
+  idempotencyKey: string | undefined;
   language: Language;
   /** For cookies and the caller's address. */
   http: { request: Request; response: Response };
@@ -27,13 +29,20 @@ type Answer<E extends Endpoint> = E extends { download: string }
     ? Parsed<E, "reply">
     : unknown;
 
-export interface Route {
+export interface PlainRoute {
+  endpoint: Endpoint;
+  answer: (context: Context, call: never) => unknown;
+}
+
+export interface WriteRoute {
   endpoint: Endpoint;
   /** Runs in one transaction with the record of the request's Idempotency-Key. */
-  change?: (tx: Transaction, call: never) => Promise<unknown>;
-  /** Runs outside any transaction, after `change` has committed, and has the last word. */
-  answer?: (context: Context, call: never, changed: never) => unknown;
+  change: (tx: Transaction, call: never) => Promise<unknown>;
+  /** Runs outside any transaction, and has the last word. */
+  afterCommit?: (context: Context, call: never, changed: never) => Promise<unknown>;
 }
+
+export type Route = PlainRoute | WriteRoute;
 
 /** A read, or a route whose service opens its own transactions. */
 export const respond = <E extends Endpoint>(
@@ -46,4 +55,4 @@ export const write = <E extends Endpoint>(
   endpoint: E,
   change: (tx: Transaction, call: Call<E>) => Promise<Answer<E>>,
   afterCommit?: (context: Context, call: Call<E>, changed: Answer<E>) => Promise<Answer<E>>,
-): Route => ({ endpoint, change, answer: afterCommit });
+): Route => ({ endpoint, change, afterCommit });

@@ -1,3 +1,4 @@
+import { addSeconds } from "date-fns/addSeconds";
 import type { Context, Transaction } from "../context";
 
 /** Background work that is retried until it returns, so it must be safe to run twice. */
@@ -5,12 +6,15 @@ export interface Job<Payload = never> {
   name: string;
   /** A crontab schedule, for a job that recurs instead of being queued. */
   schedule?: string;
+  /** How long a queued job waits before its first run. */
+  delaySeconds?: number;
   run: (context: Context, payload: Payload) => Promise<void>;
 }
 
 interface QueuedJob {
   identifier: string;
   payload: unknown;
+  run_at?: Date;
 }
 
 const addJobs = (tx: Transaction, jobs: QueuedJob[]) =>
@@ -22,5 +26,6 @@ const addJobs = (tx: Transaction, jobs: QueuedJob[]) =>
 
 /** Queues the job if, and only if, the transaction commits. Payloads hold ids, not personal data. */
 export function enqueue<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload) {
-  tx.collect(addJobs, { identifier: job.name, payload });
+  const runAt = job.delaySeconds ? addSeconds(new Date(), job.delaySeconds) : undefined;
+  tx.collect(addJobs, { identifier: job.name, payload, run_at: runAt });
 }

@@ -55,6 +55,7 @@ export const user = z.object({
 export type User = z.input<typeof user>;
 
 export const tokens = z.object({
+  userId: id,
   accessToken: z.string(),
   refreshToken: z.string().optional().describe("Absent when it travels in the cookie."),
 });

@@ -6,6 +6,8 @@ import type { z } from "zod";
  */
 export type Access = "public" | "user" | "member" | "organizer" | "owner" | "juror";
 
+export const MAX_BODY_BYTES = 128 * 1024;
+
 export interface Endpoint {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   path: string;
@@ -13,6 +15,8 @@ export interface Endpoint {
   access: Access;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** For a body that may be larger than `MAX_BODY_BYTES`. */
+  maxBodyBytes?: number;
   /** The request is multipart, with one file in the field `file`. */
   upload?: { maxBytes: number };
   /** Without a reply or a download, the answer is 204. */

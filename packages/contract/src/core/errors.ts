@@ -22,6 +22,16 @@ export const coreErrors = defineErrors({
     en: "The request could not be read.",
     de: "Die Anfrage konnte nicht gelesen werden.",
   },
+  not_json: {
+    kind: "invalid",
+    en: "Send the body as JSON, with the Content-Type application/json.",
+    de: "Sende den Inhalt als JSON, mit dem Content-Type application/json.",
+  },
+  not_one_file: {
+    kind: "invalid",
+    en: "Send one file, in the multipart field “file”.",
+    de: "Sende genau eine Datei, im Multipart-Feld „file“.",
+  },
   not_signed_in: { kind: "unauthenticated", en: "Please sign in.", de: "Bitte melde dich an." },
   access_denied: { kind: "forbidden", en: "Access denied.", de: "Zugriff verweigert." },
   unknown_route: {

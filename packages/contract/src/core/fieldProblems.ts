@@ -20,6 +20,21 @@ export const fieldErrors = defineErrors({
     en: "Give the amount as a whole number of minor units: 24.90 is 2490.",
     de: "Gib den Betrag als ganze Zahl in der kleinsten Einheit an: 24,90 ist 2490.",
   },
+  not_an_amount: {
+    kind: "invalid",
+    en: "Enter an amount such as 24.90.",
+    de: "Gib einen Betrag wie 24,90 ein.",
+  },
+  too_many_decimals: {
+    kind: "invalid",
+    en: "This has more decimals than the currency allows.",
+    de: "Das sind mehr Nachkommastellen, als die Währung hat.",
+  },
+  other_currency: {
+    kind: "invalid",
+    en: "Enter the amount in the pool's currency.",
+    de: "Gib den Betrag in der Währung des Pools ein.",
+  },
   amount_not_positive: {
     kind: "invalid",
     en: "Enter an amount above zero.",

@@ -1,0 +1,97 @@
+import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+import type { Queryable } from "../database/queries";
+import { keyedHash } from "../keys";
+import { Refusal } from "../refusal";
+
+const CIPHER = "aes-256-gcm";
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
+
+/** What is derived from an Idempotency-Key. The key itself is never stored. */
+export interface RequestKey {
+  userId: string;
+  keyHash: Buffer;
+  requestHash: Buffer;
+  cipherKey: Buffer;
+}
+
+export const requestKey = (
+  secret: string,
+  userId: string,
+  key: string,
+  request: unknown,
+): RequestKey => ({
+  userId,
+  keyHash: keyedHash(secret, "request key", key),
+  requestHash: keyedHash(secret, "request", JSON.stringify([key, request])),
+  cipherKey: keyedHash(secret, "stored reply", userId + key),
+});
+
+// Replies quote invite codes and other people's names, so only a repeat can open a stored one.
+function seal({ cipherKey }: RequestKey, reply: unknown) {
+  const iv = randomBytes(IV_BYTES);
+  const cipher = createCipheriv(CIPHER, cipherKey, iv);
+  const json = JSON.stringify({ reply });
+  return Buffer.concat([iv, cipher.update(json), cipher.final(), cipher.getAuthTag()]);
+}
+
+function open({ cipherKey }: RequestKey, sealed: Buffer) {
+  const decipher = createDecipheriv(CIPHER, cipherKey, sealed.subarray(0, IV_BYTES));
+  decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
+  const json = Buffer.concat([
+    decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES)),
+    decipher.final(),
+  ]);
+  return JSON.parse(json.toString()) as { reply: unknown };
+}
+
+export async function findRecord(db: Queryable, key: RequestKey) {
+  const record = await db.first<{ requestHash: Buffer; sealedReply: Buffer }>(
+    "SELECT request_hash, sealed_reply FROM request_records WHERE user_id = $1 AND key_hash = $2",
+    [key.userId, key.keyHash],
+  );
+  if (!record) return undefined;
+  if (!record.requestHash.equals(key.requestHash)) throw new Refusal("idempotency_key_reused");
+  return open(key, record.sealedReply);
+}
+
+/** False if the key has a record already. One that is being written is waited for. */
+export async function addRecord(db: Queryable, key: RequestKey, reply?: unknown) {
+  const added = await db.run(
+    `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
+     SELECT id, $2, $3, $4 FROM users WHERE id = $1 AND deleted_at IS NULL
+     ON CONFLICT DO NOTHING`,
+    [key.userId, key.keyHash, key.requestHash, seal(key, reply)],
+  );
+  return added === 1;
+}
+
+/**
+ * Holds the sign-in open until the commit and adds the record, if there is a key, in one round
+ * trip. False if the sign-in has ended or the key has a record already.
+ */
+export async function confirmWrite(
+  tx: Queryable,
+  sessionId: string,
+  key: RequestKey | undefined,
+  reply: unknown,
+) {
+  const confirmed = key
+    ? await tx.run(
+        `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
+         SELECT user_id, $2, $3, $4 FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE
+         ON CONFLICT DO NOTHING`,
+        [sessionId, key.keyHash, key.requestHash, seal(key, reply)],
+      )
+    : await tx.run("SELECT FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE", [
+        sessionId,
+      ]);
+  return confirmed === 1;
+}
+
+export const replaceReply = (db: Queryable, key: RequestKey, reply: unknown) =>
+  db.run("UPDATE request_records SET sealed_reply = $3 WHERE user_id = $1 AND key_hash = $2", [
+    key.userId,
+    key.keyHash,
+    seal(key, reply),
+  ]);

@@ -1,0 +1,71 @@
+import { hash } from "node:crypto";
+import type { Context } from "../context";
+import { Refusal } from "../refusal";
+import { inTransaction } from "../transaction";
+import type { AnyCall } from "./readCall";
+import {
+  addRecord,
+  confirmWrite,
+  findRecord,
+  replaceReply,
+  requestKey,
+  type RequestKey,
+} from "./requestRecords";
+import type { PlainRoute, Route, WriteRoute } from "./route";
+
+function keyOf({ settings }: Context, { endpoint }: Route, call: AnyCall) {
+  const { userId, idempotencyKey, params, query, body, file } = call;
+  if (endpoint.method === "GET" || !userId || !idempotencyKey) return undefined;
+  const request = [
+    endpoint.method,
+    endpoint.path,
+    params,
+    query,
+    body,
+    file && hash("sha256", file),
+  ];
+  return requestKey(settings.secret, userId, idempotencyKey, request);
+}
+
+const commitChange = (context: Context, route: WriteRoute, call: AnyCall, key?: RequestKey) =>
+  inTransaction(context, async (tx) => {
+    const changed = await route.change(tx, call as never);
+    const isConfirmed = !call.sessionId || (await confirmWrite(tx, call.sessionId, key, changed));
+    if (!isConfirmed) throw new Refusal("not_signed_in");
+    return changed;
+  });
+
+/**
+ * Repeats are rare, so a write does not look for one first. A repeat is either refused by the
+ * rules or cannot add its record; both roll it back, and only then is the first answer fetched.
+ */
+async function runWrite(context: Context, route: WriteRoute, call: AnyCall, key?: RequestKey) {
+  let changed: unknown;
+  try {
+    changed = await commitChange(context, route, call, key);
+  } catch (error) {
+    const first = key && error instanceof Refusal && (await findRecord(context.db, key));
+    if (first) return first.reply;
+    throw error;
+  }
+  if (!route.afterCommit) return changed;
+  const reply = await route.afterCommit(context, call as never, changed as never);
+  if (key) await replaceReply(context.db, key, reply);
+  return reply;
+}
+
+async function runPlain(context: Context, route: PlainRoute, call: AnyCall, key?: RequestKey) {
+  const first = key && (await findRecord(context.db, key));
+  if (first) return first.reply;
+  const reply = await route.answer(context, call as never);
+  if (!key || (await addRecord(context.db, key, reply))) return reply;
+  return (await findRecord(context.db, key))?.reply ?? reply;
+}
+
+/** Gives a route's answer, or the first answer to the same Idempotency-Key. */
+export function runRoute(context: Context, route: Route, call: AnyCall): Promise<unknown> {
+  const key = keyOf(context, route, call);
+  return "change" in route
+    ? runWrite(context, route, call, key)
+    : runPlain(context, route, call, key);
+}

@@ -1,0 +1,80 @@
+import { EventEmitter, once } from "node:events";
+import { delay } from "es-toolkit";
+import { parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
+import type { Context } from "../context";
+import { SIDE_CONNECTIONS } from "../database/connection";
+import { withoutAddresses } from "../logging";
+import type { Job } from "./job";
+import { queueLogger } from "./queueLogger";
+import { rescueJobs } from "./rescue";
+
+const RESTART_AFTER_MS = 1000;
+
+const taskOf =
+  (context: Context, job: Job): Task =>
+  (payload) =>
+    job.run(context, payload as never).catch((err: unknown) => {
+      context.log.warn({ err, job: job.name }, "job will be retried");
+      // The queue stores this message.
+      throw new Error(withoutAddresses(String(err)));
+    });
+
+export const queueOptions = (context: Context, jobs: Job[]) => ({
+  pgPool: context.db.sideConnections,
+  taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(context, job)])),
+  logger: queueLogger(context.log),
+  noHandleSignals: true,
+});
+
+// The key keeps runs from piling up, and the priority puts deadlines before a backlog of mail.
+const schedulesOf = (jobs: Job[]) =>
+  parseCronItems(
+    jobs.flatMap(({ name, schedule }) =>
+      schedule ? { task: name, match: schedule, options: { jobKey: name, priority: -1 } } : [],
+    ),
+  );
+
+async function startRunner(context: Context, jobs: Job[]) {
+  const events = new EventEmitter() as WorkerEvents;
+  events.on("pool:listen:success", ({ client, workerPool }) => {
+    client
+      .query("SELECT set_config('application_name', $1, false)", [workerPool.id])
+      .catch((err: unknown) => context.log.warn({ err }, "worker could not name its connection"));
+  });
+  await rescueJobs(context.db);
+  return run({
+    ...queueOptions(context, jobs),
+    parsedCronItems: schedulesOf(jobs),
+    concurrency: SIDE_CONNECTIONS,
+    events,
+  });
+}
+
+/** Runs jobs in the background. A runner ends when it loses the database, so another takes over. */
+export function createWorker(context: Context, jobs: Job[]) {
+  const stopping = new AbortController();
+  const stopRequested = once(stopping.signal, "abort");
+  let running = Promise.resolve();
+
+  async function keepRunning() {
+    while (!stopping.signal.aborted) {
+      try {
+        const runner = await startRunner(context, jobs);
+        if (await Promise.race([runner.promise, stopRequested])) await runner.stop();
+      } catch (err) {
+        context.log.warn({ err }, "worker stopped unexpectedly");
+      }
+      await Promise.race([delay(RESTART_AFTER_MS), stopRequested]);
+    }
+  }
+
+  return {
+    start() {
+      running = keepRunning();
+    },
+    stop() {
+      stopping.abort();
+      return running;
+    },
+  };
+}

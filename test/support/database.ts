@@ -1,0 +1,44 @@
+import { randomBytes } from "node:crypto";
+import { loadEnvFile } from "../../backend/src/shared/program";
+import { administer, developmentDatabaseUrl, siblingDatabase } from "../../dev/database";
+
+loadEnvFile();
+
+/** An empty database on DATABASE_URL's server. */
+export async function createScratchDatabase() {
+  const url = siblingDatabase(
+    developmentDatabaseUrl(),
+    `rainpot_test_${randomBytes(6).toString("hex")}`,
+  );
+  await administer(url, async (server, name) => {
+    await server.query(`CREATE DATABASE ${name}`);
+    await server.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
+  });
+  return {
+    url,
+    drop: () =>
+      administer(url, (server, name) => server.query(`DROP DATABASE ${name} WITH (FORCE)`)),
+  };
+}
+
+/** Every row of every table as text, by table, for proving that something is stored nowhere. */
+export async function dumpTables(db, schemas = ["public", "graphile_worker"]) {
+  const tables = await db.rows(
+    "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname = ANY($1)",
+    [schemas],
+  );
+  const dump = {};
+  for (const { name } of tables) {
+    const rows = await db.rows(`SELECT t::text AS row FROM ${name} t ORDER BY 1`);
+    dump[name] = rows.map(({ row }) => row);
+  }
+  return dump;
+}
+
+/** The tables that hold the text, in any letter case or as bytes. */
+export async function tablesHolding(db, text) {
+  const forms = [text.toLowerCase(), Buffer.from(text).toString("hex")];
+  const holds = (row) => forms.some((form) => row.toLowerCase().includes(form));
+  const dump = await dumpTables(db);
+  return Object.keys(dump).filter((table) => dump[table].some(holds));
+}

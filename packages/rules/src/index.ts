@@ -4,4 +4,3 @@ export * from "./lifecycle";
 export * from "./claims";
 export * from "./outlook";
 export * from "./invites";
-export * from "./renewal";

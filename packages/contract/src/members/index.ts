@@ -1,4 +1,3 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const memberEndpoints = defineEndpoints({});
-export const memberErrors = defineErrors<never>({});
+export * from "./endpoints";
+export * from "./errors";
+export * from "./schemas";

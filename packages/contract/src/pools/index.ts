@@ -1,4 +1,5 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const poolEndpoints = defineEndpoints({});
-export const poolErrors = defineErrors<never>({});
+export * from "./cover";
+export * from "./endpoints";
+export * from "./errors";
+export * from "./schemas";
+export * from "./terms";

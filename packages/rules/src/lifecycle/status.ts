@@ -10,8 +10,9 @@ interface PoolSize {
   targetMembers: number | null;
 }
 
-interface StartConditions extends PoolSize {
+interface StartConditions {
   status: PoolStatus;
+  minMembers: number;
   paidMembers: number;
   earliestStartAt: Date | null;
 }
@@ -25,5 +26,5 @@ export const mayStart = (pool: StartConditions, now: Date) =>
   pool.paidMembers >= pool.minMembers &&
   (pool.earliestStartAt === null || pool.earliestStartAt <= now);
 
-export const startsByItself = (pool: StartConditions, now: Date) =>
+export const startsByItself = (pool: StartConditions & PoolSize, now: Date) =>
   mayStart(pool, now) && pool.paidMembers >= memberGoal(pool);

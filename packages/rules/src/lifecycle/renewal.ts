@@ -1,4 +1,5 @@
-import { daysBefore, FORMING_DAYS, type PoolStatus } from "../lifecycle";
+import { daysBefore, FORMING_DAYS } from "./periods";
+import type { PoolStatus } from "./status";
 
 /** Any longer, and a renewal's time to form could run out before it is allowed to start. */
 export const RENEWAL_WINDOW_DAYS = FORMING_DAYS;

@@ -1,0 +1,89 @@
+import type { membership } from "@rainpot/contract";
+import type { z } from "zod";
+import type { Transaction } from "../../shared/context";
+import type { Queryable } from "../../shared/database/queries";
+import { Refusal } from "../../shared/refusal";
+import { releaseMembers } from "../items/refunds";
+import { publish } from "../realtime/publish";
+
+type Membership = z.output<typeof membership>;
+
+export interface MembershipRow extends Omit<Membership, "id"> {
+  membershipId: string;
+}
+
+/** These fragments read from `pools p` and `memberships m`. */
+export const MEMBER_ROLE = "CASE m.user_id WHEN p.organizer_id THEN 'organizer' ELSE 'member' END";
+
+export const CHARGE_PENDING = `EXISTS (
+  SELECT FROM charges c
+  WHERE c.user_id = m.user_id AND c.pool_id = m.pool_id AND c.status = 'pending')`;
+
+export const MEMBERSHIP_COLUMNS = `
+  m.id AS membership_id, m.pool_id, m.user_id, ${MEMBER_ROLE} AS role, m.joined_at, m.premium_due,
+  m.premium_paid, m.payment_status, ${CHARGE_PENDING} AS charge_pending, m.refund_amount`;
+
+export const toMembership = (row: MembershipRow): Membership => ({
+  id: row.membershipId,
+  poolId: row.poolId,
+  userId: row.userId,
+  role: row.role,
+  joinedAt: row.joinedAt,
+  premiumDue: row.premiumDue,
+  premiumPaid: row.premiumPaid,
+  paymentStatus: row.paymentStatus,
+  chargePending: row.chargePending,
+  refundAmount: row.refundAmount,
+});
+
+export async function findMembership(db: Queryable, poolId: string, userId: string) {
+  const row = await db.first<MembershipRow>(
+    `SELECT ${MEMBERSHIP_COLUMNS} FROM pools p JOIN memberships m ON m.pool_id = p.id
+     WHERE p.id = $1 AND m.user_id = $2`,
+    [poolId, userId],
+  );
+  return row && toMembership(row);
+}
+
+export async function getMembership(db: Queryable, poolId: string, userId: string) {
+  const found = await findMembership(db, poolId, userId);
+  if (!found) throw new Refusal("access_denied");
+  return found;
+}
+
+/** Admits people in the order given, and tells who got in: a deleted account does not. */
+export async function addMembers(
+  tx: Transaction,
+  poolId: string,
+  userIds: string[],
+  inviteId: string | null = null,
+) {
+  // The share lock waits for an account deletion that is under way.
+  const added = await tx.rows<{ userId: string }>(
+    `INSERT INTO memberships (pool_id, user_id, joined_at, invite_id)
+     SELECT $1, u.id, $3, $4
+     FROM unnest($2::uuid[]) WITH ORDINALITY AS joiner (id, place) JOIN users u USING (id)
+     WHERE u.deleted_at IS NULL ORDER BY place FOR KEY SHARE OF u
+     RETURNING user_id`,
+    [poolId, userIds, tx.now, inviteId],
+  );
+  for (const { userId } of added) publish(tx, { type: "member.joined", poolId, userId });
+  return added.map((member) => member.userId);
+}
+
+/** Takes people out of a locked pool and refunds whatever they paid. */
+export async function endMemberships(
+  tx: Transaction,
+  poolId: string,
+  userIds: string[],
+  cause: "left" | "removed" | "lapsed",
+) {
+  await releaseMembers(tx, poolId, userIds);
+  await tx.run(
+    `WITH ended AS (DELETE FROM memberships WHERE pool_id = $1 AND user_id = ANY($2) RETURNING *)
+     INSERT INTO past_memberships (id, pool_id, user_id, joined_at, ended_at, cause)
+     SELECT id, pool_id, user_id, joined_at, $3, $4 FROM ended`,
+    [poolId, userIds, tx.now, cause],
+  );
+  for (const userId of userIds) publish(tx, { type: "member.left", poolId, userId });
+}

@@ -1,0 +1,26 @@
+import type { Transaction } from "../../shared/context";
+import { recordActivity } from "../activity/record";
+import type { PoolRow } from "../poolAccess/poolRow";
+import { CHARGE_PENDING, endMemberships } from "./membership";
+
+/** Those who have paid nothing and have no payment under way. The organizer stays regardless. */
+async function membersAboutToLapse(tx: Transaction, pool: PoolRow) {
+  const unpaid = await tx.rows<{ userId: string }>(
+    `SELECT m.user_id FROM memberships m
+     WHERE m.pool_id = $1 AND m.user_id <> $2 AND m.premium_paid = 0 AND NOT ${CHARGE_PENDING}`,
+    [pool.id, pool.organizerId],
+  );
+  return unpaid.map((member) => member.userId);
+}
+
+export async function warnUnpaid(tx: Transaction, pool: PoolRow, payBy: Date) {
+  const to = await membersAboutToLapse(tx, pool);
+  recordActivity(tx, { type: "payment_reminder", poolId: pool.id, params: { payBy }, to });
+}
+
+export async function lapseUnpaid(tx: Transaction, pool: PoolRow) {
+  const userIds = await membersAboutToLapse(tx, pool);
+  if (userIds.length === 0) return;
+  await endMemberships(tx, pool.id, userIds, "lapsed");
+  recordActivity(tx, { type: "membership_lapsed", poolId: pool.id, to: userIds });
+}

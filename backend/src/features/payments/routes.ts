@@ -1,3 +1,38 @@
-import type { Route } from "../../shared/http/route";
+import { api } from "@rainpot/contract";
+import { respond, write, type Route } from "../../shared/http/route";
+import { readItem } from "../items/queries";
+import { followMandate } from "../mandates/follow";
+import { readMandate } from "../mandates/queries";
+import { waitBriefly } from "../paymentProvider/followUp";
+import { getMembership } from "../pools/membership";
+import { readCheckout } from "./checkout";
+import { followChargesOf } from "./follow";
+import { deleteItem, pay, updateItem } from "./service";
 
-export const paymentRoutes: Route[] = [];
+export const paymentRoutes: Route[] = [
+  respond(api.getCheckout, (context, { userId, params }) =>
+    readCheckout(context, userId, params.id),
+  ),
+  write(
+    api.pay,
+    (tx, { userId, params, body }) => pay(tx, userId, params.id, body.amount),
+    async (context, { userId, params }) => {
+      await waitBriefly(context, followChargesOf(context, userId));
+      return getMembership(context.db, params.id, userId);
+    },
+  ),
+  respond(api.checkPayments, async (context, { userId }) => {
+    const following = followMandate(context, userId).then(() => followChargesOf(context, userId));
+    await waitBriefly(context, following);
+    return readMandate(context.db, userId);
+  }),
+  write(
+    api.updateItem,
+    (tx, { userId, params, body }) => updateItem(tx, userId, params.id, body),
+    async (context, { userId, params }) => {
+      await waitBriefly(context, followChargesOf(context, userId));
+      return readItem(context, userId, params.id);
+    },
+  ),
+  write(api.deleteItem, (tx, { userId, params }) => deleteItem(tx, userId, params.id)),
+];

@@ -1,3 +1,20 @@
-import type { Route } from "../../shared/http/route";
+import { api } from "@rainpot/contract";
+import { respond, write, type Route } from "../../shared/http/route";
+import { waitBriefly } from "../paymentProvider/followUp";
+import { followTransfer } from "./follow";
+import { listTransfers, readTransfer } from "./queries";
+import { retryTransfer } from "./send";
 
-export const transferRoutes: Route[] = [];
+export const transferRoutes: Route[] = [
+  respond(api.listTransfers, ({ db }, { userId, query }) =>
+    listTransfers(db, userId, query.cursor),
+  ),
+  write(
+    api.retryTransfer,
+    (tx, { userId, params }) => retryTransfer(tx, userId, params.id),
+    async (context, { userId, params }) => {
+      await waitBriefly(context, followTransfer(context, params.id));
+      return readTransfer(context.db, userId, params.id);
+    },
+  ),
+];

@@ -1,4 +1,3 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const itemEndpoints = defineEndpoints({});
-export const itemErrors = defineErrors<never>({});
+export * from "./endpoints";
+export * from "./errors";
+export * from "./schemas";

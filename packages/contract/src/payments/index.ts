@@ -1,4 +1,3 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const paymentEndpoints = defineEndpoints({});
-export const paymentErrors = defineErrors<never>({});
+export * from "./endpoints";
+export * from "./errors";
+export * from "./schemas";

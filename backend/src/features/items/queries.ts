@@ -1,0 +1,52 @@
+import type { item } from "@rainpot/contract";
+import type { z } from "zod";
+import type { Context, Transaction } from "../../shared/context";
+import { Refusal } from "../../shared/refusal";
+import type { Settings } from "../../shared/settings";
+import { photoUrl } from "../photos/links";
+import { readAsMember, readPoolAsMember } from "../poolAccess/read";
+
+export type OwnItem = z.output<typeof item>;
+
+interface ItemRow extends Omit<OwnItem, "photoUrls" | "can"> {
+  photoIds: string[];
+  poolIsForming: boolean;
+}
+
+const OWN_ITEMS = `
+  SELECT i.id, i.pool_id, i.owner_id, i.name, i.serial_number, i.photo_ids, i.declared_value,
+         i.premium, i.paid_at, i.raised_value, i.amount_due, i.covered_from, i.created_at,
+         CASE WHEN i.covered_from IS NOT NULL THEN p.end_at END AS covered_until,
+         CASE WHEN i.amount_due = 0 THEN 'paid'
+              WHEN i.charge_id IS NOT NULL THEN 'pending'
+              WHEN i.payment_failed THEN 'failed'
+              ELSE 'due' END AS payment_status,
+         p.currency, p.status = 'forming' AS pool_is_forming, p.next_due_at
+  FROM items i JOIN pools p ON p.id = i.pool_id
+  WHERE i.owner_id = $1`;
+
+const OWN_ITEM = `${OWN_ITEMS} AND i.id = $2`;
+
+const toItem = (settings: Settings, { photoIds, poolIsForming, ...row }: ItemRow): OwnItem => ({
+  ...row,
+  photoUrls: photoIds.map((photoId) => photoUrl(settings, photoId)),
+  can: { edit: poolIsForming, delete: poolIsForming || !row.paidAt },
+});
+
+export const readItem = async (context: Context, userId: string, itemId: string) =>
+  toItem(context.settings, await readAsMember<ItemRow>(context, OWN_ITEM, [userId, itemId]));
+
+export async function loadItem(tx: Transaction, userId: string, itemId: string) {
+  const row = await tx.first<ItemRow>(OWN_ITEM, [userId, itemId]);
+  if (!row) throw new Refusal("access_denied");
+  return toItem(tx.context.settings, row);
+}
+
+export async function readItems(context: Context, userId: string, poolId: string) {
+  const pool = await readPoolAsMember(context, poolId, userId);
+  const rows = await context.db.rows<ItemRow>(
+    `${OWN_ITEMS} AND i.pool_id = $2 ORDER BY i.created_at, i.name`,
+    [userId, poolId],
+  );
+  return { pool, items: rows.map((row) => toItem(context.settings, row)) };
+}

@@ -1,0 +1,23 @@
+import { coverBought } from "@rainpot/rules";
+import { partition } from "es-toolkit";
+import type { Context } from "../../shared/context";
+import { totalDue } from "../items/premiums";
+import { readItems } from "../items/queries";
+import { readMandate } from "../mandates/queries";
+
+export async function readCheckout(context: Context, userId: string, poolId: string) {
+  const [{ pool, items }, mandate] = await Promise.all([
+    readItems(context, userId, poolId),
+    readMandate(context.db, userId),
+  ]);
+  const unpaid = items.filter((item) => item.amountDue > 0);
+  const [pending, due] = partition(unpaid, (item) => item.paymentStatus === "pending");
+  return {
+    items: unpaid,
+    amountDue: totalDue(due),
+    amountPending: totalDue(pending),
+    currency: pool.currency,
+    cover: coverBought(pool, context.clock.now()),
+    mandate,
+  };
+}

@@ -1,0 +1,65 @@
+import { coverBought, daysAfter } from "@rainpot/rules";
+import type { Context, Transaction } from "../../shared/context";
+import { inTransaction } from "../../shared/transaction";
+import { itemsInCharge, totalDue } from "../items/premiums";
+import { followMandate } from "../mandates/follow";
+import { mandateInUse } from "../mandates/queries";
+import { askProvider } from "../paymentProvider/ask";
+import type { Progress } from "../paymentProvider/followUp";
+import { lockPool } from "../poolAccess/lock";
+import { findPendingCharge, type Charge } from "./charge";
+import { dropCharge, recordAnswer } from "./settle";
+
+/** A confirmation does not wait longer for its mandate, or one could approve it after a loss. */
+const APPROVAL_DAYS = 14;
+
+/** Takes a pending charge as far as the provider's answers allow. Any step may be run twice. */
+export async function followCharge(context: Context, chargeId: string): Promise<Progress> {
+  const found = await findPendingCharge(context.db, chargeId);
+  const charge = found && !found.mandateId ? await awaitMandate(context, found) : found;
+  if (!charge) return "ended";
+  const { membershipId, mandateId, amount, currency } = charge;
+  if (!mandateId) return "pending";
+
+  const receipt = await askProvider(context, charge.providerId, (service) =>
+    service.charge(membershipId, { mandateId, amount, currency, key: chargeId }),
+  );
+  if (receipt.status !== "pending" || !charge.providerId) {
+    await inTransaction(context, (tx) => recordAnswer(tx, charge, receipt));
+  }
+  return receipt.status === "pending" ? "pending" : "ended";
+}
+
+export async function followChargesOf(context: Context, userId: string) {
+  const charges = await context.db.rows<{ id: string }>(
+    "SELECT id FROM charges WHERE user_id = $1 AND status = 'pending' ORDER BY created_at DESC",
+    [userId],
+  );
+  for (const { id } of charges) await followCharge(context, id);
+}
+
+async function awaitMandate(context: Context, charge: Charge) {
+  await followMandate(context, charge.userId);
+  return inTransaction(context, (tx) => completeOrder(tx, charge));
+}
+
+/** The provider has not heard of this charge yet, so it can still shrink or be dropped. */
+async function completeOrder(tx: Transaction, { id, poolId }: Charge) {
+  const pool = await lockPool(tx, poolId);
+  const charge = await findPendingCharge(tx, id);
+  if (!charge || charge.mandateId) return charge;
+
+  const amount = totalDue(await itemsInCharge(tx, id));
+  const { status, activeId: mandateId } = await mandateInUse(tx, charge.userId);
+  const failed = status === "failed" || daysAfter(charge.createdAt, APPROVAL_DAYS) <= tx.now;
+  if (failed || amount === 0 || !coverBought(pool, tx.now, charge)) {
+    await dropCharge(tx, pool, charge);
+    return undefined;
+  }
+  await tx.run("UPDATE charges SET amount = $2, mandate_id = $3 WHERE id = $1", [
+    id,
+    amount,
+    mandateId,
+  ]);
+  return { ...charge, amount, mandateId };
+}

@@ -1,0 +1,72 @@
+import type { ItemChanges } from "@rainpot/contract";
+import { coverBought } from "@rainpot/rules";
+import type { Transaction } from "../../shared/context";
+import { enqueue } from "../../shared/jobs/job";
+import { Refusal } from "../../shared/refusal";
+import { itemsToCharge, putInCharge, totalDue, type DueItem } from "../items/premiums";
+import { loadItem } from "../items/queries";
+import { editItem, lockItem, removeItem } from "../items/service";
+import { refreshStanding } from "../items/standing";
+import { requestMandate } from "../mandates/request";
+import { requirePayments } from "../paymentProvider/ask";
+import { lockPoolAsMember } from "../poolAccess/lock";
+import { recountPaidMembers } from "../pools/activation";
+import { getMembership } from "../pools/membership";
+import { chargeFollowUp } from "./jobs";
+
+/** Records a charge for what is due. With nothing due, it is a repeat and changes nothing. */
+export async function pay(tx: Transaction, userId: string, poolId: string, confirmed = Infinity) {
+  const pool = await lockPoolAsMember(tx, poolId, userId);
+  const items = await itemsToCharge(tx, poolId, userId);
+  const amount = totalDue(items);
+  if (amount > 0) {
+    if (!coverBought(pool, tx.now)) throw new Refusal("no_cover_left");
+    if (amount > confirmed) {
+      throw new Refusal("amount_changed", { params: { amount, currency: pool.currency } });
+    }
+    await openCharge(tx, userId, poolId, items);
+  }
+  const membership = await getMembership(tx, poolId, userId);
+  if (membership.premiumDue + membership.premiumPaid === 0) throw new Refusal("nothing_to_pay");
+  return membership;
+}
+
+/** Giving a paid item a higher value confirms the difference, and nothing else that may be due. */
+export async function updateItem(
+  tx: Transaction,
+  userId: string,
+  itemId: string,
+  changes: ItemChanges,
+) {
+  const { pool, item } = await lockItem(tx, userId, itemId);
+  const edited = await editItem(tx, pool, item, changes);
+  if (edited.raisedValue === changes.declaredValue && edited.paymentStatus !== "pending") {
+    await openCharge(tx, userId, pool.id, [edited]);
+  }
+  await recountPaidMembers(tx, pool.id);
+  return loadItem(tx, userId, itemId);
+}
+
+export async function deleteItem(tx: Transaction, userId: string, itemId: string) {
+  const { pool, item } = await lockItem(tx, userId, itemId);
+  await removeItem(tx, item);
+  await recountPaidMembers(tx, pool.id);
+}
+
+async function openCharge(tx: Transaction, userId: string, poolId: string, items: DueItem[]) {
+  requirePayments(tx.context);
+  const { id, mandateId } = await tx.one<{ id: string; mandateId: string | null }>(
+    `INSERT INTO charges (pool_id, user_id, membership_id, amount, accepted_terms,
+                          begun_while_forming, mandate_id, created_at)
+     SELECT p.id, u.id, m.id, $3, p.terms,
+            p.status = 'forming', CASE WHEN u.mandate_status = 'active' THEN u.mandate_id END, $4
+     FROM memberships m JOIN pools p ON p.id = m.pool_id JOIN users u ON u.id = m.user_id
+     WHERE m.pool_id = $1 AND m.user_id = $2
+     RETURNING id, mandate_id`,
+    [poolId, userId, totalDue(items), tx.now],
+  );
+  if (!mandateId) await requestMandate(tx, userId, `pools/${poolId}/pay`);
+  await putInCharge(tx, id, items);
+  await refreshStanding(tx, poolId, [userId]);
+  enqueue(tx, chargeFollowUp, { id });
+}

@@ -1,0 +1,86 @@
+import { coverBought } from "@rainpot/rules";
+import type { Transaction } from "../../shared/context";
+import { enqueue } from "../../shared/jobs/job";
+import type { PaymentReceipt } from "../../shared/services/payments";
+import { recordActivity } from "../activity/record";
+import { payApprovedClaims } from "../claims/payouts";
+import { markPaid, markUnpaid, totalDue } from "../items/premiums";
+import { noteLateRefund } from "../items/refunds";
+import { refreshStanding } from "../items/standing";
+import { book } from "../ledger/entries";
+import { mandateRecheck } from "../mandates/jobs";
+import { lockPool } from "../poolAccess/lock";
+import type { PoolRow } from "../poolAccess/poolRow";
+import { recountPaidMembers } from "../pools/activation";
+import { publish } from "../realtime/publish";
+import { sendTransfers } from "../transfers/send";
+import type { Charge } from "./charge";
+
+/** Acts on the provider's word once, however many processes bring it. */
+export async function recordAnswer(tx: Transaction, charge: Charge, receipt: PaymentReceipt) {
+  const pool = await lockPool(tx, charge.poolId);
+  const status = receipt.status === "active" ? "paid" : receipt.status;
+  const recorded = await tx.run(
+    "UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND status = 'pending'",
+    [charge.id, status, receipt.id],
+  );
+  if (!recorded || status === "pending") return;
+
+  if (status === "paid") {
+    await acceptPremium(tx, pool, charge);
+  } else {
+    await leaveUnpaid(tx, pool, charge);
+    enqueue(tx, mandateRecheck, { userId: charge.userId });
+  }
+}
+
+/** Ends a charge that was never sent to the provider. */
+export async function dropCharge(tx: Transaction, pool: PoolRow, charge: Charge) {
+  await tx.run("UPDATE charges SET status = 'failed' WHERE id = $1", [charge.id]);
+  await leaveUnpaid(tx, pool, charge);
+}
+
+/** Money for items that are gone, or that can no longer be covered, goes straight back. */
+async function acceptPremium(tx: Transaction, pool: PoolRow, charge: Charge) {
+  const { id: chargeId, poolId, userId, amount } = charge;
+  await book(tx, poolId, [{ kind: "premium", chargeId, userId, amount }]);
+
+  const kept = await coverItems(tx, pool, charge);
+  const returned = amount - kept;
+  await sendTransfers(tx, poolId, [{ kind: "refund", userId, amount: returned }]);
+
+  const news = { poolId, to: [userId] };
+  if (kept > 0) recordActivity(tx, { ...news, type: "payment_received", params: { amount: kept } });
+  if (returned > 0) {
+    recordActivity(tx, { ...news, type: "payment_returned", params: { amount: returned } });
+  }
+  await updateMember(tx, charge);
+  if (pool.status === "active") await payApprovedClaims(tx, poolId);
+}
+
+/** Gives the part of the charge that has bought cover. */
+async function coverItems(tx: Transaction, pool: PoolRow, charge: Charge) {
+  const cover = coverBought(pool, tx.now, charge);
+  if (cover) return totalDue(await markPaid(tx, charge.id, cover.coveredFrom));
+  await markUnpaid(tx, charge.id, { failed: false, poolIsForming: false });
+  await noteLateRefund(tx, pool.id, charge);
+  return 0;
+}
+
+async function leaveUnpaid(tx: Transaction, pool: PoolRow, charge: Charge) {
+  const { id, poolId, userId, amount } = charge;
+  const unpaid = await markUnpaid(tx, id, {
+    failed: true,
+    poolIsForming: pool.status === "forming",
+  });
+  if (unpaid > 0 && coverBought(pool, tx.now, charge)) {
+    recordActivity(tx, { type: "payment_failed", poolId, to: [userId], params: { amount } });
+  }
+  await updateMember(tx, charge);
+}
+
+async function updateMember(tx: Transaction, { poolId, userId }: Charge) {
+  await refreshStanding(tx, poolId, [userId]);
+  await recountPaidMembers(tx, poolId);
+  publish(tx, { type: "payment.changed", poolId }, [userId]);
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from "node:crypto";
+import type { Transfer } from "@rainpot/contract";
+import type { Transaction } from "../../shared/context";
+import { enqueue } from "../../shared/jobs/job";
+import { book } from "../ledger/entries";
+import { requirePayments } from "../paymentProvider/ask";
+import { transferFollowUp } from "./jobs";
+import { readTransfer } from "./queries";
+
+interface TransferOrder {
+  kind: Transfer["kind"];
+  userId: string;
+  amount: number;
+  claimId?: string;
+}
+
+/** Takes money out of a locked pool's fund now, and sends it once the transaction has committed. */
+export async function sendTransfers(tx: Transaction, poolId: string, orders: TransferOrder[]) {
+  const transfers = orders
+    .filter((order) => order.amount !== 0)
+    .map((order) => ({ ...order, transferId: randomUUID() }));
+  if (transfers.length === 0) return;
+
+  await tx.run(
+    `INSERT INTO transfers (id, pool_id, user_id, kind, claim_id, amount, mandate_id, created_at)
+     SELECT "transferId", $1, "userId", kind, "claimId", amount,
+            (SELECT mandate_id FROM users WHERE id = "userId"), $3
+     FROM json_to_recordset($2)
+       AS transfer ("transferId" uuid, "userId" uuid, kind text, "claimId" uuid, amount bigint)`,
+    [poolId, JSON.stringify(transfers), tx.now],
+  );
+  await book(tx, poolId, transfers);
+  for (const { transferId } of transfers) enqueue(tx, transferFollowUp, { id: transferId });
+}
+
+/** Only a transfer that the provider has reported as failed gets a new key, so none is sent twice. */
+export async function retryTransfer(tx: Transaction, userId: string, transferId: string) {
+  requirePayments(tx.context);
+  const restarted = await tx.run(
+    `UPDATE transfers
+     SET status = 'pending', attempt_key = gen_random_uuid(), provider_id = NULL,
+         mandate_id = (SELECT mandate_id FROM users WHERE id = $2)
+     WHERE id = $1 AND user_id = $2 AND status = 'failed'`,
+    [transferId, userId],
+  );
+  if (restarted) enqueue(tx, transferFollowUp, { id: transferId });
+  return readTransfer(tx, userId, transferId);
+}

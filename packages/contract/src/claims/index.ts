@@ -1,4 +1,6 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const claimEndpoints = defineEndpoints({});
-export const claimErrors = defineErrors<never>({});
+export * from "./caseFile";
+export * from "./endpoints";
+export * from "./errors";
+export * from "./options";
+export * from "./requests";
+export * from "./schemas";

@@ -1,0 +1,42 @@
+import { readdir, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+import { generateSW } from "workbox-build";
+import { expoExport } from "./expo.mjs";
+
+const [folder = "dist"] = process.argv.slice(2);
+
+const COMPRESSIBLE = /\.(js|css|html|svg|ico|webmanifest)$/;
+const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+
+/** It keeps the app's own files for offline use, and leaves API replies and photos alone. */
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    swDest: join(folder, "sw.js"),
+    globDirectory: folder,
+    globPatterns: ["**/*.{js,css,html,png,svg,ico,ttf,webmanifest}"],
+    globIgnores: ["sw.js"],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    navigateFallback: "index.html",
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+}
+
+async function compress(path) {
+  const content = await readFile(path);
+  for (const [extension, compressor] of Object.entries(COMPRESSORS)) {
+    await writeFile(`${path}.${extension}`, await compressor(content));
+  }
+}
+
+expoExport("-p", "web", "--output-dir", folder);
+await writeServiceWorker();
+const files = await readdir(folder, { recursive: true });
+await Promise.all(
+  files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(join(folder, file))),
+);

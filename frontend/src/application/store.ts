@@ -1,0 +1,44 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { combineSlices, configureStore, type Middleware } from "@reduxjs/toolkit";
+import { persistReducer } from "redux-persist";
+import { preferences } from "../features/preferences/preferences";
+import { baseApi } from "../shared/api/baseApi";
+import { connection } from "../shared/api/connection";
+import { interceptRequests } from "../shared/api/interceptors";
+import { offlineCopy } from "../shared/api/offlineCopy";
+import { savedReplies } from "../shared/api/savedReplies";
+import { session, signedOut } from "../shared/api/session";
+
+const onDevice = (key: string, whitelist?: string[]) => ({
+  key,
+  storage: AsyncStorage,
+  whitelist,
+  timeout: 0,
+});
+
+const reducer = combineSlices(baseApi, connection, {
+  session: persistReducer(onDevice("session", ["userId", "chosenServerUrl"]), session.reducer),
+  preferences: persistReducer(onDevice("preferences"), preferences.reducer),
+  savedReplies: persistReducer(onDevice("savedReplies"), savedReplies.reducer),
+});
+
+const emptyCacheOnSignOut: Middleware = (store) => (next) => (action) => {
+  const result = next(action);
+  if (signedOut.match(action)) store.dispatch(baseApi.util.resetApiState());
+  return result;
+};
+
+export function createStore() {
+  const store = configureStore({
+    reducer,
+    // redux-persist's actions carry functions, and an upload's carry a FormData.
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(
+        emptyCacheOnSignOut,
+        offlineCopy,
+        baseApi.middleware,
+      ),
+  });
+  interceptRequests(store);
+  return store;
+}

@@ -1,0 +1,78 @@
+import type { Middleware, MiddlewareAPI, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import { isAction } from "@reduxjs/toolkit";
+import type { InfiniteData, QueryCacheKey } from "@reduxjs/toolkit/query/react";
+import type { ApiError } from "./apiError";
+import { baseApi } from "./baseApi";
+import { poolForgotten, replySaved, selectSavedReply } from "./savedReplies";
+import { tags } from "./tags";
+
+type State = Parameters<typeof selectSavedReply>[0] & { api: ReturnType<typeof baseApi.reducer> };
+type Dispatch = ThunkDispatch<State, unknown, UnknownAction>;
+type Store = MiddlewareAPI<Dispatch, State>;
+
+interface Read {
+  endpointName: string;
+  originalArgs: unknown;
+  queryCacheKey: string;
+}
+
+interface ReadAction {
+  payload?: ApiError;
+  meta: { arg: Read; requestStatus: "pending" | "fulfilled" | "rejected" };
+}
+
+const isReadAction = (action: unknown): action is ReadAction =>
+  isAction(action) && action.type.startsWith(`${baseApi.reducerPath}/executeQuery/`);
+
+// Features inject their endpoints later, so the base API's type knows none of their names.
+const setData = (read: Read, value: unknown) =>
+  baseApi.util.patchQueryData(read.endpointName as never, read.originalArgs as never, [
+    { op: "replace", path: [], value },
+  ]);
+
+const isPaged = (data: unknown): data is InfiniteData<unknown, unknown> =>
+  typeof data === "object" && data !== null && "pageParams" in data;
+
+const firstPageOnly = (data: unknown) =>
+  isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
+function showSaved(store: Store, read: Read) {
+  const state = store.getState();
+  const saved = selectSavedReply(state, read.queryCacheKey);
+  if (saved && state.api.queries[read.queryCacheKey]?.data === undefined) {
+    store.dispatch(setData(read, JSON.parse(saved.json)));
+  }
+}
+
+function save(store: Store, { queryCacheKey: key }: Read) {
+  const { queries, provided } = store.getState().api;
+  const data = queries[key]?.data;
+  const [tag] = provided.keys[key as QueryCacheKey] ?? [];
+  // A reply that arrives after sign-out finds no cache entry, and so is not saved either.
+  if (!tag || data === undefined) return;
+  store.dispatch(
+    replySaved({ key, poolId: tag.id?.toString(), json: JSON.stringify(firstPageOnly(data)) }),
+  );
+}
+
+function wipePool(store: Store, denied: Read) {
+  const poolId = selectSavedReply(store.getState(), denied.queryCacheKey)?.poolId;
+  if (!poolId) return;
+  const poolTags = [tags.pool(poolId), tags.posts(poolId)];
+  for (const read of [denied, ...baseApi.util.selectInvalidatedBy(store.getState(), poolTags)]) {
+    store.dispatch(setData(read, undefined));
+  }
+  store.dispatch(poolForgotten(poolId));
+  store.dispatch(baseApi.util.invalidateTags([...poolTags, tags.mine]));
+}
+
+/** Shows a read's saved reply until the fresh one comes, then saves that. A 403 wipes the pool. */
+export const offlineCopy: Middleware<object, State, Dispatch> = (store) => (next) => (action) => {
+  const result = next(action);
+  if (!isReadAction(action)) return result;
+  const { arg: read, requestStatus } = action.meta;
+  if (requestStatus === "pending") showSaved(store, read);
+  else if (requestStatus === "fulfilled") save(store, read);
+  else if (action.payload?.status === 403) wipePool(store, read);
+  return result;
+};

@@ -1,0 +1,39 @@
+import { formatMoney } from "@rainpot/rules/money";
+
+type When = Date | string;
+
+const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
+const DAY = { day: "numeric", month: "long", year: "numeric" } as const;
+const MOMENT = { ...DAY, month: "short", hour: "numeric", minute: "2-digit" } as const;
+
+function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+  const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
+  return (when: When, zone?: string) => {
+    // A calendar date is the same day for every viewer.
+    const timeZone = typeof when === "string" && CALENDAR_DATE.test(when) ? "UTC" : zone;
+    const formatter =
+      byZone.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    byZone.set(timeZone, formatter);
+    return formatter.format(new Date(when));
+  };
+}
+
+/** How one locale writes money, numbers and time. An instant is shown in the device's zone by default. */
+export function createFormats(locale: string) {
+  const number = new Intl.NumberFormat(locale);
+  const percent = new Intl.NumberFormat(locale, { style: "percent", maximumFractionDigits: 2 });
+  const month = dateFormat(locale, { month: "short" });
+  const dayOfMonth = dateFormat(locale, { day: "numeric" });
+  return {
+    locale,
+    money: (minorUnits: number, currency: string) => formatMoney(minorUnits, currency, locale),
+    number: (value: number) => number.format(value),
+    percent: (rate: number) => percent.format(rate),
+    day: dateFormat(locale, DAY),
+    moment: dateFormat(locale, MOMENT),
+    monthAndDay: (when: When, zone?: string) => ({
+      month: month(when, zone),
+      day: dayOfMonth(when, zone),
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+import type { activity as en } from "../en/activity";
+
+export const activity: typeof en = {};

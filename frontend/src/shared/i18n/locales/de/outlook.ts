@@ -1,0 +1,3 @@
+import type { outlook as en } from "../en/outlook";
+
+export const outlook: typeof en = {};

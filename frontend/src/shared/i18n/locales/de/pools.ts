@@ -1,0 +1,3 @@
+import type { pools as en } from "../en/pools";
+
+export const pools: typeof en = {};

@@ -1,0 +1,3 @@
+export { auth } from "./auth";
+export { shell } from "./shell";
+export { ui } from "./ui";

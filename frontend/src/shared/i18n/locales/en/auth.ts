@@ -1,0 +1,72 @@
+export const auth = {
+  tagline: "A shared pot for rainy days. Cover phones, bikes and instruments with your club.",
+  fields: {
+    email: "E-mail",
+    password: "Password",
+    newPassword: "New password",
+    passwordHint: "At least {{min}} characters.",
+    name: "Your name",
+    nameHint: "The other members of your pools see it.",
+    code: "Code",
+  },
+  signIn: {
+    title: "Sign in",
+    forgot: "Forgot your password?",
+    toSignUp: "Create an account",
+    expired: "You have been signed out. Sign in again to carry on.",
+    deleted: "Your account and your personal data have been deleted.",
+  },
+  signUp: { title: "Sign up", toSignIn: "I already have an account" },
+  reset: {
+    title: "Reset password",
+    ask: "Enter the address of your account, and we will mail you a code.",
+    send: "Send code",
+    sent: "If {{email}} has an account, a code is on its way there. Enter it with your new password.",
+    fromLink: "Choose a new password for {{email}}.",
+    save: "Save and sign in",
+    again: "Ask for a new code",
+  },
+  server: {
+    title: "Server address",
+    current: "Server: {{host}}",
+    explanation:
+      "Your club’s pools live on its Rainpot server. Enter its address, or paste an invite link.",
+    field: "Address",
+    hint: "Such as pools.example.org",
+    save: "Use this server",
+    notAnAddress: "Enter an address such as pools.example.org.",
+    notFound: "No Rainpot server answers at this address.",
+  },
+  invitation: {
+    title: "Your invitation",
+    invitedTo: "You are invited to join",
+    payTitle: "What you pay",
+    pay: "One premium for {{months}} months: {{premium, money}} for an item worth {{cap, money}}, and less for a cheaper one.",
+    getTitle: "What you get",
+    get: "If your item is lost, stolen or damaged and a jury of members agrees, the pool pays 90% of the loss. What is left at the end comes back to you all.",
+    riskTitle: "What you risk",
+    risk: "Your premium, and never more. This is not insurance: if the fund runs out, a claim is paid only in part or not at all.",
+    signUp: "Sign up to join",
+    noCharge: "Nothing is charged until you add an item and confirm.",
+  },
+  how: {
+    title: "How it works",
+    intro: "A club covers its members’ small belongings out of one shared fund.",
+    gather: {
+      title: "Gather your club",
+      text: "One of you creates a pool and invites the others. Rainpot works out the premium and how many members the pool needs.",
+    },
+    pay: {
+      title: "Add an item and pay once",
+      text: "Cover starts when enough members have paid. If that takes more than 30 days, everyone gets their premium back in full.",
+    },
+    claim: {
+      title: "Members decide each claim",
+      text: "After a loss, theft or damage, five members drawn at random vote in secret. An approved claim is paid 90% of the loss.",
+    },
+    refund: {
+      title: "What is left comes back",
+      text: "After the period ends, the rest of the fund is shared out in proportion to what each of you paid.",
+    },
+  },
+};

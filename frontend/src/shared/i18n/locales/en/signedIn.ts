@@ -1,0 +1,11 @@
+export { activity } from "./activity";
+export { books } from "./books";
+export { claims } from "./claims";
+export { discussion } from "./discussion";
+export { items } from "./items";
+export { mandate } from "./mandate";
+export { members } from "./members";
+export { outlook } from "./outlook";
+export { photos } from "./photos";
+export { pools } from "./pools";
+export { profile } from "./profile";

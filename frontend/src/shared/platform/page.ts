@@ -1,0 +1,7 @@
+/** What only a web page needs. A phone has no document and no other tabs. */
+
+export function describePage(_page: { language: string; scheme: "light" | "dark" }) {}
+
+export function announceUserToOtherTabs(_userId: string | null) {}
+
+export function reloadPage() {}

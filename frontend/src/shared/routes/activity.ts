@@ -1,0 +1,3 @@
+export type ActivityRoutes = {
+  Activity: undefined;
+};

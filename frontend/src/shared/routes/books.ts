@@ -1,0 +1,4 @@
+export type BookRoutes = {
+  Books: { poolId: string };
+  MyMoney: undefined;
+};

@@ -1,0 +1,6 @@
+export type ItemRoutes = {
+  MyItems: { poolId: string };
+  AddItem: { poolId: string };
+  EditItem: { poolId: string; itemId: string };
+  Pay: { poolId: string };
+};

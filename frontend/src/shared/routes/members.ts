@@ -1,0 +1,6 @@
+export type MemberRoutes = {
+  Invite: { poolId: string };
+  Roster: { poolId: string };
+  PoolSettings: { poolId: string };
+  Renewal: { poolId: string };
+};

@@ -1,0 +1,6 @@
+export type PoolRoutes = {
+  MyPools: undefined;
+  CreatePool: undefined;
+  JoinPool: { code?: string } | undefined;
+  CloseSummary: { poolId: string };
+};

@@ -107,7 +107,8 @@ CREATE TABLE invites (
   revoked_at timestamptz,
   -- A personal invite is mailed to one address, which is kept only while the invite can be used.
   personal boolean NOT NULL CHECK (NOT personal OR uses = 1),
-  email text CHECK (email IS NULL OR (personal AND uses_left = 1 AND revoked_at IS NULL))
+  email text CHECK (email IS NULL OR (personal AND uses_left = 1 AND revoked_at IS NULL)),
+  reminded boolean NOT NULL DEFAULT false
 );
 
 CREATE INDEX invites_pool ON invites (pool_id, personal, issue_order);

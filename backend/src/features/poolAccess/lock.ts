@@ -1,7 +1,7 @@
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { isDue } from "./due";
-import { POOL_COLUMNS, type PoolRow } from "./poolRow";
+import { POOL_COLUMNS, requireOrganizer, type PoolRow } from "./poolRow";
 
 const LOCK_POOL = `SELECT ${POOL_COLUMNS} FROM pools p WHERE p.id = $1 FOR NO KEY UPDATE`;
 
@@ -30,6 +30,6 @@ export const lockPoolAsMember = (tx: Transaction, poolId: string, userId: string
 
 export async function lockPoolAsOrganizer(tx: Transaction, poolId: string, userId: string) {
   const pool = await lockPoolAsMember(tx, poolId, userId);
-  if (pool.organizerId !== userId) throw new Refusal("organizer_only");
+  requireOrganizer(pool, userId);
   return pool;
 }

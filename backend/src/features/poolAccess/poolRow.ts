@@ -1,5 +1,6 @@
 import type { Category, PeriodMonths, PoolStatus, PoolStepName } from "@rainpot/rules";
 import type { Queryable } from "../../shared/database/queries";
+import { Refusal } from "../../shared/refusal";
 
 /** A pool without its long texts. */
 export interface PoolRow {
@@ -42,3 +43,7 @@ export const POOL_COLUMNS = `
 /** The pool as it is now, for a transaction that already holds its lock. */
 export const loadPool = (db: Queryable, poolId: string) =>
   db.one<PoolRow>(`SELECT ${POOL_COLUMNS} FROM pools p WHERE p.id = $1`, [poolId]);
+
+export function requireOrganizer(pool: Pick<PoolRow, "organizerId">, userId: string) {
+  if (pool.organizerId !== userId) throw new Refusal("organizer_only");
+}

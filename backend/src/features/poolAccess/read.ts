@@ -4,7 +4,7 @@ import { Refusal } from "../../shared/refusal";
 import { inTransaction } from "../../shared/transaction";
 import { isDue } from "./due";
 import { lockPool } from "./lock";
-import { POOL_COLUMNS, type PoolRow } from "./poolRow";
+import { POOL_COLUMNS, requireOrganizer, type PoolRow } from "./poolRow";
 
 /** A read selects these beside its own columns, so that checking deadlines costs no query. */
 export interface PoolStamp {
@@ -45,6 +45,6 @@ export const readPoolAsMember = (context: Context, poolId: string, userId: strin
 
 export async function readPoolAsOrganizer(context: Context, poolId: string, userId: string) {
   const pool = await readPoolAsMember(context, poolId, userId);
-  if (pool.organizerId !== userId) throw new Refusal("organizer_only");
+  requireOrganizer(pool, userId);
   return pool;
 }

@@ -51,24 +51,19 @@ export async function getMembership(db: Queryable, poolId: string, userId: strin
   return found;
 }
 
-/** Admits people in the order given, and tells who got in: a deleted account does not. */
+/** Admits people to a locked pool, in the order given. */
 export async function addMembers(
   tx: Transaction,
   poolId: string,
   userIds: string[],
-  inviteId: string | null = null,
+  inviteId?: string,
 ) {
-  // The share lock waits for an account deletion that is under way.
-  const added = await tx.rows<{ userId: string }>(
+  await tx.run(
     `INSERT INTO memberships (pool_id, user_id, joined_at, invite_id)
-     SELECT $1, u.id, $3, $4
-     FROM unnest($2::uuid[]) WITH ORDINALITY AS joiner (id, place) JOIN users u USING (id)
-     WHERE u.deleted_at IS NULL ORDER BY place FOR KEY SHARE OF u
-     RETURNING user_id`,
+     SELECT $1, unnest($2::uuid[]), $3, $4`,
     [poolId, userIds, tx.now, inviteId],
   );
-  for (const { userId } of added) publish(tx, { type: "member.joined", poolId, userId });
-  return added.map((member) => member.userId);
+  for (const userId of userIds) publish(tx, { type: "member.joined", poolId, userId });
 }
 
 /** Takes people out of a locked pool and refunds whatever they paid. */

@@ -3,7 +3,18 @@ import { z } from "zod";
 import { defineEndpoints, pageOf, pageQuery } from "../core";
 import { searchQuery } from "../members/schemas";
 import { membership } from "../pools/schemas";
-import { invitation, invite, invitee, newInvite, rosterAddresses, rosterPreview } from "./schemas";
+import {
+  invitation,
+  invite,
+  invitee,
+  invitePreview,
+  newInvite,
+  rosterAddresses,
+  rosterPreview,
+} from "./schemas";
+
+// JSON takes two bytes for each line break, tab and quote.
+const MAX_ROSTER_JSON_BYTES = 2 * MAX_ROSTER_BYTES;
 
 export const inviteEndpoints = defineEndpoints({
   createInvite: {
@@ -36,6 +47,13 @@ export const inviteEndpoints = defineEndpoints({
     access: "user",
     reply: invitation,
   },
+  previewInvite: {
+    method: "GET",
+    path: "/invites/:code/preview",
+    summary: "What an invite offers, for someone who has not signed up yet",
+    access: "public",
+    reply: invitePreview,
+  },
   joinPool: {
     method: "POST",
     path: "/invites/:code/join",
@@ -50,6 +68,7 @@ export const inviteEndpoints = defineEndpoints({
     summary: "Find the addresses in pasted text. Nothing is sent",
     access: "organizer",
     body: z.object({ text: z.string() }),
+    maxBodyBytes: MAX_ROSTER_JSON_BYTES,
     reply: rosterPreview,
   },
   previewRosterFile: {
@@ -66,6 +85,7 @@ export const inviteEndpoints = defineEndpoints({
     summary: "Mail a single-use invite to each address that is neither in nor invited yet",
     access: "organizer",
     body: rosterAddresses,
+    maxBodyBytes: MAX_ROSTER_JSON_BYTES,
     reply: z.object({ invited: z.int() }),
     status: 201,
   },

@@ -51,6 +51,11 @@ export const inviteErrors = defineErrors({
     en: "This list has more than {{max, number}} addresses. Split it into smaller ones.",
     de: "Diese Liste hat mehr als {{max, number}} Adressen. Teile sie in kleinere auf.",
   },
+  roster_too_many_rows: {
+    kind: "invalid",
+    en: "This list has more than {{max, number}} rows. Delete those that hold no address.",
+    de: "Diese Liste hat mehr als {{max, number}} Zeilen. Lösche die Zeilen ohne Adresse.",
+  },
   roster_needs_verified_email: {
     kind: "conflict",
     en: "Confirm your own e-mail address before you send invites by mail.",

@@ -1,4 +1,4 @@
-import { MAX_INVITE_USES, MAX_ROSTER_ADDRESSES } from "@rainpot/rules/invites";
+import { INVITE_STATES, MAX_INVITE_USES, MAX_ROSTER_ADDRESSES } from "@rainpot/rules/invites";
 import { FORMING_DAYS } from "@rainpot/rules/lifecycle";
 import { z } from "zod";
 import { emailAddress, id, money, timestamp } from "../core";
@@ -16,7 +16,7 @@ export const invite = z.object({
   expiresAt: timestamp,
   uses: z.int(),
   usesLeft: z.int(),
-  state: z.enum(["open", "revoked", "expired", "used_up", "joins_closed"]),
+  state: z.enum(INVITE_STATES),
 });
 export type Invite = z.input<typeof invite>;
 
@@ -42,6 +42,16 @@ export const invitation = poolOffer.extend({
   outlook,
 });
 export type Invitation = z.input<typeof invitation>;
+
+/** What a visitor who has not signed in yet learns from an invite. It names nobody. */
+export const invitePreview = invitation.pick({
+  name: true,
+  category: true,
+  coverCap: true,
+  currency: true,
+  periodMonths: true,
+  premiumAtCap: true,
+});
 
 /** Someone who was mailed an invite and has not joined yet. */
 export const invitee = z.object({ inviteId: id, email: z.string(), invitedAt: timestamp });

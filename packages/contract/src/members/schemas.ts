@@ -16,7 +16,7 @@ export const member = z.object({
     .object({
       stage: memberStage,
       emailVerified: z.boolean(),
-      declaredTotal: money,
+      declaredTotal: money.describe("Once a member has paid, only their paid items count."),
       premiumPaid: money.describe("What removing the member would refund."),
       invite: z
         .object({ code: z.string(), personal: z.boolean(), createdByName: z.string().nullable() })

@@ -4,7 +4,7 @@ export const INVITE_CODE_LENGTH = 8;
 const ALPHABET = "34679ACDEFGHJKMNPQRTWXY";
 
 const CODE = new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`);
-const CODE_IN_LINK = /(?:\/|%2F)join(?:\/|%2F)([a-z0-9-]+)/i;
+const CODE_IN_LINK = /(?:\/|%2F)join(?:\/|%2F)([a-z0-9]{4}-?[a-z0-9]{4})\b/i;
 const DECORATION = /[\s\p{P}\p{Cf}]/gu;
 
 /** `randomBelow(n)` gives a whole number from 0 to n − 1. */

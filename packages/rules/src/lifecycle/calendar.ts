@@ -1,4 +1,4 @@
-import { daysBefore, filingDeadline, paymentDeadline } from "./periods";
+import { daysAfter, daysBefore, filingDeadline, paymentDeadline } from "./periods";
 import type { PoolStatus } from "./status";
 
 export const FORMING_REMINDER_DAYS = 7;
@@ -55,3 +55,18 @@ export const nextPoolStep = (pool: PoolCalendar): PoolStep | undefined =>
   stepsOf(pool)
     .flatMap(([name, dueAt]) => (dueAt && !pool.stepsDone.includes(name) ? [{ name, dueAt }] : []))
     .sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime())[0];
+
+/** When someone who has not paid has to, or null once it is too late. */
+export function payBy(pool: PoolCalendar, now: Date) {
+  if (pool.status === "cancelled") return null;
+  const deadlines = pool.startAt
+    ? [paymentDeadline(pool.startAt)]
+    : [pool.earliestStartAt, pool.formingDeadline];
+  return deadlines.find((deadline) => deadline && deadline > now) ?? null;
+}
+
+/** When the organizer may next remind those who have not paid, or null if they may now. */
+export function nextReminderAt(lastRemindedAt: Date | null, now: Date) {
+  const allowedFrom = lastRemindedAt && daysAfter(lastRemindedAt, 1);
+  return allowedFrom && allowedFrom > now ? allowedFrom : null;
+}

@@ -13,7 +13,7 @@ export interface PoolSituation {
   isOrganizer: boolean;
   othersHavePaid: boolean;
   hasClaims: boolean;
-  organizerHasOpenClaim: boolean;
+  hasOwnUndecidedClaim: boolean;
   renewed: boolean;
 }
 
@@ -60,7 +60,7 @@ const CONDITIONS = {
     // Otherwise someone could collect a payout and then end everyone else's cover.
     ["claim_filed", (pool) => !pool.hasClaims],
   ],
-  handOver: [organizer, live, ["claim_undecided", (pool) => !pool.organizerHasOpenClaim]],
+  handOver: [organizer, live, ["claim_undecided", (pool) => !pool.hasOwnUndecidedClaim]],
   leave: [live, forming, ["organizer_cannot_leave", (pool) => !pool.isOrganizer]],
   renew: [
     organizer,

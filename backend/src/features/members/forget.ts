@@ -1,0 +1,15 @@
+import type { Transaction } from "../../shared/context";
+import { endMemberships } from "../pools/membership";
+
+/**
+ * Takes the person out of live pools, in which they have paid nothing or could not have gone.
+ * Memberships of finished pools stay, so that those pools' totals do not change.
+ */
+export async function forgetMemberships(tx: Transaction, userId: string) {
+  const livePools = await tx.rows<{ id: string }>(
+    `SELECT p.id FROM memberships m JOIN pools p ON p.id = m.pool_id
+     WHERE m.user_id = $1 AND p.finished_at IS NULL`,
+    [userId],
+  );
+  for (const pool of livePools) await endMemberships(tx, pool.id, [userId], "left");
+}

@@ -1,0 +1,26 @@
+// These packages ship code that Node cannot load as it is.
+const UNCOMPILED = [
+  "@?react-native",
+  "@react-navigation",
+  "@?expo",
+  "@sentry",
+  "@shopify",
+  "@reduxjs",
+  "@mdi",
+  "color",
+  "gifted-charts-core",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/nativeModules.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
+  })),
+};

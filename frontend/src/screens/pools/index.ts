@@ -1,0 +1,6 @@
+import type { PoolRoutes } from "../../shared/routes/pools";
+import type { PoolTabList, ScreenList } from "../../shared/routes/navigation";
+
+export const poolScreens: ScreenList<PoolRoutes> = {};
+
+export const overviewTab: PoolTabList = {};

@@ -1,0 +1,16 @@
+import { flattenObject, mapValues } from "es-toolkit";
+import { expect, test } from "vitest";
+import * as deSignedIn from "./de/signedIn";
+import * as deSignedOut from "./de/signedOut";
+import * as enSignedIn from "./en/signedIn";
+import * as enSignedOut from "./en/signedOut";
+
+// A singular may spell out its count.
+const valuesNamedIn = (text) =>
+  mapValues(flattenObject(text), (sentence) => new Set(sentence.match(/{{(?!count).+?}}/g)));
+
+test("each German sentence shows the same values as its English one", () => {
+  expect(valuesNamedIn({ ...deSignedOut, ...deSignedIn })).toEqual(
+    valuesNamedIn({ ...enSignedOut, ...enSignedIn }),
+  );
+});

@@ -1,3 +1,7 @@
-import type { Route } from "../../shared/http/route";
+import { api } from "@rainpot/contract";
+import { respond } from "../../shared/http/route";
+import { getOutlook } from "./queries";
 
-export const outlookRoutes: Route[] = [];
+export const outlookRoutes = [
+  respond(api.getOutlook, (context, { params, userId }) => getOutlook(context, params.id, userId)),
+];

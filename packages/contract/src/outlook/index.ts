@@ -1,3 +1,2 @@
-import { defineEndpoints } from "../core";
-
-export const outlookEndpoints = defineEndpoints({});
+export * from "./endpoints";
+export * from "./schemas";

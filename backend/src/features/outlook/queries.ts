@@ -1,0 +1,42 @@
+import type { Outlook } from "@rainpot/contract";
+import { fromPpm, projectRefund, type PeriodMonths } from "@rainpot/rules";
+import type { Context } from "../../shared/context";
+import { readAsMember } from "../poolAccess/read";
+import { projectionsOf, REVISION, type PoolRevision } from "./projections";
+
+interface OutlookRow extends PoolRevision {
+  currency: string;
+  periodMonths: PeriodMonths;
+  lossRatePpm: number;
+  premiumPaid: number;
+}
+
+const COLUMNS = `
+  p.id AS pool_id, p.next_due_at, p.start_at, p.currency, p.period_months, p.loss_rate_ppm,
+  ${REVISION}`;
+
+const FOR_MEMBER = `
+  SELECT ${COLUMNS}, m.premium_paid
+  FROM pools p JOIN memberships m ON m.pool_id = p.id
+  WHERE p.id = $1 AND m.user_id = $2`;
+
+const FOR_JOINER = `SELECT ${COLUMNS}, 0 AS premium_paid FROM pools p WHERE p.id = $1`;
+
+async function toOutlook(context: Context, row: OutlookRow): Promise<Outlook> {
+  const { standing, atStart } = await projectionsOf(context, row);
+  return {
+    ...standing,
+    currency: row.currency,
+    periodMonths: row.periodMonths,
+    lossRate: fromPpm(row.lossRatePpm),
+    refund: projectRefund(standing, row.premiumPaid),
+    atStart: atStart && { ...atStart, refund: projectRefund(atStart, row.premiumPaid) },
+  };
+}
+
+export const getOutlook = async (context: Context, poolId: string, userId: string) =>
+  toOutlook(context, await readAsMember<OutlookRow>(context, FOR_MEMBER, [poolId, userId]));
+
+/** For someone whose invite has been checked. */
+export const outlookForJoiner = async (context: Context, poolId: string) =>
+  toOutlook(context, await context.db.one<OutlookRow>(FOR_JOINER, [poolId]));

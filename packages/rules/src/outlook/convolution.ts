@@ -1,0 +1,60 @@
+import { condense } from "./condense";
+import { DistributionBuilder, type Distribution } from "./distribution";
+
+/** Something that costs `amount` with probability `chance`, and otherwise nothing. */
+export interface Risk {
+  amount: number;
+  chance: number;
+}
+
+const NO_LOSS: Distribution = { totals: Float64Array.of(0), chances: Float64Array.of(1) };
+
+// Far out in the tails, totals are many and change no figure.
+const NEGLIGIBLE_CHANCE = 1e-12;
+
+const FEWEST_TOTALS = 600;
+const MOST_TOTALS = 4_000;
+// A pool of up to this many risks is quick to work out at full resolution throughout.
+const SMALL_POOL = 100;
+
+/** The distribution of what independent risks cost together. */
+export function convolve(risks: readonly Risk[]) {
+  let distribution = NO_LOSS;
+  // Equal amounts side by side share their totals, which keeps the list short for longer.
+  for (const step of convolveStepwise([...risks].sort((a, b) => a.amount - b.amount))) {
+    distribution = step;
+  }
+  return distribution;
+}
+
+/** The distribution for none of the risks, for the first, for the first two, and so on. */
+export function* convolveStepwise(risks: readonly Risk[]) {
+  let distribution = NO_LOSS;
+  yield distribution;
+  for (const [added, risk] of risks.entries()) {
+    distribution = condense(addRisk(distribution, risk), resolution(added, risks.length));
+    yield distribution;
+  }
+}
+
+/** How many totals to keep. Later risks smooth out early coarseness, so it grows to the end. */
+function resolution(added: number, count: number) {
+  if (count <= SMALL_POOL) return MOST_TOTALS;
+  return Math.min(MOST_TOTALS, FEWEST_TOTALS / Math.sqrt(1 - added / count));
+}
+
+/** Each total either stays or grows by the risk's amount: a merge of two sorted lists. */
+function addRisk({ totals, chances }: Distribution, risk: Risk) {
+  const merged = new DistributionBuilder(2 * totals.length);
+  let spared = 0;
+  let struck = 0;
+  while (struck < totals.length) {
+    const ifSpared = spared < totals.length ? (totals[spared] ?? 0) : Infinity;
+    const ifStruck = (totals[struck] ?? 0) + risk.amount;
+    let chance = 0;
+    if (ifSpared <= ifStruck) chance += (chances[spared++] ?? 0) * (1 - risk.chance);
+    if (ifStruck <= ifSpared) chance += (chances[struck++] ?? 0) * risk.chance;
+    if (chance > NEGLIGIBLE_CHANCE) merged.add(Math.min(ifSpared, ifStruck), chance);
+  }
+  return merged.build();
+}

@@ -1,0 +1,54 @@
+import { chanceOfAtMost, expectedValue, quantile, type Distribution } from "./distribution";
+
+const BANDS_WITHIN_FUND = 4;
+
+export const roundChance = (chance: number) => Math.round(chance * 10_000) / 10_000;
+
+export interface Funding {
+  fundBalance: number;
+  /** What claims already filed will still take, if the undecided ones are approved. */
+  committed: number;
+  premiums: number;
+}
+
+export type PoolProjection = ReturnType<typeof project>;
+
+/** How a fund fares against the losses that may still come. */
+export function project(losses: Distribution, { fundBalance, committed, premiums }: Funding) {
+  const free = fundBalance - committed;
+  const surplusAfter = (loss: number) => Math.max(0, free - loss);
+  return {
+    fullPayoutChance: roundChance(chanceOfAtMost(losses, free)),
+    expectedSurplus: Math.round(expectedValue(losses, surplusAfter)),
+    surplus: {
+      low: surplusAfter(quantile(losses, 0.9)),
+      likely: surplusAfter(quantile(losses, 0.5)),
+      high: surplusAfter(quantile(losses, 0.1)),
+    },
+    premiums,
+  };
+}
+
+/** A member's share of the projected surplus, or null if they have paid nothing. */
+export function projectRefund({ surplus, premiums }: PoolProjection, premiumPaid: number) {
+  if (premiumPaid === 0) return null;
+  const shareOf = (amount: number) => Math.round((amount * premiumPaid) / premiums);
+  return {
+    low: shareOf(surplus.low),
+    likely: shareOf(surplus.likely),
+    high: shareOf(surplus.high),
+  };
+}
+
+/** The chance that coming payouts end in each quarter of the fund, and last, beyond it. */
+export function payoutBands(losses: Distribution, { fundBalance, committed }: Funding) {
+  const bands: { upTo: number | null; chance: number }[] = [];
+  let chanceBelow = 0;
+  for (let band = 1; band <= BANDS_WITHIN_FUND; band++) {
+    const upTo = Math.floor((fundBalance * band) / BANDS_WITHIN_FUND);
+    const chanceUpTo = roundChance(chanceOfAtMost(losses, upTo - committed));
+    bands.push({ upTo, chance: roundChance(chanceUpTo - chanceBelow) });
+    chanceBelow = chanceUpTo;
+  }
+  return [...bands, { upTo: null, chance: roundChance(1 - chanceBelow) }];
+}

@@ -19,16 +19,17 @@ export async function cancelByHand(tx: Transaction, poolId: string, userId: stri
   return getChangedPool(tx, poolId, userId);
 }
 
-/** The renewal that waits for this pool may come after others that were cancelled. */
+/** A cancelled renewal passes its wait on to its own renewal, so the whole line is moved. */
 async function bringRenewalForward(tx: Transaction, poolId: string, endAt: Date) {
-  const renewal = await tx.first<PoolRow>(
+  const renewals = await tx.rows<PoolRow>(
     `WITH RECURSIVE renewals AS (
        SELECT id FROM pools WHERE renewal_of = $1
        UNION ALL SELECT later.id FROM pools later JOIN renewals ON later.renewal_of = renewals.id)
      UPDATE pools p SET earliest_start_at = $2
-     WHERE p.id IN (TABLE renewals) AND p.status = 'forming' RETURNING ${POOL_COLUMNS}`,
+     WHERE p.id IN (TABLE renewals) RETURNING ${POOL_COLUMNS}`,
     [poolId, endAt],
   );
+  const renewal = renewals.find(({ status }) => status === "forming");
   if (!renewal) return;
   await scheduleNextStep(tx, renewal);
   publish(tx, { type: "pool.changed", poolId: renewal.id });

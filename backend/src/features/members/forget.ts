@@ -2,7 +2,7 @@ import type { Transaction } from "../../shared/context";
 import { endMemberships } from "../pools/membership";
 
 /**
- * Takes the person out of live pools, in which they have paid nothing or could not have gone.
+ * Takes the person out of live pools. They have paid into none, or the deletion would be blocked.
  * Memberships of finished pools stay, so that those pools' totals do not change.
  */
 export async function forgetMemberships(tx: Transaction, userId: string) {

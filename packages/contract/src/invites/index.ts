@@ -1,4 +1,3 @@
-import { defineEndpoints, defineErrors } from "../core";
-
-export const inviteEndpoints = defineEndpoints({});
-export const inviteErrors = defineErrors<never>({});
+export * from "./endpoints";
+export * from "./errors";
+export * from "./schemas";

@@ -61,7 +61,7 @@ export function recordActivity<Type extends ActivityType>(tx: Transaction, news:
   const entry = {
     ...details,
     params,
-    path: eventTable[type].path({ ...params, poolId }),
+    path: eventTable[type].path(Object.assign({ poolId }, params)),
     policy: eventTable[type].mail?.policy,
     createdAt: tx.now,
   };

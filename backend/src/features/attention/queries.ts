@@ -70,6 +70,6 @@ export async function getAttention(context: Context, userId: string) {
   return {
     unreadCount: rows[0]?.unreadCount ?? 0,
     votesWaiting: tasks.filter(({ kind }) => kind === "vote").length,
-    tasks,
+    tasks: tasks.map(({ unreadCount, nextDueAt, ...shown }) => shown),
   };
 }

@@ -28,8 +28,10 @@ export async function listPosts(context: Context, poolId: string, userId: string
   const [pool] = rows;
   if (!pool) throw new Refusal("access_denied");
   const posts = rows.filter((row) => row.id !== null);
+  const { items, nextCursor } = toPage(posts, ({ position }) => position);
   return {
-    ...toPage(posts, ({ position }) => position),
+    items: items.map(({ nextDueAt, organizerId, position, ...shown }) => shown),
+    nextCursor,
     can: { moderate: pool.organizerId === userId },
   };
 }

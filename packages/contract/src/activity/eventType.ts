@@ -1,6 +1,6 @@
 import type { Message } from "../core";
 
-export type EventParams = Record<string, string | number | Date>;
+type EventParams = Record<string, string | number | Date>;
 
 export interface EventMail {
   /** "always" is for a person's own money or duty; "optional" mail can be switched off. */

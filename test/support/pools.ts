@@ -2,6 +2,7 @@ import { minMembersFor, toPpm } from "@rainpot/rules";
 import { uploadPhoto } from "./photos";
 
 const NAMES = ["Olga", "Ana", "Ben", "Cem", "Dara", "Eli", "Finn", "Gus", "Hana", "Ivo"];
+const SPARE_INVITE_USES = 100;
 
 /** The roundest loss rate that gives this minimum: over 12 months, 0.8 for 5 and 0.7 for 6. */
 const lossRateFor = (size, periodMonths) =>
@@ -50,7 +51,7 @@ export async function formingPool(server, options = {}) {
   );
   const [organizer, ...others] = members;
   const { id } = await organizer.createPool(details);
-  const invite = await organizer.createInvite({ id });
+  const invite = await organizer.createInvite({ id, uses: joined + SPARE_INVITE_USES });
   for (const person of others) await person.joinPool({ code: invite.code });
   for (const person of members.slice(0, paid)) {
     await payForItem(person, { id }, declaredValue && { declaredValue });

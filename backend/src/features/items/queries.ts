@@ -4,11 +4,11 @@ import type { Context, Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import type { Settings } from "../../shared/settings";
 import { photoUrl } from "../photos/links";
-import { readAsMember, readPoolAsMember } from "../poolAccess/read";
+import { readAsMember, readPoolAsMember, type PoolStamp } from "../poolAccess/read";
 
 export type OwnItem = z.output<typeof item>;
 
-interface ItemRow extends Omit<OwnItem, "photoUrls" | "can"> {
+interface ItemRow extends Omit<OwnItem, "photoUrls" | "can">, PoolStamp {
   photoIds: string[];
   poolIsForming: boolean;
 }
@@ -27,7 +27,10 @@ const OWN_ITEMS = `
 
 const OWN_ITEM = `${OWN_ITEMS} AND i.id = $2`;
 
-const toItem = (settings: Settings, { photoIds, poolIsForming, ...row }: ItemRow): OwnItem => ({
+const toItem = (
+  settings: Settings,
+  { photoIds, poolIsForming, nextDueAt, ...row }: ItemRow,
+): OwnItem => ({
   ...row,
   photoUrls: photoIds.map((photoId) => photoUrl(settings, photoId)),
   can: { edit: poolIsForming, delete: poolIsForming || !row.paidAt },

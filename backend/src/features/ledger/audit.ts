@@ -28,7 +28,8 @@ const WRONG_TOTALS = `
     ('payouts on claims', ${sumOf("payout", "claims")}, ${booked("kind = 'payout'")}),
     ('money owed', ${sumOf("amount", "transfers", "status <> 'paid'")}, ${balanceOf("in_flight")}),
     ('premiums paid', ${sumOf("premium_paid", "memberships")},
-      ${booked("kind = 'premium'")} - ${booked("kind = 'refund'")}),
+      CASE WHEN p.status <> 'cancelled'
+        THEN ${booked("kind = 'premium'")} - ${booked("kind = 'refund'")} END),
     ('reserve', p.reserved,
       ${sumOf("amount_requested", "claims", "status IN ('in_review', 'escalated')")}),
     ('paid members', p.paid_members,

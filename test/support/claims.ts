@@ -1,4 +1,5 @@
 import { uploadPhoto } from "./photos";
+import { payForItem } from "./pools";
 
 /** Files a claim for 200.00, or what cover is left, on the claimant's first item. */
 export async function fileClaim(claimant, pool, details = {}) {
@@ -45,4 +46,11 @@ export async function newsAbout(claim, person) {
     .filter(({ path }) => path === `claims/${claim.id}`)
     .map(({ type }) => type)
     .reverse();
+}
+
+/** A failed payment keeps a member out of every draw, and leaves their paid items covered. */
+export async function keepOffJuries(server, member, pool) {
+  await server.payments.setOutcome("failed", member.email);
+  await payForItem(member, pool, { name: "Spare" });
+  await server.payments.setOutcome("active", member.email);
 }

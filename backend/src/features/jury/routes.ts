@@ -2,7 +2,8 @@ import { api } from "@rainpot/contract";
 import { respond, write, type Route } from "../../shared/http/route";
 import { listJuryDuties } from "./duties";
 import { decideClaim } from "./organizerDecision";
-import { castVote, standAside } from "./voting";
+import { standAside } from "./recusal";
+import { castVote } from "./voting";
 
 export const juryRoutes: Route[] = [
   respond(api.listJuryDuties, (context, { userId, query }) =>

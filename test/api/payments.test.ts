@@ -1,6 +1,6 @@
 import { differenceInHours } from "date-fns";
 import { afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
-import { startStandInServer } from "../../dev/standInServer";
+import { composeWithStandIns } from "../../dev/standInServer";
 import { createClient } from "../support/client";
 import { club, moneyProblems } from "../support/money";
 import { useServer } from "../support/server";
@@ -56,8 +56,9 @@ describe("paying", () => {
 
   test("paying through two servers at once charges once", async () => {
     const { pool, olga } = await club(server);
-    const second = await startStandInServer(server.environment);
+    const second = await composeWithStandIns(server.environment);
     onTestFinished(second.stop);
+    await second.listen();
     await olga.add(10_000);
     const clients = [olga, createClient(second.url, olga.accessToken)];
     await Promise.all([...clients, ...clients].map((client) => client.pay({ id: pool.id })));

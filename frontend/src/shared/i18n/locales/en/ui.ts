@@ -1,1 +1,28 @@
-export const ui = {};
+export const ui = {
+  cancel: "Cancel",
+  choose: "Choose",
+  clear: "Clear",
+  close: "Close",
+  loading: "Loading",
+  loadFailed: "This could not be loaded",
+  noMatch: "Nothing matches your search.",
+  readAs: "Read as {{amount, money}}",
+  retry: "Try again",
+  search: "Search",
+  showMore: "Show more",
+  denied: {
+    title: "Access denied",
+    message: "This is not open to your account. To join a pool, ask its organizer for an invite.",
+  },
+  notSaved: {
+    title: "No connection",
+    message: "This page is not saved on your device yet. It loads once you are back online.",
+  },
+  leave: {
+    title: "Discard your changes?",
+    message: "What you entered here has not been saved.",
+    discard: "Discard",
+    stay: "Keep editing",
+  },
+  secret: { show: "Show characters", hide: "Hide characters" },
+};

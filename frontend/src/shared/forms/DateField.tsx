@@ -1,0 +1,47 @@
+import { lazy, Suspense, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useFormat } from "../i18n/useFormat";
+import { PickerButton } from "./PickerButton";
+import { useField, type FieldProps } from "./useField";
+
+const DatePicker = lazy(() => import("./DatePicker"));
+
+export function DateField<Values extends FieldValues, Output>({
+  label,
+  hint,
+  min,
+  max,
+  ...field
+}: FieldProps<Values, Output> & { min: string; max: string }) {
+  const { day, language, locale } = useFormat();
+  const { value, onChange, setFocusTarget, error } = useField(field);
+  const [picking, setPicking] = useState(false);
+  const date = typeof value === "string" ? value : undefined;
+  return (
+    <>
+      <PickerButton
+        ref={setFocusTarget}
+        label={label}
+        hint={hint}
+        error={error}
+        icon="calendar"
+        picked={date && day(date)}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <Suspense>
+          <DatePicker
+            label={label}
+            language={language}
+            locale={locale}
+            date={date}
+            min={min}
+            max={max}
+            onPick={onChange}
+            onClose={() => setPicking(false)}
+          />
+        </Suspense>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { Platform } from "react-native";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { radius } from "./metrics";
+import { palettes, type Scheme } from "./palettes";
+
+const fontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  ios: "System",
+  default: "sans-serif",
+});
+
+const scale = configureFonts({ config: { fontFamily, letterSpacing: 0 } });
+
+const fonts: typeof scale = {
+  ...scale,
+  headlineLarge: { ...scale.headlineLarge, fontWeight: "700", letterSpacing: -0.5 },
+  headlineMedium: { ...scale.headlineMedium, fontWeight: "700", letterSpacing: -0.4 },
+  headlineSmall: { ...scale.headlineSmall, fontWeight: "700", letterSpacing: -0.3 },
+  titleLarge: { ...scale.titleLarge, fontWeight: "600", fontSize: 20, lineHeight: 26 },
+  titleMedium: { ...scale.titleMedium, fontWeight: "600", lineHeight: 22 },
+  titleSmall: { ...scale.titleSmall, fontWeight: "600" },
+  labelLarge: { ...scale.labelLarge, fontWeight: "600" },
+  labelMedium: { ...scale.labelMedium, fontWeight: "600" },
+  labelSmall: { ...scale.labelSmall, fontWeight: "600" },
+};
+
+function createTheme(scheme: Scheme) {
+  const material = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+  const inverse = palettes[scheme === "dark" ? "light" : "dark"];
+  const { page, card, text, muted, outline, rule, onTone, tones } = palettes[scheme];
+  return {
+    ...material,
+    roundness: radius.card,
+    fonts,
+    tones,
+    colors: {
+      ...material.colors,
+      primary: tones.primary.main,
+      onPrimary: onTone,
+      primaryContainer: tones.primary.container,
+      onPrimaryContainer: tones.primary.onContainer,
+      secondary: tones.primary.main,
+      onSecondary: onTone,
+      secondaryContainer: tones.primary.container,
+      onSecondaryContainer: tones.primary.onContainer,
+      tertiary: tones.accent.main,
+      onTertiary: onTone,
+      tertiaryContainer: tones.accent.container,
+      onTertiaryContainer: tones.accent.onContainer,
+      error: tones.negative.main,
+      onError: onTone,
+      errorContainer: tones.negative.container,
+      onErrorContainer: tones.negative.onContainer,
+      background: page,
+      onBackground: text,
+      surface: card,
+      onSurface: text,
+      surfaceVariant: tones.neutral.container,
+      onSurfaceVariant: muted,
+      outline,
+      outlineVariant: rule,
+      inverseSurface: inverse.tones.neutral.container,
+      inverseOnSurface: inverse.text,
+      inversePrimary: inverse.tones.primary.main,
+      backdrop: "rgba(5, 10, 16, 0.6)",
+      elevation: {
+        level0: "transparent",
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
+
+export const themes = { light: createTheme("light"), dark: createTheme("dark") };
+
+export type AppTheme = typeof themes.light;
+
+/** What a colour means. The accent marks whatever needs the member to act. */
+export type Tone = keyof AppTheme["tones"];
+
+export const useAppTheme = () => useTheme<AppTheme>();

@@ -1,0 +1,21 @@
+import { Text } from "react-native-paper";
+import { useAppTheme } from "../theme/theme";
+import { Icon } from "./Icon";
+import { initials } from "./initials";
+import { Tile } from "./Tile";
+
+export function Avatar({ name }: { name: string | null }) {
+  const color = useAppTheme().colors.onPrimaryContainer;
+  const letters = initials(name ?? "");
+  return (
+    <Tile tone={letters ? "primary" : "neutral"} round>
+      {letters ? (
+        <Text aria-hidden variant="titleSmall" allowFontScaling={false} style={{ color }}>
+          {letters}
+        </Text>
+      ) : (
+        <Icon name="person" />
+      )}
+    </Tile>
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useFormat } from "../i18n/useFormat";
+import { useAppTheme } from "../theme/theme";
+import { Muted } from "./Muted";
+
+const DIRECTIONS = {
+  in: { sign: "+", tone: "positive" },
+  out: { sign: "−", tone: "negative" },
+} as const;
+
+interface Props {
+  amount: number;
+  currency: string;
+  direction?: keyof typeof DIRECTIONS;
+  caption?: string;
+}
+
+export function MoneyText({ amount, currency, direction, caption }: Props) {
+  const { money } = useFormat();
+  const { colors, tones } = useAppTheme();
+  const moving = direction && amount !== 0 ? DIRECTIONS[direction] : undefined;
+  const resting = amount === 0 ? colors.onSurfaceVariant : colors.onSurface;
+  return (
+    <View style={styles.money}>
+      <Text
+        variant="titleMedium"
+        style={[styles.amount, { color: moving ? tones[moving.tone].main : resting }]}
+      >
+        {moving ? moving.sign + money(Math.abs(amount), currency) : money(amount, currency)}
+      </Text>
+      {caption ? <Muted small>{caption}</Muted> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  money: { maxWidth: "100%", alignItems: "flex-end" },
+  amount: { fontWeight: "700", fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,43 @@
+import type { Page } from "@rainpot/contract/core";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "./Button";
+import { List, type ListProps } from "./List";
+import { pagedItems } from "./pagedItems";
+import { QueryView, type Query } from "./QueryView";
+
+interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onEndReached"> {
+  query: Query<{ pages: Page<Item>[] }> & {
+    hasNextPage: boolean;
+    isFetchingNextPage: boolean;
+    fetchNextPage: () => unknown;
+  };
+}
+
+export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
+  const { t } = useTranslation("ui");
+  const items = useMemo(() => pagedItems(query.data), [query.data]);
+
+  // Scrolling asks for the next page by itself. The button is for when that request failed.
+  const more = (
+    <Button
+      kind="text"
+      label={t("showMore")}
+      busy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+  return (
+    <QueryView query={query}>
+      {() => (
+        <List
+          {...list}
+          items={items}
+          footer={query.hasNextPage ? more : footer}
+          onRefresh={query.refetch}
+          onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -6,7 +6,7 @@ const UNCOMPILED = [
   "@sentry",
   "@shopify",
   "@reduxjs",
-  "@mdi",
+  "lucide-react-native",
   "color",
   "gifted-charts-core",
   "immer",
@@ -21,6 +21,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/test/nativeModules.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
   })),
 };

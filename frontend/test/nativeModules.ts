@@ -39,3 +39,7 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+globalThis.WebSocket = class SilentSocket extends EventTarget {
+  close() {}
+};

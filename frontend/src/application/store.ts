@@ -6,8 +6,8 @@ import { baseApi } from "../shared/api/baseApi";
 import { connection } from "../shared/api/connection";
 import { interceptRequests } from "../shared/api/interceptors";
 import { offlineCopy } from "../shared/api/offlineCopy";
-import { savedReplies } from "../shared/api/savedReplies";
-import { session, signedOut } from "../shared/api/session";
+import { emptiesCache, savedReplies } from "../shared/api/savedReplies";
+import { session } from "../shared/api/session";
 
 const onDevice = (key: string, whitelist?: string[]) => ({
   key,
@@ -22,9 +22,9 @@ const reducer = combineSlices(baseApi, connection, {
   savedReplies: persistReducer(onDevice("savedReplies"), savedReplies.reducer),
 });
 
-const emptyCacheOnSignOut: Middleware = (store) => (next) => (action) => {
+const cacheReset: Middleware = (store) => (next) => (action) => {
   const result = next(action);
-  if (signedOut.match(action)) store.dispatch(baseApi.util.resetApiState());
+  if (emptiesCache(action)) store.dispatch(baseApi.util.resetApiState());
   return result;
 };
 
@@ -34,7 +34,7 @@ export function createStore() {
     // redux-persist's actions carry functions, and an upload's carry a FormData.
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(
-        emptyCacheOnSignOut,
+        cacheReset,
         offlineCopy,
         baseApi.middleware,
       ),

@@ -18,6 +18,6 @@ export const {
     updateMe: mutation(build, accountEndpoints.updateMe, () => [tags.account]),
     requestEmailVerification: mutation(build, accountEndpoints.requestEmailVerification),
     verifyEmail: mutation(build, accountEndpoints.verifyEmail, () => [tags.account, tags.mine]),
-    listDeletionBlockers: query(build, accountEndpoints.listDeletionBlockers),
+    listDeletionBlockers: query(build, accountEndpoints.listDeletionBlockers, () => [tags.mine]),
   }),
 });

@@ -1,6 +1,7 @@
 import type { Language } from "@rainpot/contract/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { useSelector } from "react-redux";
+import { deviceLanguage } from "../../shared/i18n/i18n";
 
 export const THEMES = ["device", "light", "dark"] as const;
 
@@ -27,3 +28,6 @@ export const { preferred } = preferences.actions;
 
 export const usePreferences = () =>
   useSelector((state: { preferences: Preferences }) => state.preferences);
+
+export const languageFor = (preference: Preferences["language"]) =>
+  preference === "device" ? deviceLanguage : preference;

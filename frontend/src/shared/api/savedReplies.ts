@@ -1,10 +1,12 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { signedOut } from "./session";
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import { restarted, signedOut } from "./session";
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
 export const MAX_SAVED_CHARACTERS = 500_000;
 
-export interface SavedReply {
+export const emptiesCache = isAnyOf(signedOut, restarted);
+
+interface SavedReply {
   key: string;
   /** The pool whose data this is. Absent for the account and for lists that span pools. */
   poolId?: string;
@@ -34,7 +36,7 @@ export const savedReplies = createSlice({
       );
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => ({ newestFirst: [] })),
+  extraReducers: (builder) => builder.addMatcher(emptiesCache, () => ({ newestFirst: [] })),
   selectors: {
     selectSavedReply: (state, key: string) => state.newestFirst.find((reply) => reply.key === key),
   },

@@ -38,6 +38,8 @@ export const session = createSlice({
       destination: null,
       signOutReason: payload,
     }),
+    /** After a crash the app starts at home, and without the replies that may have caused it. */
+    restarted: (state) => ({ ...state, destination: "pools" }),
     serverChosen: (state, { payload }: PayloadAction<string>) => ({
       ...state,
       chosenServerUrl: payload,
@@ -51,7 +53,7 @@ export const session = createSlice({
   },
 });
 
-export const { signedIn, signedOut, serverChosen } = session.actions;
+export const { signedIn, signedOut, restarted, serverChosen } = session.actions;
 export const { selectUserId, selectServerUrl, selectDestination, selectSignOutReason } =
   session.selectors;
 

@@ -4,4 +4,4 @@ export function describePage(_page: { language: string; scheme: "light" | "dark"
 
 export function announceUserToOtherTabs(_userId: string | null) {}
 
-export function reloadPage() {}
+export function openStartPage() {}

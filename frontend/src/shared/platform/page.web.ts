@@ -1,3 +1,5 @@
+import { APP_PATH } from "../config";
+
 export function describePage({ language, scheme }: { language: string; scheme: "light" | "dark" }) {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = scheme;
@@ -9,10 +11,11 @@ const tabs = new BroadcastChannel("user");
 export function announceUserToOtherTabs(userId: string | null) {
   tabs.postMessage(userId);
   tabs.onmessage = ({ data }) => {
-    if (data !== userId) reloadPage();
+    if (data !== userId) location.reload();
   };
 }
 
-export function reloadPage() {
-  location.reload();
+/** Loading the page anew also fetches a script that failed to arrive. */
+export function openStartPage() {
+  location.assign(`${APP_PATH}/`);
 }

@@ -15,7 +15,9 @@ import type { MemberRoutes } from "./members";
 import type { PoolRoutes } from "./pools";
 import type { ProfileRoutes } from "./profile";
 
-export type PoolTabRoutes = Record<"Overview" | "Members" | "Discussion", { poolId: string }>;
+export const POOL_TABS = ["Overview", "Members", "Discussion"] as const;
+
+export type PoolTabRoutes = Record<(typeof POOL_TABS)[number], { poolId: string }>;
 
 /** Every screen of the signed-in app. They share one stack, so any of them can open any other. */
 export type Routes = ActivityRoutes &
@@ -24,7 +26,7 @@ export type Routes = ActivityRoutes &
   ItemRoutes &
   MemberRoutes &
   PoolRoutes &
-  ProfileRoutes & { Pool: { poolId: string; screen?: keyof PoolTabRoutes } };
+  ProfileRoutes & { Pool: { poolId: string; screen?: keyof PoolTabRoutes }; NotFound: undefined };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

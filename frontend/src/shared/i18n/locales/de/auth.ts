@@ -42,9 +42,9 @@ export const auth: typeof en = {
   },
   invitation: {
     title: "Deine Einladung",
-    invitedTo: "Du bist eingeladen zu",
+    invitedTo: "Du bist zu {{name}} eingeladen",
     payTitle: "Was du zahlst",
-    pay: "Einen Beitrag für {{months}} Monate: {{premium, money}} für einen Gegenstand im Wert von {{cap, money}}, für einen günstigeren weniger.",
+    pay: "Einen Beitrag für {{periodMonths}} Monate: {{premiumAtCap, money}} für einen Gegenstand im Wert von {{coverCap, money}}, für einen günstigeren weniger.",
     getTitle: "Was du bekommst",
     get: "Geht dein Gegenstand verloren, wird er gestohlen oder beschädigt und stimmt eine Jury aus Mitgliedern zu, zahlt der Pool 90 % des Schadens. Was am Ende übrig ist, bekommt ihr zurück.",
     riskTitle: "Was du riskierst",

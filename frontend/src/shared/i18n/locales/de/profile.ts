@@ -48,6 +48,7 @@ export const profile: typeof en = {
     title: "Konto löschen",
     consequence:
       "Dein Name, deine E-Mail-Adresse, deine Nachrichten und Fotos werden endgültig entfernt. Deine Pools behalten ihre Zahlen unter „Ehemaliges Mitglied“.",
+    free: "Dein Konto lässt sich löschen",
     question: "Dein Konto löschen?",
     final: "Das lässt sich nicht rückgängig machen.",
     confirm: "Endgültig löschen",

@@ -26,7 +26,11 @@ export const shell: typeof en = {
     offline: "Du bist offline. Du kannst Gespeichertes lesen, aber nichts ändern.",
     noReply: "Der Server hat nicht geantwortet. Prüfe deine Verbindung und versuche es erneut.",
   },
-  update: { ready: "Eine neue Version von Rainpot ist bereit.", apply: "Aktualisieren" },
+  update: {
+    ready: "Eine neue Version von Rainpot ist bereit.",
+    apply: "Aktualisieren",
+    later: "Später",
+  },
   notFound: {
     title: "Seite nicht gefunden",
     text: "Der Link ist vielleicht unvollständig oder veraltet.",

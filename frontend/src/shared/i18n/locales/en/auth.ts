@@ -39,9 +39,9 @@ export const auth = {
   },
   invitation: {
     title: "Your invitation",
-    invitedTo: "You are invited to join",
+    invitedTo: "You are invited to {{name}}",
     payTitle: "What you pay",
-    pay: "One premium for {{months}} months: {{premium, money}} for an item worth {{cap, money}}, and less for a cheaper one.",
+    pay: "One premium for {{periodMonths}} months: {{premiumAtCap, money}} for an item worth {{coverCap, money}}, and less for a cheaper one.",
     getTitle: "What you get",
     get: "If your item is lost, stolen or damaged and a jury of members agrees, the pool pays 90% of the loss. What is left at the end comes back to you all.",
     riskTitle: "What you risk",

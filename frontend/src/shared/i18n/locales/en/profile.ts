@@ -46,6 +46,7 @@ export const profile = {
     title: "Delete account",
     consequence:
       "Your name, e-mail address, posts and photos are removed for good. Your pools keep their figures, under “Former member”.",
+    free: "Your account can be deleted",
     question: "Delete your account?",
     final: "This cannot be undone.",
     confirm: "Delete for good",

@@ -19,7 +19,7 @@ export const shell = {
     offline: "You are offline. You can read what is saved, but not change anything.",
     noReply: "The server did not answer. Check your connection and try again.",
   },
-  update: { ready: "A new version of Rainpot is ready.", apply: "Update" },
+  update: { ready: "A new version of Rainpot is ready.", apply: "Update", later: "Later" },
   notFound: {
     title: "Page not found",
     text: "The link may be incomplete or out of date.",

@@ -1,0 +1,5 @@
+import "./src/application/configureZod";
+import { registerRootComponent } from "expo";
+import { App } from "./src/application/App";
+
+registerRootComponent(App);

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { space } from "../../shared/theme/metrics";
+import { useAppTheme } from "../../shared/theme/theme";
+import { IconButton } from "../../shared/ui/IconButton";
+import { OfflineBanner } from "./OfflineBanner";
+
+const BAR_HEIGHT = 60;
+
+interface HeaderProps {
+  title?: string;
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function Header({ title, left, right }: HeaderProps) {
+  const { colors } = useAppTheme();
+  return (
+    <SafeAreaView edges={["top", "left", "right"]} style={{ backgroundColor: colors.background }}>
+      {title !== undefined && (
+        <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+          {left}
+          <Text
+            role="heading"
+            variant="titleLarge"
+            numberOfLines={1}
+            style={[styles.title, !left && styles.alone]}
+          >
+            {title}
+          </Text>
+          {right}
+        </View>
+      )}
+      <OfflineBanner />
+    </SafeAreaView>
+  );
+}
+
+export function BackButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return <IconButton icon="back" label={t("back")} onPress={onPress} />;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    minHeight: BAR_HEIGHT,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  title: { flex: 1 },
+  alone: { marginStart: space.md },
+});

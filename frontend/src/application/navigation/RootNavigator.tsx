@@ -1,0 +1,28 @@
+import { lazy, Suspense, useEffect } from "react";
+import { reportCrashesAs } from "../../features/crashReports/crashReports";
+import { useUserId } from "../../shared/api/session";
+import { announceUserToOtherTabs } from "../../shared/platform/page";
+import { navigationTheme } from "../../shared/theme/navigationTheme";
+import { useAppTheme } from "../../shared/theme/theme";
+import { Loading } from "../../shared/ui/Loading";
+import { SignedOutNavigator } from "./SignedOutNavigator";
+
+// One chunk for all signed-in screens: what two chunks share, Expo would download before sign-in.
+const SignedInNavigator = lazy(() => import("./SignedInNavigator"));
+
+export function RootNavigator() {
+  const userId = useUserId();
+  const theme = navigationTheme(useAppTheme().dark ? "dark" : "light");
+
+  useEffect(() => {
+    reportCrashesAs(userId);
+    announceUserToOtherTabs(userId);
+  }, [userId]);
+
+  if (!userId) return <SignedOutNavigator theme={theme} />;
+  return (
+    <Suspense fallback={<Loading />}>
+      <SignedInNavigator theme={theme} />
+    </Suspense>
+  );
+}

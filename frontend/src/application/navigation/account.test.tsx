@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getItemAsync } from "expo-secure-store";
+import { Linking } from "react-native";
+import { renderSignedIn, renderSignedOut } from "../../../test/render";
+import { NO_REPLY, replyWith } from "../../../test/replies";
+import { navigationTheme } from "../../shared/theme/navigationTheme";
+import { SignedOutNavigator } from "./SignedOutNavigator";
+
+const KIM = { id: "me", displayName: "Kim", email: "kim@example.org", optionalMail: true };
+const SERVER = {
+  product: "rainpot",
+  version: "1",
+  appUrl: "",
+  paymentsEnabled: true,
+  legalPages: [],
+};
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+function openApp(link = null) {
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
+  return renderSignedOut(<SignedOutNavigator theme={navigationTheme("light")} />);
+}
+
+test("an invite link leads through sign-up, and the refresh token goes to the secure store alone", async () => {
+  const requests = replyWith({
+    "GET /invites/ABCD2345/preview": {
+      name: "Brass band",
+      category: "instruments",
+      currency: "EUR",
+      coverCap: 100_000,
+      periodMonths: 12,
+      premiumAtCap: 7800,
+    },
+    "POST /auth/signup": { user: KIM, accessToken: "SECRET 1", refreshToken: "SECRET 2" },
+  });
+  const { store } = openApp("https://pools.example.org/app/join/ABCD2345");
+
+  await press("Sign up to join");
+  await type("E-mail", KIM.email);
+  await type("Password", "SECRET password");
+  await press("Sign up");
+
+  await waitFor(() => expect(store.getState().session.destination).toBe("join/ABCD2345"));
+  expect(requests.at(-1).body.useCookie).toBe(false);
+  expect(await getItemAsync("refreshToken")).toBe("SECRET 2");
+  expect(JSON.stringify(store.getState())).not.toContain("SECRET");
+});
+
+test("another server can be chosen while the usual one is unreachable", async () => {
+  replyWith({
+    "GET /server": ({ server }) => (server === "https://club.example.org" ? SERVER : NO_REPLY),
+  });
+  openApp();
+
+  await press("Server: pools.example.org");
+  await type("Address", "typo.example.org");
+  await press("Use this server");
+  expect(await screen.findByText("No Rainpot server answers at this address.")).toBeOnTheScreen();
+
+  await type("Address", "Club.example.org/app/join/ABCD2345");
+  await press("Use this server");
+  expect(await screen.findByText("Server: club.example.org")).toBeOnTheScreen();
+});
+
+test("signing out empties the secure store, even without a connection", async () => {
+  replyWith({
+    "GET /me": KIM,
+    "GET /me/mandate": { mandateStatus: "active" },
+    "POST /auth/logout": NO_REPLY,
+  });
+  const { store } = await renderSignedIn("profile");
+  expect(await screen.findByText("Active")).toBeOnTheScreen();
+
+  await press("Sign out");
+
+  await waitFor(() => expect(store.getState().session.userId).toBeNull());
+  expect(await getItemAsync("refreshToken")).toBeNull();
+});

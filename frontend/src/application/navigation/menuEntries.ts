@@ -1,0 +1,24 @@
+import { useWindowDimensions } from "react-native";
+import { useGetAttentionQuery } from "../../features/activity/api";
+
+export const MENU_WIDTH = 280;
+const WIDE_WINDOW = 960;
+
+export const MENU_ENTRIES = [
+  { name: "MyPools", icon: "pools" },
+  { name: "JuryDuty", icon: "jury" },
+  { name: "Activity", icon: "bell" },
+  { name: "MyMoney", icon: "wallet" },
+  { name: "Profile", icon: "account" },
+  { name: "HowItWorks", icon: "help" },
+] as const;
+
+export type MenuEntry = (typeof MENU_ENTRIES)[number];
+
+export const useMenuStaysOpen = () => useWindowDimensions().width >= WIDE_WINDOW;
+
+export function useMenuCounts(): Partial<Record<MenuEntry["name"], number>> {
+  // The menu is always mounted and the socket keeps it current, so a new header need not ask again.
+  const { data } = useGetAttentionQuery(undefined, { refetchOnMountOrArgChange: false });
+  return { JuryDuty: data?.votesWaiting, Activity: data?.unreadCount };
+}

@@ -1,0 +1,82 @@
+import {
+  accountEndpoints,
+  passwordResetInput,
+  passwordResetRequest,
+} from "@rainpot/contract/accounts";
+import { useTranslation } from "react-i18next";
+import { EmailField, MailedCodeField, NewPasswordField } from "../../features/account/fields";
+import { useSignIn } from "../../features/account/useSession";
+import { request } from "../../shared/api/request";
+import type { AuthScreenProps } from "../../shared/routes/auth";
+import { Form } from "../../shared/forms/Form";
+import { SubmitButton } from "../../shared/forms/SubmitButton";
+import { useSchemaForm } from "../../shared/forms/useSchemaForm";
+import { Button } from "../../shared/ui/Button";
+import { Card } from "../../shared/ui/Card";
+import { Muted } from "../../shared/ui/Muted";
+import { Page } from "../../shared/ui/Page";
+
+function AskForCode({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+  const { t } = useTranslation("auth");
+  const form = useSchemaForm(passwordResetRequest, { email });
+
+  async function send(body: { email: string }) {
+    await request(accountEndpoints.requestPasswordReset, { body });
+    onSent(body.email);
+  }
+
+  return (
+    <Form form={form} onSubmit={send}>
+      <Card>
+        <Muted>{t("reset.ask")}</Muted>
+        <EmailField control={form.control} name="email" />
+        <SubmitButton label={t("reset.send")} />
+      </Card>
+    </Form>
+  );
+}
+
+function ChoosePassword({ email, code, next }: { email: string; code: string; next?: string }) {
+  const { t } = useTranslation("auth");
+  const { resetPassword } = useSignIn(next);
+  const form = useSchemaForm(passwordResetInput, { email, code, password: "" });
+
+  return (
+    <Form form={form} onSubmit={resetPassword}>
+      <Card>
+        <Muted>{t(code ? "reset.fromLink" : "reset.sent", { email })}</Muted>
+        <EmailField control={form.control} name="email" />
+        <MailedCodeField control={form.control} name="code" />
+        <NewPasswordField control={form.control} name="password" />
+        <SubmitButton label={t("reset.save")} />
+      </Card>
+    </Form>
+  );
+}
+
+/** The step is kept in the address, since a phone may reload the page while the user reads the mail. */
+export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<"ResetPassword">) {
+  const { t } = useTranslation("auth");
+  const { code, ...withoutCode } = route.params ?? {};
+  const { email = "", next } = withoutCode;
+
+  return (
+    <Page narrow>
+      {code === undefined ? (
+        <AskForCode
+          email={email}
+          onSent={(sentTo) => navigation.setParams({ email: sentTo, code: "" })}
+        />
+      ) : (
+        <>
+          <ChoosePassword key={code} email={email} code={code} next={next} />
+          <Button
+            kind="text"
+            label={t("reset.again")}
+            onPress={() => navigation.replaceParams(withoutCode)}
+          />
+        </>
+      )}
+    </Page>
+  );
+}

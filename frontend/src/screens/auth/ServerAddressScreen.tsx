@@ -1,0 +1,60 @@
+import { serverInfo, systemEndpoints } from "@rainpot/contract/system";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { z } from "zod";
+import { http } from "../../shared/api/http";
+import { serverChosen, useServerUrl } from "../../shared/api/session";
+import type { AuthScreenProps } from "../../shared/routes/auth";
+import { Form } from "../../shared/forms/Form";
+import { SubmitButton } from "../../shared/forms/SubmitButton";
+import { TextField } from "../../shared/forms/TextField";
+import { useSchemaForm } from "../../shared/forms/useSchemaForm";
+import { Card } from "../../shared/ui/Card";
+import { Muted } from "../../shared/ui/Muted";
+import { Page } from "../../shared/ui/Page";
+import { serverUrlFrom } from "./serverAddress";
+
+const addressInput = z.object({ address: z.string().min(1) });
+
+const isRainpotServer = (baseURL: string) =>
+  http.get(systemEndpoints.getServerInfo.path, { baseURL, anonymous: true }).then(
+    ({ data }) => serverInfo.safeParse(data).success,
+    () => false,
+  );
+
+export function ServerAddressScreen({ navigation }: AuthScreenProps<"ServerAddress">) {
+  const { t } = useTranslation("auth");
+  const dispatch = useDispatch();
+  const form = useSchemaForm(addressInput, { address: useServerUrl() });
+
+  async function choose({ address }: { address: string }) {
+    const url = serverUrlFrom(address);
+    if (!url || !(await isRainpotServer(url))) {
+      return form.setError("address", {
+        message: t(url ? "server.notFound" : "server.notAnAddress"),
+      });
+    }
+    if (navigation.canGoBack()) navigation.goBack();
+    dispatch(serverChosen(url));
+  }
+
+  return (
+    <Page narrow>
+      <Form form={form} onSubmit={choose} worksOffline>
+        <Card>
+          <Muted>{t("server.explanation")}</Muted>
+          <TextField
+            control={form.control}
+            name="address"
+            label={t("server.field")}
+            hint={t("server.hint")}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <SubmitButton label={t("server.save")} />
+        </Card>
+      </Form>
+    </Page>
+  );
+}

@@ -1,0 +1,10 @@
+import { HowItWorks } from "../../features/howItWorks/HowItWorks";
+import { Page } from "../../shared/ui/Page";
+
+export function HowItWorksScreen() {
+  return (
+    <Page>
+      <HowItWorks />
+    </Page>
+  );
+}

@@ -10,7 +10,8 @@ import express, {
 import { z } from "zod";
 import { listLossRates, setLossRate } from "../backend/src/features/quotes/lossRates";
 import { listen, stopListening } from "../backend/src/shared/http/listening";
-import { LOOPBACK, type StandInServer } from "./standInServer";
+import { LOOPBACK } from "./ports";
+import type { StandInServer } from "./standInServer";
 import { APPROVAL_PATH, paymentControls } from "./standIns/paymentsControls";
 import { timerEvents } from "./standIns/timerEvents";
 import { readDevState, saveClock, wipe } from "./state";

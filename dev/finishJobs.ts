@@ -24,10 +24,11 @@ const bringForward = ({ db }: Context, { failedToo }: { failedToo: boolean }) =>
 
 /** Tells whether there was anything to do. Jobs that a background worker holds are waited for. */
 async function emptyQueue(context: Context) {
+  const options = { ...queueOptions(context, allJobs), pgPool: context.db.connections };
   for (let round = 0; ; round++) {
     await bringForward(context, { failedToo: false });
     const { running, ready } = await queueState(context);
-    if (ready > 0) await runOnce(queueOptions(context, allJobs));
+    if (ready > 0) await runOnce(options);
     else if (running > 0) await delay(POLL_MS);
     else return round > 0;
   }

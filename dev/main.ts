@@ -5,7 +5,8 @@ import { portNumber, readVariables } from "../backend/src/shared/settings";
 import { startControls } from "./controls";
 import { createDatabaseIfMissing, developmentDatabaseUrl } from "./database";
 import { startExpo } from "./expo";
-import { freePort, composeWithStandIns } from "./standInServer";
+import { freePort } from "./ports";
+import { composeWithStandIns } from "./standInServer";
 import { prepareDevState, readDevState } from "./state";
 
 const variables = z.object({

@@ -1,32 +1,21 @@
-import { createServer } from "node:http";
 import { limitAsync } from "es-toolkit";
 import { compose } from "../backend/src/compose";
-import { listen, stopListening } from "../backend/src/shared/http/listening";
 import type { Services } from "../backend/src/shared/context";
 import { smtpMailer } from "../backend/src/shared/services/mailer";
 import { folderPhotoStore } from "../backend/src/shared/services/photoStore";
 import { readSettings, type Environment } from "../backend/src/shared/settings";
 import { finishJobs } from "./finishJobs";
+import { freePort, LOOPBACK } from "./ports";
 import { movableClock } from "./standIns/clock";
 import { startPaymentStandIn } from "./standIns/payments";
 import { startSmtpSink } from "./standIns/smtpSink";
-
-export const LOOPBACK = "127.0.0.1";
-
-/** Checks a port, or picks one for 0, before a server starts whose links must hold it. */
-export async function freePort(wanted: number, setting: string) {
-  const probe = createServer();
-  const port = await listen(probe, { port: wanted, host: LOOPBACK }, setting);
-  await stopListening(probe);
-  return port;
-}
 
 /**
  * The real server, with stand-ins for payments, mail and the calendar. `environment` needs
  * DATABASE_URL and UPLOAD_DIR; without a PORT, a free one is taken.
  */
 export async function composeWithStandIns(environment: Environment, services?: Partial<Services>) {
-  const port = environment.PORT ?? String(await freePort(0, "PORT"));
+  const port = environment.PORT ?? String(await freePort());
   const smtp = await startSmtpSink();
   const settings = readSettings({
     APP_SECRET: "known to everyone, so for development only",

@@ -11,5 +11,3 @@ export function movableClock() {
   };
   return clock;
 }
-
-export type MovableClock = ReturnType<typeof movableClock>;

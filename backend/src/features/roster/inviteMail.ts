@@ -1,5 +1,6 @@
 import { TERMS_NOTICE, type Language, type Message } from "@rainpot/contract";
 import { formatInviteCode, invitePath, payBy, premiumFor } from "@rainpot/rules";
+import { MAILING_PRIORITY } from "../../shared/jobs/job";
 import { mailJob } from "../mail/mailJob";
 import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
 
@@ -42,30 +43,36 @@ const FOOTER: Message = {
   de: "Du bekommst diese Mail, weil die Person, die den Pool organisiert, deine Adresse eingetragen hat. Die Einladung gilt einmal. Wenn du sie ignorierst, folgt höchstens eine Erinnerung.",
 };
 
-export const mailInvite = mailJob<{ inviteId: string; again: boolean }>(
-  "mail_invite",
-  async ({ db, clock }, { inviteId, again }) => {
-    const invite = await db.first<MailedInvite>(OPEN_INVITE, [inviteId]);
-    const deadline = invite && payBy(invite, clock.now());
-    if (!deadline) return undefined;
-    return {
-      to: invite.email,
-      language: invite.language,
-      timeZone: invite.timeZone,
-      values: {
-        sender: invite.sender,
-        pool: invite.name,
-        currency: invite.currency,
-        coverCap: invite.coverCap,
-        premium: premiumFor(invite.coverCap, invite),
-        months: invite.periodMonths,
-        deadline: deadline.toISOString(),
-      },
-      subject: again ? REMINDER_SUBJECT : SUBJECT,
-      paragraphs: PARAGRAPHS,
-      code: formatInviteCode(invite.code),
-      button: { label: { en: "See the pool", de: "Pool ansehen" }, path: invitePath(invite.code) },
-      footer: FOOTER,
-    };
-  },
-);
+export const mailInvite = {
+  priority: MAILING_PRIORITY,
+  ...mailJob<{ inviteId: string; again: boolean }>(
+    "mail_invite",
+    async ({ db, clock }, { inviteId, again }) => {
+      const invite = await db.first<MailedInvite>(OPEN_INVITE, [inviteId]);
+      const deadline = invite && payBy(invite, clock.now());
+      if (!deadline) return undefined;
+      return {
+        to: invite.email,
+        language: invite.language,
+        timeZone: invite.timeZone,
+        values: {
+          sender: invite.sender,
+          pool: invite.name,
+          currency: invite.currency,
+          coverCap: invite.coverCap,
+          premium: premiumFor(invite.coverCap, invite),
+          months: invite.periodMonths,
+          deadline: deadline.toISOString(),
+        },
+        subject: again ? REMINDER_SUBJECT : SUBJECT,
+        paragraphs: PARAGRAPHS,
+        code: formatInviteCode(invite.code),
+        button: {
+          label: { en: "See the pool", de: "Pool ansehen" },
+          path: invitePath(invite.code),
+        },
+        footer: FOOTER,
+      };
+    },
+  ),
+};

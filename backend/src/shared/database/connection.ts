@@ -5,12 +5,12 @@ import { queriesOn, type Queryable } from "./queries";
 
 export interface Database extends Queryable {
   connections: pg.Pool;
-  /** For rate limits and the job queue, which a transaction may be waiting on. */
+  /** For rate limits, which transactions wait on while they may hold all of `connections`. */
   sideConnections: pg.Pool;
   close(): Promise<unknown>;
 }
 
-export const SIDE_CONNECTIONS = 4;
+const SIDE_CONNECTIONS = 2;
 const CONNECT_TIMEOUT_MS = 20_000;
 
 // Amounts and rates are integers far below 2^53, and a calendar date has no time zone.

@@ -15,6 +15,12 @@ export interface RequestKey {
   cipherKey: Buffer;
 }
 
+export interface FirstAnswer {
+  reply?: unknown;
+  /** The change is committed, but what follows the commit has not given its reply yet. */
+  isUnfinished?: boolean;
+}
+
 export const requestKey = (
   secret: string,
   userId: string,
@@ -28,10 +34,10 @@ export const requestKey = (
 });
 
 // Replies quote invite codes and other people's names, so only a repeat can open a stored one.
-function seal({ cipherKey }: RequestKey, reply: unknown) {
+function seal({ cipherKey }: RequestKey, answer: FirstAnswer) {
   const iv = randomBytes(IV_BYTES);
   const cipher = createCipheriv(CIPHER, cipherKey, iv);
-  const json = JSON.stringify({ reply });
+  const json = JSON.stringify(answer);
   return Buffer.concat([iv, cipher.update(json), cipher.final(), cipher.getAuthTag()]);
 }
 
@@ -42,7 +48,7 @@ function open({ cipherKey }: RequestKey, sealed: Buffer) {
     decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES)),
     decipher.final(),
   ]);
-  return JSON.parse(json.toString()) as { reply: unknown };
+  return JSON.parse(json.toString()) as FirstAnswer;
 }
 
 export async function findRecord(db: Queryable, key: RequestKey) {
@@ -56,12 +62,12 @@ export async function findRecord(db: Queryable, key: RequestKey) {
 }
 
 /** False if the key has a record already. One that is being written is waited for. */
-export async function addRecord(db: Queryable, key: RequestKey, reply?: unknown) {
+export async function addRecord(db: Queryable, key: RequestKey, answer: FirstAnswer = {}) {
   const added = await db.run(
     `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
      SELECT id, $2, $3, $4 FROM users WHERE id = $1 AND deleted_at IS NULL
      ON CONFLICT DO NOTHING`,
-    [key.userId, key.keyHash, key.requestHash, seal(key, reply)],
+    [key.userId, key.keyHash, key.requestHash, seal(key, answer)],
   );
   return added === 1;
 }
@@ -74,14 +80,14 @@ export async function confirmWrite(
   tx: Queryable,
   sessionId: string,
   key: RequestKey | undefined,
-  reply: unknown,
+  answer: FirstAnswer,
 ) {
   const confirmed = key
     ? await tx.run(
         `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
          SELECT user_id, $2, $3, $4 FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE
          ON CONFLICT DO NOTHING`,
-        [sessionId, key.keyHash, key.requestHash, seal(key, reply)],
+        [sessionId, key.keyHash, key.requestHash, seal(key, answer)],
       )
     : await tx.run("SELECT FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE", [
         sessionId,
@@ -89,9 +95,9 @@ export async function confirmWrite(
   return confirmed === 1;
 }
 
-export const replaceReply = (db: Queryable, key: RequestKey, reply: unknown) =>
+export const replaceAnswer = (db: Queryable, key: RequestKey, answer: FirstAnswer) =>
   db.run("UPDATE request_records SET sealed_reply = $3 WHERE user_id = $1 AND key_hash = $2", [
     key.userId,
     key.keyHash,
-    seal(key, reply),
+    seal(key, answer),
   ]);

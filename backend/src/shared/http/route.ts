@@ -39,7 +39,7 @@ export interface WriteRoute {
   /** Runs in one transaction with the record of the request's Idempotency-Key. */
   change: (tx: Transaction, call: never) => Promise<unknown>;
   /** Runs outside any transaction, and has the last word. */
-  afterCommit?: (context: Context, call: never, changed: never) => Promise<unknown>;
+  afterCommit?: (context: Context, call: never) => Promise<unknown>;
 }
 
 export type Route = PlainRoute | WriteRoute;
@@ -50,9 +50,12 @@ export const respond = <E extends Endpoint>(
   answer: (context: Context, call: Call<E>) => Answer<E> | Promise<Answer<E>>,
 ): Route => ({ endpoint, answer });
 
-/** A write that happens once per Idempotency-Key. `afterCommit` may call outside services. */
+/**
+ * A write that happens once per Idempotency-Key. `afterCommit` may call outside services. A repeat
+ * that arrives before it has finished runs it too.
+ */
 export const write = <E extends Endpoint>(
   endpoint: E,
   change: (tx: Transaction, call: Call<E>) => Promise<Answer<E>>,
-  afterCommit?: (context: Context, call: Call<E>, changed: Answer<E>) => Promise<Answer<E>>,
+  afterCommit?: (context: Context, call: Call<E>) => Promise<Answer<E>>,
 ): Route => ({ endpoint, change, afterCommit });

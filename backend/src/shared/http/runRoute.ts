@@ -7,7 +7,7 @@ import {
   addRecord,
   confirmWrite,
   findRecord,
-  replaceReply,
+  replaceAnswer,
   requestKey,
   type RequestKey,
 } from "./requestRecords";
@@ -27,30 +27,31 @@ function keyOf({ settings }: Context, { endpoint }: Route, call: AnyCall) {
   return requestKey(settings.secret, userId, idempotencyKey, request);
 }
 
-const commitChange = (context: Context, route: WriteRoute, call: AnyCall, key?: RequestKey) =>
-  inTransaction(context, async (tx) => {
-    const changed = await route.change(tx, call as never);
-    const isConfirmed = !call.sessionId || (await confirmWrite(tx, call.sessionId, key, changed));
-    if (!isConfirmed) throw new Refusal("not_signed_in");
-    return changed;
-  });
-
 /**
  * Repeats are rare, so a write does not look for one first. A repeat is either refused by the
  * rules or cannot add its record; both roll it back, and only then is the first answer fetched.
  */
-async function runWrite(context: Context, route: WriteRoute, call: AnyCall, key?: RequestKey) {
-  let changed: unknown;
+async function commitOnce(context: Context, route: WriteRoute, call: AnyCall, key?: RequestKey) {
   try {
-    changed = await commitChange(context, route, call, key);
+    return await inTransaction(context, async (tx) => {
+      const reply = await route.change(tx, call as never);
+      const answer = { reply, isUnfinished: route.afterCommit !== undefined };
+      const isConfirmed = !call.sessionId || (await confirmWrite(tx, call.sessionId, key, answer));
+      if (!isConfirmed) throw new Refusal("not_signed_in");
+      return answer;
+    });
   } catch (error) {
     const first = key && error instanceof Refusal && (await findRecord(context.db, key));
-    if (first) return first.reply;
-    throw error;
+    if (!first) throw error;
+    return first;
   }
-  if (!route.afterCommit) return changed;
-  const reply = await route.afterCommit(context, call as never, changed as never);
-  if (key) await replaceReply(context.db, key, reply);
+}
+
+async function runWrite(context: Context, route: WriteRoute, call: AnyCall, key?: RequestKey) {
+  const committed = await commitOnce(context, route, call, key);
+  if (!committed.isUnfinished) return committed.reply;
+  const reply = await route.afterCommit?.(context, call as never);
+  if (key) await replaceAnswer(context.db, key, { reply });
   return reply;
 }
 
@@ -58,7 +59,7 @@ async function runPlain(context: Context, route: PlainRoute, call: AnyCall, key?
   const first = key && (await findRecord(context.db, key));
   if (first) return first.reply;
   const reply = await route.answer(context, call as never);
-  if (!key || (await addRecord(context.db, key, reply))) return reply;
+  if (!key || (await addRecord(context.db, key, { reply }))) return reply;
   return (await findRecord(context.db, key))?.reply ?? reply;
 }
 

@@ -8,13 +8,19 @@ export interface Job<Payload = never> {
   schedule?: string;
   /** How long a queued job waits before its first run. */
   delaySeconds?: number;
+  /** Higher numbers wait for lower ones. The default is 0. */
+  priority?: number;
   run: (context: Context, payload: Payload) => Promise<void>;
 }
+
+/** Mail to a whole club gives way to payments and to codes that someone is waiting for. */
+export const MAILING_PRIORITY = 10;
 
 interface QueuedJob {
   identifier: string;
   payload: unknown;
   run_at?: Date;
+  priority?: number;
 }
 
 const addJobs = (tx: Transaction, jobs: QueuedJob[]) =>
@@ -27,5 +33,5 @@ const addJobs = (tx: Transaction, jobs: QueuedJob[]) =>
 /** Queues the job if, and only if, the transaction commits. Payloads hold ids, not personal data. */
 export function enqueue<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload) {
   const runAt = job.delaySeconds ? addSeconds(new Date(), job.delaySeconds) : undefined;
-  tx.collect(addJobs, { identifier: job.name, payload, run_at: runAt });
+  tx.collect(addJobs, { identifier: job.name, payload, run_at: runAt, priority: job.priority });
 }

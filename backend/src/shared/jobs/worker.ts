@@ -2,12 +2,12 @@ import { EventEmitter, once } from "node:events";
 import { delay } from "es-toolkit";
 import { parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
 import type { Context } from "../context";
-import { SIDE_CONNECTIONS } from "../database/connection";
 import { withoutAddresses } from "../logging";
 import type { Job } from "./job";
 import { queueLogger } from "./queueLogger";
 import { rescueJobs } from "./rescue";
 
+const JOBS_AT_ONCE = 4;
 const RESTART_AFTER_MS = 1000;
 
 const taskOf =
@@ -20,7 +20,6 @@ const taskOf =
     });
 
 export const queueOptions = (context: Context, jobs: Job[]) => ({
-  pgPool: context.db.sideConnections,
   taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(context, job)])),
   logger: queueLogger(context.log),
   noHandleSignals: true,
@@ -36,17 +35,24 @@ const schedulesOf = (jobs: Job[]) =>
 
 async function startRunner(context: Context, jobs: Job[]) {
   const events = new EventEmitter() as WorkerEvents;
+  // The name tells `rescueJobs` that this worker is alive.
   events.on("pool:listen:success", ({ client, workerPool }) => {
-    client
-      .query("SELECT set_config('application_name', $1, false)", [workerPool.id])
-      .catch((err: unknown) => context.log.warn({ err }, "worker could not name its connection"));
+    client.once("drain", () => {
+      client
+        .query("SELECT set_config('application_name', $1, false)", [workerPool.id])
+        .catch((err: unknown) => context.log.warn({ err }, "worker could not name its connection"));
+    });
   });
   await rescueJobs(context.db);
   return run({
     ...queueOptions(context, jobs),
     parsedCronItems: schedulesOf(jobs),
-    concurrency: SIDE_CONNECTIONS,
+    connectionString: context.settings.databaseUrl,
+    maxPoolSize: JOBS_AT_ONCE,
+    concurrency: JOBS_AT_ONCE,
     events,
+    // Only in batches does the queue catch and retry a failure to record a job's outcome.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 

@@ -4,13 +4,13 @@ import type { SendMailOptions } from "nodemailer";
 import { translate } from "../../shared/i18n/translate";
 import type { Letter } from "./letter";
 
-// Mail programs drop style sheets and block remote pictures, so the header is styled text.
+// Mail programs drop style sheets, so each element carries its own style.
 const STYLE = {
   page: "margin:0;padding:20px;background:#F3F6FB;color:#16202B;font:16px/1.5 system-ui,Arial,sans-serif",
   card: "width:100%;max-width:520px;margin:0 auto;border-spacing:0",
   header:
-    "padding:18px 24px;border-radius:6px 6px 0 0;border-bottom:4px solid #FFB874;background:#1B5A9B;color:#FFFFFF;font-size:22px;font-weight:700",
-  drop: "display:inline-block;width:16px;height:16px;margin-right:10px;border-radius:0 50% 50% 50%;background:#A3C9FF",
+    "padding:18px 24px;border-radius:6px 6px 0 0;border-bottom:4px solid #1B5A9B;background:#D5E5FB;color:#1B5A9B;font-size:22px;font-weight:700",
+  logo: "margin-right:10px;vertical-align:middle",
   content: "padding:24px 24px 8px;border-radius:0 0 6px 6px;background:#FFFFFF",
   title: "margin:0 0 16px;font-size:20px;line-height:1.3;overflow-wrap:anywhere",
   paragraph: "margin:0 0 16px;white-space:pre-line;overflow-wrap:anywhere",
@@ -25,6 +25,7 @@ function word(letter: Letter, appUrl: string) {
   const say = (message: Message) => translate(message, language, values, timeZone);
   return {
     language,
+    logoUrl: `${appUrl}/icons/mail-logo.png`,
     subject: say(letter.subject),
     paragraphs: letter.paragraphs.map(say),
     code,
@@ -43,7 +44,7 @@ const asText = ({ paragraphs, code, button, footer }: Wording) =>
     `-- \nRainpot\n${footer}`,
   ]).join("\n\n");
 
-function asHtml({ language, subject, paragraphs, code, button, footer }: Wording) {
+function asHtml({ language, logoUrl, subject, paragraphs, code, button, footer }: Wording) {
   const link =
     button && `<a href="${escape(button.url)}" style="${STYLE.button}">${escape(button.label)}</a>`;
   const content = compact([
@@ -57,7 +58,7 @@ function asHtml({ language, subject, paragraphs, code, button, footer }: Wording
 <head><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>
 <body style="${STYLE.page}">
 <table role="presentation" style="${STYLE.card}">
-<tr><td style="${STYLE.header}"><span style="${STYLE.drop}"></span>Rainpot</td></tr>
+<tr><td style="${STYLE.header}"><img src="${escape(logoUrl)}" alt="" width="36" height="36" style="${STYLE.logo}">Rainpot</td></tr>
 <tr><td style="${STYLE.content}">${content.join("\n")}</td></tr>
 <tr><td style="${STYLE.footer}">${escape(footer)}</td></tr>
 </table>

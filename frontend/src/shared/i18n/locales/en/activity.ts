@@ -1,1 +1,20 @@
-export const activity = {};
+export const activity = {
+  title: "Activity",
+  new: "New",
+  empty: {
+    title: "Nothing has happened yet",
+    message: "News from your pools shows here: who joined, claims, payouts and refunds.",
+    action: "Go to My Pools",
+  },
+  needsYou: {
+    title: "Needs you",
+    due: "{{pool}} · by {{dueAt, moment}}",
+    vote: "Vote on the claim for {{item}}",
+    decide: "Decide the claim for {{item}}",
+    answer: "Answer the jury about {{item}}",
+    pay: "Pay your premium of {{amount, money}}",
+    retry_payment: "Try paying {{amount, money}} again",
+    retry_transfer: "Have {{amount, money}} sent to you again",
+    renew: "Renew your cover for {{amount, money}}",
+  },
+};

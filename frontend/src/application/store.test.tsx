@@ -1,6 +1,7 @@
 import { accountEndpoints } from "@rainpot/contract/accounts";
 import { getItemAsync } from "expo-secure-store";
 import { NO_REPLY, refusal, replyWith } from "../../test/replies";
+import "../features/activity/api";
 import "../features/pools/api";
 import { baseApi } from "../shared/api/baseApi";
 import { request } from "../shared/api/request";
@@ -64,15 +65,19 @@ describe("an expired token", () => {
   });
 });
 
-test("a write keeps its key until it is answered", async () => {
+test("a write keeps its key until it is answered, whatever is sent meanwhile", async () => {
   const replies = [NO_REPLY, {}, {}];
-  const requests = replyWith({ "PATCH /me": () => replies.shift() });
+  const requests = replyWith({
+    "PATCH /me": () => replies.shift(),
+    "POST /me/email-verification": {},
+  });
 
   await expect(rename("Kim")).rejects.toThrow("Network Error");
+  await request(accountEndpoints.requestEmailVerification);
   await rename("Kim");
   await rename("Kim");
 
-  const [lost, retried, later] = requests.map(({ headers }) => headers["Idempotency-Key"]);
+  const [lost, , retried, later] = requests.map(({ headers }) => headers["Idempotency-Key"]);
   expect(retried).toBe(lost);
   expect(later).not.toBe(lost);
 });
@@ -87,6 +92,20 @@ describe("saved replies", () => {
 
     expect(everythingHeld()).not.toContain("Brass band");
     expect(everythingHeld()).toContain("Choir");
+  });
+
+  test("lose only the one read when a member may no longer make it", async () => {
+    replyWith({
+      "GET /pools/p1": { name: "Brass band" },
+      "GET /attention": { tasks: [{ poolId: "p1" }] },
+    });
+    await Promise.all([readPool("p1"), store.dispatch(baseApi.endpoints.getAttention.initiate())]);
+
+    replyWith({ "GET /pools/p1": refusal(403, "organizer_only") });
+    await readPool("p1");
+
+    expect(everythingHeld()).not.toContain("Brass band");
+    expect(store.getState().savedReplies.newestFirst).toHaveLength(1);
   });
 
   test("go at sign-out, even one that was still on its way", async () => {

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { IconButton } from "../../shared/ui/IconButton";
+import { Inline } from "../../shared/ui/Inline";
 import { OfflineBanner } from "./OfflineBanner";
 
 const BAR_HEIGHT = 60;
@@ -21,7 +22,7 @@ export function Header({ title, left, right }: HeaderProps) {
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={{ backgroundColor: colors.background }}>
       {title !== undefined && (
-        <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+        <Inline gap={space.xs} style={[styles.bar, { borderColor: colors.outlineVariant }]}>
           {left}
           <Text
             role="heading"
@@ -32,7 +33,7 @@ export function Header({ title, left, right }: HeaderProps) {
             {title}
           </Text>
           {right}
-        </View>
+        </Inline>
       )}
       <OfflineBanner />
     </SafeAreaView>
@@ -46,9 +47,6 @@ export function BackButton({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
     minHeight: BAR_HEIGHT,
     paddingHorizontal: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -4,9 +4,10 @@ import {
   type DrawerContentComponentProps,
 } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { space } from "../../shared/theme/metrics";
+import { Inline } from "../../shared/ui/Inline";
 import { Logo } from "../../shared/ui/Logo";
 import { MENU_ENTRIES, useMenuCounts, useMenuStaysOpen, type MenuEntry } from "./menuEntries";
 import { MenuItem } from "./MenuItem";
@@ -31,10 +32,10 @@ export function Menu({ state, navigation }: DrawerContentComponentProps) {
 
   return (
     <DrawerContentScrollView role="navigation" aria-hidden={!isShown}>
-      <View style={styles.brand}>
+      <Inline gap={space.md} style={styles.brand}>
         <Logo size={LOGO_SIZE} />
         <Text variant="titleLarge">{t("appName")}</Text>
-      </View>
+      </Inline>
       {MENU_ENTRIES.map((entry) => (
         <MenuItem
           key={entry.name}
@@ -51,9 +52,6 @@ export function Menu({ state, navigation }: DrawerContentComponentProps) {
 
 const styles = StyleSheet.create({
   brand: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
     padding: space.sm,
     paddingBottom: space.page,
   },

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
 import { radius, space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { CountBadge } from "../../shared/ui/CountBadge";
 import { Icon } from "../../shared/ui/Icon";
+import { Inline } from "../../shared/ui/Inline";
+import { Touchable } from "../../shared/ui/Touchable";
 import type { MenuEntry } from "./menuEntries";
 
 interface MenuItemProps {
@@ -22,32 +24,27 @@ export function MenuItem({ entry, count, active, focusable, onPress }: MenuItemP
   const color = active ? colors.onPrimaryContainer : colors.onSurfaceVariant;
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
+    <Touchable
       aria-label={count > 0 ? t("menu.withCount", { name, count }) : name}
       aria-current={active && "page"}
       tabIndex={focusable ? 0 : -1}
       onPress={onPress}
       style={[styles.item, active && { backgroundColor: colors.primaryContainer }]}
     >
-      <View style={styles.content}>
+      <Inline gap={space.md} style={styles.content}>
         <Icon name={entry.icon} color={color} />
         <Text variant="titleMedium" style={[styles.label, { color }]}>
           {name}
         </Text>
         {count > 0 && <CountBadge count={count} />}
-      </View>
-    </TouchableRipple>
+      </Inline>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   item: { borderRadius: radius.control, marginBottom: space.xs },
   content: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
   },

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { space } from "../../shared/theme/metrics";
 import { useOnline } from "../../shared/api/connection";
 import { useAppTheme } from "../../shared/theme/theme";
 import { Icon } from "../../shared/ui/Icon";
+import { Inline } from "../../shared/ui/Inline";
 
 export function OfflineBanner() {
   const { t } = useTranslation();
@@ -12,20 +13,22 @@ export function OfflineBanner() {
   if (useOnline()) return null;
 
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: container }]}>
+    <Inline
+      gap={space.md}
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: container }]}
+    >
       <Icon name="offline" color={onContainer} />
       <Text variant="bodyMedium" style={[styles.text, { color: onContainer }]}>
         {t("connection.offline")}
       </Text>
-    </View>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
     paddingHorizontal: space.page,
     paddingVertical: space.sm,
   },

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { Linking, StyleSheet } from "react-native";
 import { Button } from "../../shared/ui/Button";
+import { Inline } from "../../shared/ui/Inline";
 import { useGetServerInfoQuery } from "./api";
 
 /** The pages that this server's operator provides. */
@@ -10,7 +11,7 @@ export function LegalLinks() {
   if (!pages?.length) return null;
 
   return (
-    <View style={styles.links}>
+    <Inline wrap gap={0} style={styles.links}>
       {pages.map(({ page, url }) => (
         <Button
           key={page}
@@ -19,10 +20,10 @@ export function LegalLinks() {
           onPress={() => void Linking.openURL(url)}
         />
       ))}
-    </View>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  links: { justifyContent: "center" },
 });

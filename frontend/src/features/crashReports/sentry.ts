@@ -3,10 +3,19 @@ import * as Sentry from "@sentry/react-native";
 // Loaded late. Whatever it imported from the signed-in app would be downloaded before sign-in.
 
 const EMAIL_ADDRESS = /[^\s@"'<>]+@[^\s@"'<>]+/g;
+const SCRIPT = /(\.js|bundle)$/;
 const WEB_ADDRESS = /\b[a-z]+:\/\/\S+/g;
 
-const redact = (text: string | undefined) =>
-  text?.replace(WEB_ADDRESS, "[address]").replace(EMAIL_ADDRESS, "[e-mail]");
+const withoutAddresses = ({
+  value,
+  stacktrace,
+  ...thrown
+}: Sentry.Exception): Sentry.Exception => ({
+  ...thrown,
+  value: value?.replace(WEB_ADDRESS, "[address]").replace(EMAIL_ADDRESS, "[e-mail]"),
+  // An error without a stack is given the page's address as its only frame.
+  stacktrace: { frames: stacktrace?.frames?.filter(({ filename = "" }) => SCRIPT.test(filename)) },
+});
 
 /** Names what may leave the device, so that nothing which a later SDK adds slips through. */
 const crashAndUserIdOnly = (event: Sentry.ErrorEvent): Sentry.ErrorEvent => ({
@@ -22,7 +31,7 @@ const crashAndUserIdOnly = (event: Sentry.ErrorEvent): Sentry.ErrorEvent => ({
   debug_meta: event.debug_meta,
   user: { id: event.user?.id },
   exception: {
-    values: event.exception?.values?.map((thrown) => ({ ...thrown, value: redact(thrown.value) })),
+    values: event.exception?.values?.map(withoutAddresses),
   },
 });
 

@@ -2,6 +2,7 @@ import { serverInfo, systemEndpoints } from "@rainpot/contract/system";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { z } from "zod";
+import type { ApiError } from "../../shared/api/apiError";
 import { http } from "../../shared/api/http";
 import { serverChosen, useServerUrl } from "../../shared/api/session";
 import type { AuthScreenProps } from "../../shared/routes/auth";
@@ -22,6 +23,13 @@ const isRainpotServer = (baseURL: string) =>
     () => false,
   );
 
+const addressRefusal = (problem: string): Error & ApiError =>
+  Object.assign(new Error(problem), {
+    status: null,
+    code: "no_server",
+    fields: { address: problem },
+  });
+
 export function ServerAddressScreen({ navigation }: AuthScreenProps<"ServerAddress">) {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
@@ -29,11 +37,8 @@ export function ServerAddressScreen({ navigation }: AuthScreenProps<"ServerAddre
 
   async function choose({ address }: { address: string }) {
     const url = serverUrlFrom(address);
-    if (!url || !(await isRainpotServer(url))) {
-      return form.setError("address", {
-        message: t(url ? "server.notFound" : "server.notAnAddress"),
-      });
-    }
+    if (!url) throw addressRefusal(t("server.notAnAddress"));
+    if (!(await isRainpotServer(url))) throw addressRefusal(t("server.notFound"));
     if (navigation.canGoBack()) navigation.goBack();
     dispatch(serverChosen(url));
   }

@@ -6,7 +6,7 @@ import { connectionLost } from "./connection";
 import { http } from "./http";
 import { createIdempotencyKeys } from "./idempotency";
 import { selectServerUrl, selectUserId, signedOut } from "./session";
-import { accessToken } from "./tokens";
+import { accessToken, keepTokens } from "./tokens";
 
 type SessionStore = Store<Parameters<typeof selectUserId>[0]>;
 
@@ -31,12 +31,12 @@ function keyWrites() {
   });
   http.interceptors.response.use(
     (response) => {
-      keys.answered(response.config.headers.get(KEY_HEADER));
+      keys.answered(response.config);
       return response;
     },
     (error: AxiosError) => {
       const { response } = error;
-      if (response && response.status < 500) keys.answered(response.config.headers.get(KEY_HEADER));
+      if (response && response.status < 500) keys.answered(response.config);
       throw error;
     },
   );
@@ -53,6 +53,7 @@ function authenticate(store: SessionStore) {
     // The refresh is the one anonymous request that can be refused while someone is signed in.
     if (config.anonymous || config.tokenRenewed) {
       store.dispatch(signedOut("expired"));
+      await keepTokens(null);
       throw error;
     }
     await accessToken(String(config.headers.Authorization).slice(BEARER.length));

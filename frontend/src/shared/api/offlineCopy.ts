@@ -3,7 +3,7 @@ import { isAction } from "@reduxjs/toolkit";
 import type { InfiniteData, QueryCacheKey } from "@reduxjs/toolkit/query/react";
 import type { ApiError } from "./apiError";
 import { baseApi } from "./baseApi";
-import { poolForgotten, replySaved, selectSavedReply } from "./savedReplies";
+import { poolForgotten, replyForgotten, replySaved, selectSavedReply } from "./savedReplies";
 import { tags } from "./tags";
 
 type State = Parameters<typeof selectSavedReply>[0] & { api: ReturnType<typeof baseApi.reducer> };
@@ -55,24 +55,31 @@ function save(store: Store, { queryCacheKey: key }: Read) {
   );
 }
 
-function wipePool(store: Store, denied: Read) {
-  const poolId = selectSavedReply(store.getState(), denied.queryCacheKey)?.poolId;
-  if (!poolId) return;
+function wipePool(store: Store, poolId: string) {
   const poolTags = [tags.pool(poolId), tags.posts(poolId)];
-  for (const read of [denied, ...baseApi.util.selectInvalidatedBy(store.getState(), poolTags)]) {
+  for (const read of baseApi.util.selectInvalidatedBy(store.getState(), poolTags)) {
     store.dispatch(setData(read, undefined));
   }
   store.dispatch(poolForgotten(poolId));
   store.dispatch(baseApi.util.invalidateTags([...poolTags, tags.mine]));
 }
 
-/** Shows a read's saved reply until the fresh one comes, then saves that. A 403 wipes the pool. */
+/** A former organizer loses only the refused read, and a former member the whole pool. */
+function forget(store: Store, read: Read, refusal: ApiError) {
+  const saved = selectSavedReply(store.getState(), read.queryCacheKey);
+  if (!saved) return;
+  store.dispatch(setData(read, undefined));
+  store.dispatch(replyForgotten(saved.key));
+  if (saved.poolId && refusal.code === "access_denied") wipePool(store, saved.poolId);
+}
+
+/** Shows a read's saved reply until the fresh one comes, then saves that. */
 export const offlineCopy: Middleware<object, State, Dispatch> = (store) => (next) => (action) => {
   const result = next(action);
   if (!isReadAction(action)) return result;
   const { arg: read, requestStatus } = action.meta;
   if (requestStatus === "pending") showSaved(store, read);
   else if (requestStatus === "fulfilled") save(store, read);
-  else if (action.payload?.status === 403) wipePool(store, read);
+  else if (action.payload?.status === 403) forget(store, read, action.payload);
   return result;
 };

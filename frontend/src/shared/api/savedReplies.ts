@@ -1,10 +1,10 @@
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
-import { restarted, signedOut } from "./session";
+import { restarted, signedIn, signedOut } from "./session";
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
 export const MAX_SAVED_CHARACTERS = 500_000;
 
-export const emptiesCache = isAnyOf(signedOut, restarted);
+export const emptiesCache = isAnyOf(signedIn, signedOut, restarted);
 
 interface SavedReply {
   key: string;
@@ -30,6 +30,10 @@ export const savedReplies = createSlice({
       const others = state.newestFirst.filter((reply) => reply.key !== payload.key);
       state.newestFirst = withinBudget([payload, ...others]);
     },
+    replyForgotten(state, { payload: key }: PayloadAction<string>) {
+      state.newestFirst = state.newestFirst.filter((reply) => reply.key !== key);
+    },
+    /** Lists that span pools go too, where they mention this one. */
     poolForgotten(state, { payload: poolId }: PayloadAction<string>) {
       state.newestFirst = state.newestFirst.filter(
         (reply) => reply.poolId !== poolId && !reply.json.includes(poolId),
@@ -42,5 +46,5 @@ export const savedReplies = createSlice({
   },
 });
 
-export const { replySaved, poolForgotten } = savedReplies.actions;
+export const { replySaved, replyForgotten, poolForgotten } = savedReplies.actions;
 export const { selectSavedReply } = savedReplies.selectors;

@@ -16,7 +16,7 @@ export const mandate: typeof en = {
       "Darüber werden die Beiträge eingezogen, die du bestätigst. Auszahlungen und Rückzahlungen kommen auf demselben Weg.",
     failed: "Der Zahlungsanbieter hat dein Mandat abgelehnt. Darüber wurde nichts abgebucht.",
   },
-  action: { none: "Mandat einrichten", active: "Anderes Konto nutzen", failed: "Erneut versuchen" },
+  action: { none: "Mandat einrichten", active: "Mandat ersetzen", failed: "Erneut versuchen" },
   approve: "Beim Anbieter freigeben",
   earlierInUse: "Dein bisheriges Mandat gilt so lange weiter.",
   unavailable: "Auf diesem Server sind Zahlungen noch nicht eingerichtet.",

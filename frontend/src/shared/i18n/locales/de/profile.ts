@@ -17,7 +17,7 @@ export const profile: typeof en = {
     device: "Wie das Gerät",
     light: "Hell",
     dark: "Dunkel",
-    optionalMail: "Pool-Neuigkeiten per E-Mail",
+    optionalMail: "Neuigkeiten per E-Mail",
     optionalMailHint: "E-Mails zu deinem Geld und zu deinen Jury-Aufgaben kommen immer.",
   },
   account: {

@@ -23,7 +23,7 @@ export const shell: typeof en = {
     Discussion: "Diskussion",
   },
   connection: {
-    offline: "Du bist offline. Du kannst Gespeichertes lesen, aber nichts ändern.",
+    offline: "Du bist offline. Du kannst lesen, aber nichts ändern.",
     noReply: "Der Server hat nicht geantwortet. Prüfe deine Verbindung und versuche es erneut.",
   },
   update: {

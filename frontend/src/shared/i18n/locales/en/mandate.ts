@@ -8,7 +8,7 @@ export const mandate = {
       "Premiums that you confirm are collected through it, and payouts and refunds go back the same way.",
     failed: "The payment provider turned your mandate down. Nothing was charged through it.",
   },
-  action: { none: "Set up mandate", active: "Use another account", failed: "Try again" },
+  action: { none: "Set up mandate", active: "Replace mandate", failed: "Try again" },
   approve: "Approve with the provider",
   earlierInUse: "Your earlier mandate stays in use meanwhile.",
   unavailable: "Payments are not set up on this server yet.",

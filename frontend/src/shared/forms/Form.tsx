@@ -1,11 +1,17 @@
 import { useState, type PropsWithChildren } from "react";
-import { useFormState, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
+import {
+  FormProvider,
+  useFormState,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from "react-hook-form";
 import { toApiError } from "../api/apiError";
 import { useOnline } from "../api/connection";
 import { space } from "../theme/metrics";
 import { Stack } from "../ui/Stack";
 import { useTask } from "../ui/useTask";
-import { ShownFieldsContext, SubmissionContext } from "./submission";
+import { SubmissionContext } from "./submission";
 
 export type FormProps<Values extends FieldValues, Output> = PropsWithChildren<{
   form: UseFormReturn<Values, unknown, Output>;
@@ -24,35 +30,37 @@ export function Form<Values extends FieldValues, Output>({
   const { busy, start } = useTask();
   const [failure, setFailure] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
+  const [holds] = useState(() => new Set<string>());
 
   function showRefusal(error: unknown) {
     const { message, fields } = toApiError(error);
     if (!fields) return setFailure(message);
     for (const [name, problem] of Object.entries(fields)) {
-      if (shownFields.has(name))
-        form.setError(name as Path<Values>, { message: problem }, { shouldFocus: true });
-      else setFailure(problem);
+      if (!shownFields.has(name)) setFailure(problem);
+      else form.setError(name as Path<Values>, { message: problem }, { shouldFocus: true });
     }
   }
 
   async function send(values: Output) {
     await onSubmit(values);
-    form.reset(undefined, { keepValues: true });
+    // What was sent is the new starting point, so the form no longer counts as changed.
+    form.reset(form.getValues());
   }
 
   function submit() {
-    if (!available) return;
-    setFailure(undefined);
-    start(() => form.handleSubmit(send)().catch(showRefusal));
+    const [hold] = holds;
+    setFailure(hold);
+    if (available && !hold) start(() => form.handleSubmit(send)().catch(showRefusal));
   }
 
+  const unsent = isDirty && !busy;
   return (
-    <SubmissionContext value={{ submit, available, busy, unsent: isDirty && !busy, failure }}>
-      <ShownFieldsContext value={shownFields}>
+    <FormProvider {...form}>
+      <SubmissionContext value={{ submit, available, busy, unsent, failure, shownFields, holds }}>
         <Stack role="form" gap={space.lg}>
           {children}
         </Stack>
-      </ShownFieldsContext>
-    </SubmissionContext>
+      </SubmissionContext>
+    </FormProvider>
   );
 }

@@ -8,7 +8,10 @@ import { Stack } from "../ui/Stack";
 import { Form, type FormProps } from "./Form";
 import { SubmitButton } from "./SubmitButton";
 
-interface Props {
+export interface FormDialogProps<Values extends FieldValues, Output> extends FormProps<
+  Values,
+  Output
+> {
   title: string;
   message?: string;
   submitLabel: string;
@@ -27,7 +30,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   onSubmit,
   worksOffline,
   children,
-}: Props & FormProps<Values, Output>) {
+}: FormDialogProps<Values, Output>) {
   const { t } = useTranslation("ui");
   const { isDirty } = useFormState({ control: form.control });
 

@@ -1,6 +1,6 @@
-import type { Ref } from "react";
+import type { RefCallBack } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { radius, space, TOUCH_TARGET } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
@@ -11,7 +11,7 @@ import { Touchable } from "../ui/Touchable";
 import { FieldFrame } from "./FieldFrame";
 
 interface Props {
-  ref: Ref<View>;
+  ref: RefCallBack;
   label: string;
   hint?: string;
   error?: string;

@@ -1,4 +1,4 @@
-import { createContext, use } from "react";
+import { createContext, use, useEffect } from "react";
 
 interface Submission {
   submit: () => void;
@@ -8,6 +8,10 @@ interface Submission {
   unsent: boolean;
   /** Why the last attempt failed, unless a field says so already. */
   failure: string | undefined;
+  /** The names of the fields on screen, which are the only ones that can show a message. */
+  shownFields: Set<string>;
+  /** Why the form cannot be sent yet. */
+  holds: Set<string>;
 }
 
 export const SubmissionContext = createContext<Submission | null>(null);
@@ -18,5 +22,15 @@ export function useSubmission() {
   return submission;
 }
 
-/** The names of the fields on screen, which are the only ones that can show a message. */
-export const ShownFieldsContext = createContext(new Set<string>());
+function useEntry(set: Set<string>, entry: string | undefined) {
+  useEffect(() => {
+    if (entry === undefined) return;
+    set.add(entry);
+    return () => void set.delete(entry);
+  }, [set, entry]);
+}
+
+export const useShownField = (name: string) => useEntry(useSubmission().shownFields, name);
+
+/** Keeps the form from being sent for as long as there is a reason. */
+export const useHold = (reason: string | undefined) => useEntry(useSubmission().holds, reason);

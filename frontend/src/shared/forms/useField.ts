@@ -1,6 +1,5 @@
-import { use, useEffect } from "react";
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
-import { ShownFieldsContext } from "./submission";
+import { useShownField } from "./submission";
 
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -14,13 +13,7 @@ export function useField<Values extends FieldValues, Output>({
   name,
 }: Pick<FieldProps<Values, Output>, "control" | "name">) {
   const { field, fieldState } = useController({ control, name });
-  const shownFields = use(ShownFieldsContext);
-
-  useEffect(() => {
-    shownFields.add(name);
-    return () => void shownFields.delete(name);
-  }, [name, shownFields]);
-
+  useShownField(name);
   return {
     value: field.value as unknown,
     onChange: field.onChange,

@@ -11,6 +11,7 @@ import Camera from "lucide-react-native/icons/camera";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -79,6 +80,8 @@ import UserRound from "lucide-react-native/icons/user-round";
 import Users from "lucide-react-native/icons/users";
 import Wallet from "lucide-react-native/icons/wallet";
 import X from "lucide-react-native/icons/x";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
+import ZoomOut from "lucide-react-native/icons/zoom-out";
 
 /** Icons by what they mean. Each is imported on its own, so that the app ships no others. */
 export const icons = {
@@ -145,6 +148,7 @@ export const icons = {
   pending: Hourglass,
   person: UserRound,
   pools: Umbrella,
+  previous: ChevronLeft,
   refresh: RefreshCw,
   refund: Undo2,
   removeMember: UserMinus,
@@ -164,6 +168,8 @@ export const icons = {
   upload: Upload,
   wallet: Wallet,
   warning: TriangleAlert,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
 };
 
 export type IconName = keyof typeof icons;

@@ -1,1 +1,21 @@
-export const photos = {};
+export const photos = {
+  take: "Take a photo",
+  capture: "Capture",
+  pick: "Choose from gallery",
+  noCamera:
+    "Rainpot cannot use the camera. Choose a photo from your gallery, or allow the camera in your settings.",
+  uploading: "Uploading photo",
+  notUploaded: "The photo was not uploaded",
+  unreadable: "This file cannot be read as a photo here. Use a JPEG, PNG or WebP picture.",
+  unfinished: "A photo is not uploaded yet. Wait for it, try it again or leave it out.",
+  leaveOut: "Leave it out",
+  tooMany_one: "There was room for only one more photo.",
+  tooMany_other: "There was room for only {{count}} more photos.",
+  open: "{{label}}: open photo {{number}}",
+  remove: "Remove photo {{number}}",
+  position: "{{number}} of {{total}}",
+  previous: "Previous photo",
+  next: "Next photo",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+};

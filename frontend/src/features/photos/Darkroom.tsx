@@ -1,0 +1,51 @@
+import { StatusBar } from "expo-status-bar";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space } from "../../shared/theme/metrics";
+import { themes } from "../../shared/theme/theme";
+import { Heading } from "../../shared/ui/Heading";
+import { IconButton } from "../../shared/ui/IconButton";
+import { Inline } from "../../shared/ui/Inline";
+
+interface Props {
+  title: string;
+  controls: ReactNode;
+  onClose: () => void;
+}
+
+/** The whole screen, dark in either scheme, for taking a photo or looking at one. */
+export function Darkroom({ title, controls, onClose, children }: PropsWithChildren<Props>) {
+  const { t } = useTranslation("ui");
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeProvider theme={themes.dark}>
+        <StatusBar style="light" />
+        <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <Inline style={styles.header}>
+            <IconButton icon="close" label={t("close")} onPress={onClose} />
+            <Heading level={3}>{title}</Heading>
+          </Inline>
+          {children}
+          <Inline gap={space.lg} style={styles.controls}>
+            {controls}
+          </Inline>
+        </View>
+      </ThemeProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, backgroundColor: themes.dark.colors.background },
+  header: { padding: space.sm },
+  controls: { padding: space.lg, justifyContent: "center" },
+});

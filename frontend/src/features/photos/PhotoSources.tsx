@@ -1,0 +1,85 @@
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { lazy, Suspense, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "../../shared/ui/ActionButton";
+import { ButtonRow } from "../../shared/ui/ButtonRow";
+import { useFeedback } from "../../shared/ui/feedback";
+import { Notice } from "../../shared/ui/Notice";
+import { Darkroom } from "./Darkroom";
+import type { LocalPhoto } from "./shrinkPhoto";
+
+const Viewfinder = lazy(() => import("./Viewfinder"));
+
+interface Props {
+  room: number;
+  onPhotos: (photos: LocalPhoto[]) => void;
+}
+
+export function PhotoSources({ room, onPhotos }: Props) {
+  const { t } = useTranslation("photos");
+  const { toast } = useFeedback();
+  const [camera, setCamera] = useState<"closed" | "open" | "unavailable">("closed");
+
+  async function pickFromGallery() {
+    try {
+      const { assets } = await launchImageLibraryAsync({
+        allowsMultipleSelection: room > 1,
+        selectionLimit: room,
+      });
+      if (!assets) return;
+      // Browsers ignore the limit.
+      if (assets.length > room) toast(t("tooMany", { count: room }));
+      onPhotos(assets.slice(0, room));
+      setCamera("closed");
+    } catch {
+      toast(t("unreadable"));
+    }
+  }
+
+  function keep(photo: LocalPhoto) {
+    setCamera("closed");
+    onPhotos([photo]);
+  }
+
+  return (
+    <>
+      {camera === "unavailable" && <Notice tone="accent" icon="camera" message={t("noCamera")} />}
+      <ButtonRow>
+        <ActionButton
+          kind="outlined"
+          icon="camera"
+          label={t("take")}
+          onPress={() => setCamera("open")}
+        />
+        <ActionButton
+          kind={camera === "unavailable" ? "primary" : "outlined"}
+          icon="gallery"
+          label={t("pick")}
+          onPress={pickFromGallery}
+        />
+      </ButtonRow>
+      {camera === "open" && (
+        <Suspense>
+          <Viewfinder onPhoto={keep} onUnavailable={() => setCamera("unavailable")}>
+            {({ preview, ready, capture }) => (
+              <Darkroom
+                title={t("take")}
+                onClose={() => setCamera("closed")}
+                controls={
+                  <ActionButton
+                    icon="camera"
+                    label={t("capture")}
+                    disabled={!ready}
+                    onPress={capture}
+                  />
+                }
+              >
+                {preview}
+              </Darkroom>
+            )}
+          </Viewfinder>
+        </Suspense>
+      )}
+    </>
+  );
+}

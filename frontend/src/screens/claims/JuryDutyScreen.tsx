@@ -1,0 +1,33 @@
+import { JURY_SIZE, VOTING_HOURS } from "@rainpot/rules/claims";
+import { useTranslation } from "react-i18next";
+import { useListJuryDutiesInfiniteQuery } from "../../features/claims/api";
+import type { ScreenProps } from "../../shared/routes/navigation";
+import { Button } from "../../shared/ui/Button";
+import { EmptyState } from "../../shared/ui/EmptyState";
+import { PagedList } from "../../shared/ui/PagedList";
+import { ClaimRow } from "./ClaimRow";
+
+export function JuryDutyScreen({ navigation }: ScreenProps<"JuryDuty">) {
+  const { t } = useTranslation("claims");
+  const duties = useListJuryDutiesInfiniteQuery();
+  return (
+    <PagedList
+      query={duties}
+      keyOf={(claim) => claim.id}
+      renderItem={(claim) => <ClaimRow claim={claim} source={claim.poolName} />}
+      empty={
+        <EmptyState
+          picture="jury"
+          title={t("jury.emptyTitle")}
+          message={t("jury.emptyMessage", { jurors: JURY_SIZE, hours: VOTING_HOURS })}
+        >
+          <Button
+            kind="secondary"
+            label={t("jury.toPools")}
+            onPress={() => navigation.popTo("MyPools")}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

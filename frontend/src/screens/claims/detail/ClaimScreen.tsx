@@ -1,0 +1,53 @@
+import { isUndecided } from "@rainpot/rules/claims";
+import { useTranslation } from "react-i18next";
+import { useGetClaimQuery } from "../../../features/claims/api";
+import { TermsCard } from "../../../features/terms/TermsCard";
+import type { ScreenProps } from "../../../shared/routes/navigation";
+import { Card } from "../../../shared/ui/Card";
+import { MenuRow } from "../../../shared/ui/MenuRow";
+import { QueryPage } from "../../../shared/ui/QueryPage";
+import { CaseCard } from "./CaseCard";
+import { ClaimPosition } from "./ClaimPosition";
+import { DecisionCard } from "./DecisionCard";
+import { LockedVote } from "./LockedVote";
+import { ObservationsCard } from "./ObservationsCard";
+import { PayoutFigures } from "./PayoutFigures";
+import { QuestionsCard } from "./QuestionsCard";
+import { ReasonsCard } from "./ReasonsCard";
+import { TimelineCard } from "./TimelineCard";
+import { VoteCard } from "./VoteCard";
+import { WithdrawButton } from "./WithdrawButton";
+
+export function ClaimScreen({ route, navigation }: ScreenProps<"Claim">) {
+  const { claimId } = route.params;
+  const { t } = useTranslation("claims");
+  const query = useGetClaimQuery({ id: claimId });
+  return (
+    <QueryPage key={claimId} query={query}>
+      {(claim) => (
+        <>
+          <ClaimPosition claim={claim} />
+          {claim.myVote && <LockedVote vote={claim.myVote} />}
+          <ReasonsCard claim={claim} />
+          <CaseCard claim={claim} />
+          <PayoutFigures claim={claim} />
+          {isUndecided(claim.status) && <ObservationsCard claim={claim} />}
+          <QuestionsCard claim={claim} />
+          <TermsCard terms={claim.terms} folded={!claim.can.vote && !claim.can.decide} />
+          {claim.can.vote && <VoteCard claim={claim} />}
+          {claim.can.decide && <DecisionCard claim={claim} />}
+          <TimelineCard entries={claim.timeline} />
+          <Card>
+            <MenuRow
+              icon="pools"
+              title={claim.poolName}
+              subtitle={t("openPool")}
+              onPress={() => navigation.popTo("Pool", { poolId: claim.poolId })}
+            />
+          </Card>
+          {claim.can.withdraw && <WithdrawButton claim={claim} />}
+        </>
+      )}
+    </QueryPage>
+  );
+}

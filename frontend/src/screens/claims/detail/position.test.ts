@@ -1,0 +1,47 @@
+import { describe, expect, test } from "vitest";
+import { detailOf, headlineOf, taskOf } from "./position";
+
+const claim = (changes = {}) => ({
+  status: "in_review",
+  myRole: "member",
+  payout: null,
+  extended: false,
+  decidedBy: null,
+  confidential: null,
+  can: {},
+  ...changes,
+});
+
+const questioned = (answer) => ({ confidential: { questions: [{ answer }] } });
+
+describe("where a claim stands", () => {
+  test("what the reader has to do comes before the claim's status", () => {
+    expect(headlineOf(claim())).toBe("in_review");
+    expect(headlineOf(claim({ can: { vote: true } }))).toBe("vote");
+    expect(headlineOf(claim({ status: "escalated", can: { decide: true } }))).toBe("decide");
+  });
+
+  test("an open question is a task for the claimant alone", () => {
+    expect(taskOf(claim({ ...questioned(null), can: { answer: true } }))).toBe("answer");
+    expect(taskOf(claim({ ...questioned({}), can: { answer: true } }))).toBeUndefined();
+    expect(taskOf(claim(questioned(null)))).toBeUndefined();
+  });
+
+  test("only the claimant is told that the money is theirs", () => {
+    expect(headlineOf(claim({ status: "paid", payout: 180, myRole: "claimant" }))).toBe("paidToMe");
+    expect(headlineOf(claim({ status: "paid", payout: 180 }))).toBe("paid");
+  });
+
+  test("an approval that the fund cannot pay promises no transfer", () => {
+    expect(headlineOf(claim({ status: "approved", payout: 0, myRole: "claimant" }))).toBe(
+      "approvedUnfunded",
+    );
+  });
+
+  test("the detail names the extension, and later who decided", () => {
+    expect(detailOf(claim({ extended: true }))).toBe("extended");
+    expect(detailOf(claim({ status: "denied", extended: true, decidedBy: "own_claim_rule" }))).toBe(
+      "own_claim_rule",
+    );
+  });
+});

@@ -1,10 +1,24 @@
+import { inviteEndpoints } from "@rainpot/contract/invites";
 import { poolEndpoints } from "@rainpot/contract/pools";
 import { baseApi } from "../../shared/api/baseApi";
-import { query } from "../../shared/api/endpoints";
+import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
 import { tags } from "../../shared/api/tags";
 
-export const { useGetPoolQuery } = baseApi.injectEndpoints({
+export const {
+  useListPoolsInfiniteQuery,
+  useGetPoolQuery,
+  useGetPoolSummaryQuery,
+  useCreatePoolMutation,
+  useGetInvitationQuery,
+  useLazyGetInvitationQuery,
+  useJoinPoolMutation,
+} = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    listPools: pagedQuery(build, poolEndpoints.listPools, () => [tags.mine]),
     getPool: query(build, poolEndpoints.getPool, ({ id }) => [tags.pool(id)]),
+    getPoolSummary: query(build, poolEndpoints.getPoolSummary, ({ id }) => [tags.pool(id)]),
+    createPool: mutation(build, poolEndpoints.createPool, () => [tags.mine]),
+    getInvitation: query(build, inviteEndpoints.getInvitation),
+    joinPool: mutation(build, inviteEndpoints.joinPool, () => [tags.mine]),
   }),
 });

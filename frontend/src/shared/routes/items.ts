@@ -3,4 +3,5 @@ export type ItemRoutes = {
   AddItem: { poolId: string };
   EditItem: { poolId: string; itemId: string };
   Pay: { poolId: string };
+  Renewal: { poolId: string };
 };

@@ -10,13 +10,14 @@ interface Options {
 
 /** Keeps a number's text as it was typed, until the form sets another number. */
 export function useNumberText({ value, onChange, read, write }: Options) {
-  const [typed, setTyped] = useState<{ text: string; value: number | null }>();
-  const written = typeof value === "number" && Number.isFinite(value) ? write(value) : "";
+  const written = () => ({ value, text: Number.isFinite(value) ? write(Number(value)) : "" });
+  const [shown, setShown] = useState(written);
+  if (!Object.is(shown.value, value)) setShown(written());
   return {
-    text: typed && Object.is(typed.value, value) ? typed.text : written,
+    text: shown.text,
     setText: (text: string) => {
       const next = text.trim() === "" ? null : read(text);
-      setTyped({ text, value: next });
+      setShown({ text, value: next });
       onChange(next);
     },
   };

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { configureFonts, useTheme } from "react-native-paper";
 import { radius } from "./metrics";
 import { palettes, type Scheme } from "./palettes";
 
@@ -24,17 +24,19 @@ const fonts: typeof scale = {
   labelSmall: { ...scale.labelSmall, fontWeight: "600" },
 };
 
+// Written out whole, because importing Paper's own themes would bundle all of Paper.
 function createTheme(scheme: Scheme) {
-  const material = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
   const inverse = palettes[scheme === "dark" ? "light" : "dark"];
   const { page, card, text, muted, outline, rule, onTone, tones } = palettes[scheme];
   return {
-    ...material,
+    version: 3 as const,
+    isV3: true as const,
+    dark: scheme === "dark",
+    animation: { scale: 1 },
     roundness: radius.card,
     fonts,
     tones,
     colors: {
-      ...material.colors,
       primary: tones.primary.main,
       onPrimary: onTone,
       primaryContainer: tones.primary.container,
@@ -62,6 +64,10 @@ function createTheme(scheme: Scheme) {
       inverseSurface: inverse.tones.neutral.container,
       inverseOnSurface: inverse.text,
       inversePrimary: inverse.tones.primary.main,
+      surfaceDisabled: tones.neutral.container,
+      onSurfaceDisabled: outline,
+      shadow: "#000000",
+      scrim: "#000000",
       backdrop: "rgba(5, 10, 16, 0.6)",
       elevation: {
         level0: "transparent",

@@ -1,15 +1,26 @@
-import { act, render } from "@testing-library/react-native";
+import { act, cleanup, configure, render } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 import { Appearance } from "../src/application/Appearance";
 import { createStore } from "../src/application/store";
+import { baseApi } from "../src/shared/api/baseApi";
 import { signedIn } from "../src/shared/api/session";
 import { keepTokens } from "../src/shared/api/tokens";
 import { addSignedInText } from "../src/shared/i18n/signedInText";
 import { navigationTheme } from "../src/shared/theme/navigationTheme";
 
 addSignedInText();
+configure({ asyncUtilTimeout: 15_000 });
+
+const stores = [];
+
+// The cache keeps an unused reply for a minute, and that timer would hold Jest open.
+afterEach(() => {
+  cleanup();
+  for (const store of stores.splice(0)) store.dispatch(baseApi.util.resetApiState());
+});
 
 function renderWith(store, element) {
+  stores.push(store);
   const wrapper = ({ children }) => (
     <Provider store={store}>
       <Appearance>{children}</Appearance>

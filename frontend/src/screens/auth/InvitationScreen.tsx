@@ -1,19 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { usePreviewInviteQuery } from "../../features/invitation/api";
+import { Bargain } from "../../features/invitation/Bargain";
 import type { AuthScreenProps } from "../../shared/routes/auth";
 import { Button } from "../../shared/ui/Button";
-import { Card } from "../../shared/ui/Card";
 import { Muted } from "../../shared/ui/Muted";
 import { Page } from "../../shared/ui/Page";
 import { PositionCard } from "../../shared/ui/PositionCard";
 import { QueryView } from "../../shared/ui/QueryView";
-
-const POINTS = [
-  { point: "pay", icon: "moneyOut" },
-  { point: "get", icon: "shield" },
-  { point: "risk", icon: "warning" },
-] as const;
 
 export function InvitationScreen({ route, navigation }: AuthScreenProps<"Invitation">) {
   const { t } = useTranslation("auth");
@@ -31,11 +24,7 @@ export function InvitationScreen({ route, navigation }: AuthScreenProps<"Invitat
               title={t("invitation.invitedTo", { name: pool.name })}
               detail={t("how.intro")}
             />
-            {POINTS.map(({ point, icon }) => (
-              <Card key={point} icon={icon} title={t(`invitation.${point}Title`)}>
-                <Text variant="bodyMedium">{t(`invitation.${point}`, { replace: pool })}</Text>
-              </Card>
-            ))}
+            <Bargain pool={pool} />
             <Button
               label={t("invitation.signUp")}
               onPress={() => navigation.navigate("SignUp", onward)}

@@ -4,7 +4,7 @@ import { restarted, signedIn, signedOut } from "./session";
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
 export const MAX_SAVED_CHARACTERS = 500_000;
 
-export const emptiesCache = isAnyOf(signedIn, signedOut, restarted);
+export const emptiesCache = isAnyOf(signedOut, restarted);
 
 interface SavedReply {
   key: string;
@@ -40,7 +40,9 @@ export const savedReplies = createSlice({
       );
     },
   },
-  extraReducers: (builder) => builder.addMatcher(emptiesCache, () => ({ newestFirst: [] })),
+  // Another tab may still have saved a reply after the last person signed out.
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(emptiesCache, signedIn), () => ({ newestFirst: [] })),
   selectors: {
     selectSavedReply: (state, key: string) => state.newestFirst.find((reply) => reply.key === key),
   },

@@ -1,0 +1,161 @@
+import { formingPool } from "../support/pools";
+import { expectAccessible } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+import { button, chooseFromMenu, field, heading, mailedLink, shown, signIn } from "./support/steps";
+
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test("a newcomer reads how it works, signs up and verifies their address", async ({
+  server,
+  open,
+}) => {
+  const page = await open(null, "");
+  await expect(page).toHaveTitle("Sign in · Rainpot");
+  await expectAccessible(page);
+  await button(page, "How it works").click();
+  await expect(shown(page, "This is not insurance")).toBeVisible();
+  await button(page, "Create an account").click();
+
+  await field(page, "Your name").fill("Noor");
+  await signIn(page, { email: " Noor@Example.ORG ", password: "short" });
+  await expect(shown(page, "Use at least 8 characters.")).toBeVisible();
+  await field(page, "Password").fill("a long enough one");
+  await page.keyboard.press("Enter");
+  await expect(heading(page, "My Pools")).toBeVisible();
+  expect(await stored(page)).not.toMatch(/token/i);
+
+  await page.goto(await mailedLink(server, "noor@example.org", "verify-email"));
+  await button(page, "Verify").click();
+  await expect(shown(page, "Your address is verified")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(heading(page, "My Pools")).toBeVisible();
+});
+
+test("an invite link explains the pool, and survives a reload and sign-up", async ({
+  server,
+  open,
+}) => {
+  const { invite } = await formingPool(server);
+  const page = await open(null, `join/${invite.code}`);
+  await expect(shown(page, "Brass band")).toBeVisible();
+  await expect(shown(page, "€1,040.00 for an item worth €1,000.00")).toBeVisible();
+
+  await button(page, "Sign up to join").click();
+  await expect(page).toHaveURL(/sign-up/);
+  await page.reload();
+  await signIn(page, { email: "invited@example.org", password: "a long enough one" });
+  await expect(page).toHaveURL(`join/${invite.code}`);
+  await expect(shown(page, "Olga")).toBeVisible();
+});
+
+test("a forgotten password is reset through the mailed link", async ({ server, open }) => {
+  const { email } = await server.signUp("Kim");
+  const page = await open(null, "sign-in");
+  await signIn(page, { email, password: "not my password" });
+  await expect(page.getByRole("alert").filter({ hasText: "password" })).toBeVisible();
+  await button(page, "Forgot your password?").click();
+  await button(page, "Send code").click();
+
+  await page.goto(await mailedLink(server, email, "reset-password"));
+  await field(page, "New password").fill("a brand new one");
+  await page.keyboard.press("Enter");
+  await expect(heading(page, "My Pools")).toBeVisible();
+  const { user } = await server.anonymous.signIn({ email, password: "a brand new one" });
+  expect(user.displayName).toBe("Kim");
+});
+
+test("two tabs that refresh at once, and a refresh that meets a 503, stay signed in", async ({
+  server,
+  open,
+}) => {
+  const kim = await server.signUp("Kim");
+  const first = await open(kim, "profile");
+  const second = await first.context().newPage();
+  await kim.updateMe({ displayName: "Kim Two" });
+  await Promise.all([first.reload(), second.goto("profile")]);
+  await expect(field(first, "Your name")).toHaveValue("Kim Two");
+  await expect(field(second, "Your name")).toHaveValue("Kim Two");
+
+  await first.route("**/auth/refresh", (route) => route.fulfill({ status: 503 }));
+  await first.reload();
+  await expect(shown(first, "You are offline")).toBeVisible();
+  await kim.updateMe({ displayName: "Kim Three" });
+  await first.unrouteAll();
+  await expect(field(first, "Your name")).toHaveValue("Kim Three");
+});
+
+test("signing out leaves nothing for the next person, in any tab", async ({ server, open }) => {
+  const { organizer } = await formingPool(server);
+  const page = await open(organizer);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto("pools");
+  await expect(shown(otherTab, "Brass band").first()).toBeVisible();
+
+  await chooseFromMenu(page, "Profile");
+  await button(page, "Sign out").click();
+  await expect(button(otherTab, "Sign in")).toBeVisible();
+  expect(await stored(page)).not.toMatch(/Brass band|Olga/);
+  expect(await page.context().cookies()).toEqual([]);
+
+  await signIn(page, await server.signUp("Kim"));
+  await expect(shown(page, "No pools yet")).toBeVisible();
+});
+
+test("a sign-in that was ended elsewhere resumes where it stopped", async ({ server, open }) => {
+  const kim = await server.signUp("Kim");
+  const page = await open(kim, "profile/password");
+  await expect(field(page, "Current password")).toBeVisible();
+  await kim.signOutEverywhere();
+  await expect(shown(page, "You have been signed out")).toBeVisible();
+
+  await signIn(page, kim);
+  await field(page, "Current password").fill(kim.password);
+  await field(page, "New password").fill("a brand new one");
+  await page.keyboard.press("Enter");
+  await expect(shown(page, "Your password has been changed.")).toBeVisible();
+});
+
+test("Profile retries a failed mandate, and keeps the chosen theme and language", async ({
+  server,
+  open,
+}) => {
+  const kim = await server.signUp("Kim");
+  await server.payments.setOutcome("failed", kim.email);
+  const page = await open(kim, "profile");
+  await button(page, "Set up mandate").click();
+  await expect(shown(page, "turned your mandate down")).toBeVisible();
+  await server.payments.setOutcome("pending", kim.email);
+  await button(page, "Try again").click();
+  await expect(shown(page, "Pending", { exact: true })).toBeVisible();
+  await server.payments.setOutcome("active", kim.email);
+  await expect(shown(page, "Active", { exact: true })).toBeVisible();
+
+  await page.getByRole("button", { name: "Theme" }).click();
+  await page.getByRole("radio", { name: "Dark" }).click();
+  await page.getByRole("button", { name: "Language" }).click();
+  await page.getByRole("radio", { name: "Deutsch" }).click();
+  await expect.poll(() => kim.getMe()).toMatchObject({ language: "de" });
+  await page.reload();
+  await expect(shown(page, "Aktiv", { exact: true })).toBeVisible();
+  await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
+  await expectAccessible(page);
+});
+
+test("deletion lists what blocks it, and works once that is settled", async ({ server, open }) => {
+  const { pool, organizer } = await formingPool(server);
+  const page = await open(organizer, "profile/delete");
+  await expect(shown(page, "You organize this pool")).toBeVisible();
+
+  await organizer.cancelPool({ id: pool.id });
+  await page.reload();
+  await button(page, "Delete account").click();
+  await field(page, "Password").fill(organizer.password);
+  await button(page, "Delete for good").click();
+  await expect(shown(page, "Your account and your personal data have been deleted.")).toBeVisible();
+});
+
+test("an address that leads nowhere offers the way home", async ({ server, open }) => {
+  const page = await open(await server.signUp("Kim"), "no/such/screen");
+  await button(page, "Go to My Pools").click();
+  await expect(page).toHaveURL("pools");
+});

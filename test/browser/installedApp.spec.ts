@@ -1,0 +1,76 @@
+import { once } from "node:events";
+import { cp, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import express from "express";
+import { webApp } from "../../backend/src/shared/http/webApp";
+import { formingPool } from "../support/pools";
+import { expect, test } from "./support/fixtures";
+import { button, heading, shown } from "./support/steps";
+
+const WITH_WORKER = { serviceWorkers: "allow" };
+const MAX_SCRIPT_BYTES = 520_000;
+
+const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+async function edit(file, pattern, replacement) {
+  await writeFile(file, (await readFile(file, "utf8")).replace(pattern, replacement));
+}
+
+test("Sign in needs no more script than its budget", async ({ open }) => {
+  const page = await open(null, "sign-in");
+  await expect(button(page, "Sign in")).toBeVisible();
+  const bytes = await page.evaluate(() =>
+    performance
+      .getEntriesByType("resource")
+      .filter(({ name }) => name.endsWith(".js"))
+      .reduce((sum, script) => sum + script.encodedBodySize, 0),
+  );
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThan(MAX_SCRIPT_BYTES);
+});
+
+test("the app starts offline with its saved pools, and catches up by itself", async ({
+  server,
+  open,
+}) => {
+  const { pool, organizer } = await formingPool(server);
+  const earlier = await open(organizer, `pools/${pool.id}`, WITH_WORKER);
+  await expect(heading(earlier, "Brass band")).toBeVisible();
+  await installed(earlier);
+  const browser = earlier.context();
+  await earlier.close();
+
+  await browser.setOffline(true);
+  const page = await browser.newPage();
+  await page.goto(`pools/${pool.id}`);
+  await expect(shown(page, "You are offline. You can read")).toBeVisible();
+  await expect(heading(page, "Brass band")).toBeVisible();
+
+  await organizer.updatePool({ id: pool.id, name: "Big band" });
+  await browser.setOffline(false);
+  await expect(heading(page, "Big band")).toBeVisible();
+  await expect(shown(page, "You are offline. You can read")).toBeHidden();
+});
+
+test("the installed app offers a newly deployed version", async ({ open }, testInfo) => {
+  const deployed = testInfo.outputPath("app");
+  await cp("frontend/dist", deployed, {
+    recursive: true,
+    filter: (file) => !/\.(br|gz)$/.test(file),
+  });
+  const host = express().use("/app", webApp(deployed)).listen(0, "127.0.0.1").unref();
+  await once(host, "listening");
+  const server = { url: `http://localhost:${host.address().port}` };
+  const page = await open(null, "sign-in", { server, ...WITH_WORKER });
+  await installed(page);
+
+  await edit(join(deployed, "index.html"), "<body", '<body data-version="next"');
+  await edit(join(deployed, "sw.js"), /(url:"index\.html",revision:")/, "$1next");
+  await page.reload();
+  await expect(shown(page, "A new version of Rainpot is ready.")).toBeVisible();
+  await expect(page.locator("body")).not.toHaveAttribute("data-version");
+
+  await button(page, "Update").click();
+  await expect(page.locator("body")).toHaveAttribute("data-version", "next");
+  host.close();
+});

@@ -1,9 +1,9 @@
 import { inflateSync } from "node:zlib";
 import { api } from "@rainpot/contract";
 import { sortBy } from "es-toolkit";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { fileClaim, jurorsOf, keepOffJuries, vote } from "../support/claims";
-import { activePool, moveClockTo } from "../support/pools";
+import { activePool } from "../support/pools";
 import { useServer } from "../support/server";
 import { openSocket } from "../support/sockets";
 
@@ -30,12 +30,13 @@ function contentOf(download) {
   return drawn;
 }
 
+function refusalAsReply(failure) {
+  if (![403, 409].includes(failure.status)) throw failure;
+  return { code: failure.code, message: failure.message };
+}
+
 async function allPages(read, cursor) {
-  const reply = await read(cursor).catch(({ status, code, message }) => ({
-    status,
-    code,
-    message,
-  }));
+  const reply = await read(cursor).catch(refusalAsReply);
   if (Buffer.isBuffer(reply)) return [contentOf(reply)];
   if (!reply.nextCursor) return [reply];
   const nextCursor = Buffer.from(reply.nextCursor, "base64url").toString().match(UUID);
@@ -67,12 +68,21 @@ function comparable(received, members, invite) {
     .replace(/[\d-]{10}T[\d:.]+Z|\d?\d:\d\d/g, "some time");
 }
 
+/** Mail and statements print the minute, so time only creeps unless the story moves it. */
+function restartCalendar() {
+  let instant = Date.parse("2090-03-01T10:00Z");
+  server.clock.offsetMs = 0;
+  vi.spyOn(server.clock, "now").mockImplementation(
+    () => new Date(++instant + server.clock.offsetMs),
+  );
+}
+
 /**
  * One claim through a question, a recusal, a hung jury, the organizer's denial and a won appeal.
  * The draws are left to chance, and `arrange` settles which juror plays which part.
  */
 async function watchTrial(arrange) {
-  moveClockTo(server, "2090-03-01T10:00Z");
+  restartCalendar();
   const { pool, organizer, members, invite } = await activePool(server, { size: 34 });
   const [, claimant, bystander] = members;
   const watchers = [claimant, bystander, organizer];
@@ -133,8 +143,15 @@ test("claimant, bystander and organizer receive the same, whoever sat and howeve
   const second = await watchTrial((jurors) => jurors.toReversed());
 
   expect(second.cast).not.toEqual(first.cast);
-  for (const sample of ["claim.vote_count", "This looks like wear.", "was approved", "<html"]) {
-    expect(first.received.includes(sample), sample).toBe(true);
+  const samples = {
+    reply: "This looks like wear.",
+    event: "claim.vote_count",
+    mail: "Your claim in Brass band was approved",
+    csv: "-180.00",
+    pdf: "] TJ",
+  };
+  for (const [channel, sample] of Object.entries(samples)) {
+    expect(first.received.includes(sample), channel).toBe(true);
   }
   expect(second.received).toBe(first.received);
 });

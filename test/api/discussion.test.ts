@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { CLOSE_TOKEN_ENDED } from "@rainpot/contract";
 import { range } from "es-toolkit";
+import express from "express";
 import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { createPost } from "../../backend/src/features/posts/service";
 import { HEARTBEAT_MS } from "../../backend/src/features/realtime/lifetime";
@@ -10,7 +11,9 @@ import { publish } from "../../backend/src/features/realtime/publish";
 import { MAX_FRAME_BYTES, MAX_SOCKETS_PER_USER } from "../../backend/src/features/realtime/server";
 import { inTransaction } from "../../backend/src/shared/transaction";
 import { freePort, LOOPBACK } from "../../dev/ports";
-import { formingPool, poolDetails } from "../support/pools";
+import { timerEvents } from "../../dev/standIns/timerEvents";
+import { fileClaim } from "../support/claims";
+import { activePool, formingPool, poolDetails } from "../support/pools";
 import { startProgram } from "../support/program";
 import { useServer } from "../support/server";
 import { openSocket } from "../support/sockets";
@@ -240,4 +243,30 @@ describe("a socket", () => {
     const post = await say(ana);
     expect(await after.heard({ type: "post.created" })).toMatchObject({ post });
   });
+});
+
+test("the timer stand-in sends each kind of event while it is on, and stores nothing", async () => {
+  const { pool, members } = await activePool(server);
+  const [, ana] = members;
+  const claim = await fileClaim(ana, pool);
+  const live = await openSocket(server, ana);
+  const controls = express()
+    .use(express.json(), timerEvents(server.context).routes)
+    .listen(0, LOOPBACK);
+  await once(controls, "listening");
+  onTestFinished(() => controls.close());
+  const turn = (on) =>
+    fetch(`http://${LOOPBACK}:${controls.address().port}/timer-events`, {
+      method: "PUT",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify({ on }),
+    });
+
+  await turn(true);
+  await live.heard({ type: "pool.status", status: "active" });
+  await live.heard({ type: "claim.vote_count", claimId: claim.id, voteCount: 0 });
+  const { postId } = await live.heard({ type: "post.created" });
+  expect((await ana.listPosts({ id: pool.id })).items).toEqual([]);
+  await turn(false);
+  await live.heard({ type: "post.deleted", postId });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { eventTable, type ActivityParams, type ActivityType } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
+import { MAILING_PRIORITY } from "../../shared/jobs/job";
 import { publish } from "../realtime/publish";
 import { mailActivity } from "./jobs";
 
@@ -19,9 +20,6 @@ interface NewsDetails<Type extends ActivityType> {
 
 type News<Type extends ActivityType> = NewsDetails<Type> &
   (keyof ActivityParams[Type] extends never ? unknown : { params: ActivityParams[Type] });
-
-// Jobs run in rising order of this, so a mailing to a large pool holds up no payment or code.
-const MAILING_PRIORITY = 10;
 
 const STORE_AND_QUEUE_MAIL = `
   WITH entries AS (

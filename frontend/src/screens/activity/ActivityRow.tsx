@@ -4,7 +4,6 @@ import { useFormat } from "../../shared/i18n/useFormat";
 import { useOpenPath } from "../../shared/routes/navigation";
 import { IconTile } from "../../shared/ui/IconTile";
 import { Row } from "../../shared/ui/Row";
-import { StatusBadge } from "../../shared/ui/StatusBadge";
 
 const ICONS = { pool: "pools", money: "wallet", claim: "claim" } as const;
 
@@ -12,15 +11,13 @@ export function ActivityRow({ entry, isNew }: { entry: ActivityEntry; isNew: boo
   const { t } = useTranslation(["activity", "events"]);
   const { language, moment } = useFormat();
   const openPath = useOpenPath();
+  const origin = `${entry.poolName} · ${moment(entry.createdAt)}`;
   return (
     <Row
-      leading={<IconTile icon={ICONS[topicOf(entry.type)]} />}
+      leading={<IconTile icon={ICONS[topicOf(entry.type)]} tone={isNew ? "accent" : "neutral"} />}
       title={t(entry.type, { ns: "events", replace: sentenceValues(entry, language) })}
-      subtitle={`${entry.poolName} · ${moment(entry.createdAt)}`}
-      highlighted={isNew}
+      subtitle={isNew ? `${t("new")} · ${origin}` : origin}
       onPress={() => openPath(entry.path)}
-    >
-      {isNew && <StatusBadge label={t("new")} tone="accent" />}
-    </Row>
+    />
   );
 }

@@ -23,7 +23,9 @@ function WithPostButton({ children }: PropsWithChildren) {
     <>
       <View style={styles.row}>
         <View style={styles.field}>{children}</View>
-        <Button label={t("post")} busy={busy} disabled={!available} onPress={submit} />
+        <View style={styles.belowLabel}>
+          <Button label={t("post")} busy={busy} disabled={!available} onPress={submit} />
+        </View>
       </View>
       {failure ? <Notice tone="negative" message={failure} /> : null}
     </>
@@ -53,7 +55,9 @@ export function Composer({ poolId }: { poolId: string }) {
               control={form.control}
               name="body"
               label={t("message")}
+              placeholder={t("prompt")}
               multiline
+              numberOfLines={3}
               maxCharacters={MAX_POST_LENGTH}
               readOnly={isSending}
               contentStyle={styles.draft}
@@ -67,7 +71,8 @@ export function Composer({ poolId }: { poolId: string }) {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.md, paddingBottom: space.md },
-  row: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+  row: { flexDirection: "row", gap: space.sm },
   field: { flex: 1 },
+  belowLabel: { paddingTop: space.page + space.xs },
   draft: { maxHeight: 2 * TOUCH_TARGET, paddingTop: space.md, paddingBottom: space.md },
 });

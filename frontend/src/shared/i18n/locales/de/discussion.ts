@@ -2,6 +2,7 @@ import type { discussion as en } from "../en/discussion";
 
 export const discussion: typeof en = {
   message: "Deine Nachricht",
+  prompt: "Schreib an den Pool",
   post: "Senden",
   empty: {
     title: "Noch keine Nachrichten",

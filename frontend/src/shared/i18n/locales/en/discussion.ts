@@ -1,5 +1,6 @@
 export const discussion = {
   message: "Your message",
+  prompt: "Write to the pool",
   post: "Post",
   empty: {
     title: "No posts yet",

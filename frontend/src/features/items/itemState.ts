@@ -25,3 +25,7 @@ export function itemState(item: Item, pool: Pool) {
   if (!item.coveredFrom) return "paid";
   return isCovered(item, pool) ? "covered" : "waiting";
 }
+
+/** Whether this is a next period to which the member has not committed yet. */
+export const awaitsRenewal = ({ renewalOf, membership }: Pool) =>
+  renewalOf !== null && membership.premiumPaid === 0;

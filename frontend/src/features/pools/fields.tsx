@@ -57,7 +57,7 @@ export function MembersMayInviteField<Values extends PoolChanges, Output>(
 }
 
 export function TermsFields<Values extends PoolChanges, Output>(props: Props<Values, Output>) {
-  const { t } = useTranslation("pools");
+  const { t } = useTranslation("claims");
   const { language } = useFormat();
   return (
     <>
@@ -66,7 +66,7 @@ export function TermsFields<Values extends PoolChanges, Output>(props: Props<Val
           key={part}
           {...props}
           name={`terms.${part}` as Path<Values>}
-          label={t(`fields.terms.${part}`)}
+          label={t(`terms.${part}`)}
           multiline
         />
       ))}

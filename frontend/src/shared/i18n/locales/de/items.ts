@@ -23,7 +23,7 @@ export const items: typeof en = {
   worth: "Wert {{declaredValue, money}}",
   worthOnceRaised: "Wert {{declaredValue, money}}, nach der Zahlung {{raisedValue, money}}",
   premium: "Beitrag",
-  toPay: "Zu zahlen",
+  difference: "Differenz",
   list: {
     add: "Gegenstand eintragen",
     emptyTitle: "Noch keine Gegenstände",
@@ -47,7 +47,6 @@ export const items: typeof en = {
       "Gib den Wert ein, dann siehst du deinen Beitrag. Bei {{declaredValue, money}} sind es {{premium, money}}.",
     premium: "Beitrag für diesen Gegenstand",
     paidOnce: "Einmalig, bei einem Wert von {{declaredValue, money}}",
-    paidSoFar: "Bisher gezahlt",
   },
   cover: {
     from: "Geschützt ab",
@@ -78,7 +77,11 @@ export const items: typeof en = {
   tooLate: "Dieser Pool nimmt keine Gegenstände mehr auf",
   toPool: "Zurück zum Pool",
   checkout: {
-    due: "Zahle {{amount, money}} für deinen Schutz",
+    due: "Noch ein Schritt zu deinem Schutz in „{{name}}“",
+    renewalDetail:
+      "Öffne einen Gegenstand, um den Wert zu ändern oder ihn zu löschen. Abgebucht wird erst, wenn du zahlst.",
+    notSetUp:
+      "Auf diesem Server sind noch keine Zahlungen eingerichtet. Deine Gegenstände bleiben gespeichert, du kannst später zahlen.",
     dueDetail:
       "Du zahlst einmal. Was der Pool nicht für Schäden braucht, geht an die Mitglieder zurück.",
     approvalDetail:

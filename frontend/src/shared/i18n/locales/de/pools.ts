@@ -47,11 +47,6 @@ export const pools: typeof en = {
       "Sobald {{minMembers, number}} Mitglieder bezahlt haben, kann niemand mehr beitreten. Ein höheres Ziel schafft Platz für deinen ganzen Verein.",
     membersMayInvite: "Mitglieder dürfen einladen",
     membersMayInviteHint: "Sonst kann das nur, wer den Pool organisiert.",
-    terms: {
-      covered: "Was geschützt ist",
-      excluded: "Was nicht geschützt ist",
-      evidence: "Nachweise im Schadenfall",
-    },
   },
   list: {
     create: "Pool erstellen",

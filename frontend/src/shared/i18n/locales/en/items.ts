@@ -21,7 +21,7 @@ export const items = {
   worth: "Worth {{declaredValue, money}}",
   worthOnceRaised: "Worth {{declaredValue, money}}, and {{raisedValue, money}} once paid",
   premium: "Premium",
-  toPay: "To pay",
+  difference: "Difference",
   list: {
     add: "Add item",
     emptyTitle: "No items yet",
@@ -44,7 +44,6 @@ export const items = {
       "Enter the value to see your premium. An item worth {{declaredValue, money}} costs {{premium, money}}.",
     premium: "Premium for this item",
     paidOnce: "Paid once, for a value of {{declaredValue, money}}",
-    paidSoFar: "Paid so far",
   },
   cover: {
     from: "Covered from",
@@ -74,7 +73,11 @@ export const items = {
   tooLate: "This pool takes no more items",
   toPool: "Back to the pool",
   checkout: {
-    due: "Pay {{amount, money}} for your cover",
+    due: "One step to your cover in {{name}}",
+    renewalDetail:
+      "Open an item to change its value or delete it. Nothing is charged until you pay.",
+    notSetUp:
+      "Payments are not set up on this server. Your items are saved, so you can pay once they are.",
     dueDetail: "You pay once. What the pool does not need for claims comes back to its members.",
     approvalDetail: "Approve the mandate on the payment provider’s page to finish paying.",
     settled: "There is nothing to pay",

@@ -44,11 +44,6 @@ export const pools = {
       "Joining closes once {{minMembers, number}} members have paid. Set a higher target to make room for your whole club.",
     membersMayInvite: "Members may invite",
     membersMayInviteHint: "Otherwise only the organizer can.",
-    terms: {
-      covered: "What is covered",
-      excluded: "What is not covered",
-      evidence: "Evidence for a claim",
-    },
   },
   list: {
     create: "Create pool",

@@ -1,0 +1,31 @@
+import type { Item } from "@rainpot/contract/items";
+import { useTranslation } from "react-i18next";
+import { useDeleteItemMutation } from "../../features/items/api";
+import { ActionButton } from "../../shared/ui/ActionButton";
+import { useFeedback } from "../../shared/ui/feedback";
+
+function moneyAtStake({ paidAt, paymentStatus }: Item) {
+  if (paidAt) return "paid";
+  return paymentStatus === "pending" ? "pending" : "unpaid";
+}
+
+export function DeleteItemButton({ item, onDeleted }: { item: Item; onDeleted: () => void }) {
+  const { t } = useTranslation("items");
+  const { confirm, toast } = useFeedback();
+  const [deleteItem] = useDeleteItemMutation();
+
+  const ask = () =>
+    confirm({
+      title: t("remove.title", { name: item.name }),
+      message: t(`remove.${moneyAtStake(item)}`, { replace: item }),
+      confirmLabel: t("remove.confirm"),
+      destructive: true,
+      async onConfirm() {
+        await deleteItem({ id: item.id }).unwrap();
+        toast(t("remove.done"));
+        onDeleted();
+      },
+    });
+
+  return <ActionButton kind="outlined" icon="delete" label={t("remove.action")} onPress={ask} />;
+}

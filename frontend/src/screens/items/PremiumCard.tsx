@@ -1,0 +1,35 @@
+import type { Pool } from "@rainpot/contract/pools";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../shared/i18n/useFormat";
+import { Figures } from "../../shared/ui/Figures";
+import { Notice } from "../../shared/ui/Notice";
+import { QueryView } from "../../shared/ui/QueryView";
+import { Stack } from "../../shared/ui/Stack";
+import { useCoverFacts } from "./useCoverFacts";
+import type { ItemForm } from "./useItemForm";
+
+export function PremiumCard({ pool, value, quote }: Omit<ItemForm, "form"> & { pool: Pool }) {
+  const { t } = useTranslation("items");
+  const { money } = useFormat();
+  const coverFacts = useCoverFacts(pool);
+  return (
+    <Stack aria-live="polite">
+      <QueryView query={quote.isError ? { ...quote, data: undefined } : quote}>
+        {(quoted) =>
+          value === undefined ? (
+            <Notice message={t("quote.example", { replace: quoted })} />
+          ) : (
+            <Figures
+              headline={{
+                label: t("quote.premium"),
+                value: money(quoted.premium, quoted.currency),
+                note: t("quote.paidOnce", { replace: quoted }),
+              }}
+              figures={coverFacts(quoted)}
+            />
+          )
+        }
+      </QueryView>
+    </Stack>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Checkout } from "@rainpot/contract/payments";
+
+export type Stage = "settled" | "pending" | "tooLate" | "failed" | "due";
+
+export function stageOf({ items, amountDue, cover }: Checkout): Stage {
+  if (items.length === 0) return "settled";
+  if (amountDue === 0) return "pending";
+  if (!cover) return "tooLate";
+  return items.some((item) => item.paymentStatus === "failed") ? "failed" : "due";
+}

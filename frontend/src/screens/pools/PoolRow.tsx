@@ -1,0 +1,38 @@
+import type { ListedPool } from "@rainpot/contract/pools";
+import { isFinished } from "@rainpot/rules/lifecycle";
+import { useTranslation } from "react-i18next";
+import { MemberProgress } from "../../features/pools/MemberProgress";
+import { PoolStatusBadge } from "../../features/pools/PoolStatusBadge";
+import { useAppNavigation } from "../../shared/routes/navigation";
+import { IconTile } from "../../shared/ui/IconTile";
+import { Inline } from "../../shared/ui/Inline";
+import { MoneyText } from "../../shared/ui/MoneyText";
+import { Muted } from "../../shared/ui/Muted";
+import { Row } from "../../shared/ui/Row";
+
+export function PoolRow({ pool }: { pool: ListedPool }) {
+  const { t } = useTranslation("pools");
+  const navigation = useAppNavigation();
+  const { currency, membership } = pool;
+  const finished = isFinished(pool.status);
+  return (
+    <Row
+      leading={<IconTile icon={pool.category} tone={finished ? "neutral" : "primary"} />}
+      title={pool.name}
+      onPress={() => navigation.navigate("Pool", { poolId: pool.id })}
+    >
+      <Inline spread>
+        <PoolStatusBadge status={pool.status} />
+        <Inline wrap>
+          <Muted>{t(finished ? "figures.refund" : "figures.fund")}</Muted>
+          {finished ? (
+            <MoneyText amount={membership.refundAmount ?? 0} currency={currency} direction="in" />
+          ) : (
+            <MoneyText amount={pool.fundBalance} currency={currency} />
+          )}
+        </Inline>
+      </Inline>
+      <MemberProgress pool={pool} />
+    </Row>
+  );
+}

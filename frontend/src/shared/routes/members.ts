@@ -2,5 +2,5 @@ export type MemberRoutes = {
   Invite: { poolId: string };
   Roster: { poolId: string };
   PoolSettings: { poolId: string };
-  Renewal: { poolId: string };
+  PoolTerms: { poolId: string };
 };

@@ -1,0 +1,107 @@
+import type { Invite } from "@rainpot/contract/invites";
+import { formatInviteCode } from "@rainpot/rules/invites";
+import { lazy, Suspense, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import type Svg from "react-native-svg";
+import { INVITE_CARD, pictureOf } from "../../../features/invites/invitePicture";
+import { useInviteSharing } from "../../../features/invites/useInviteSharing";
+import { shareFile } from "../../../shared/platform/shareFile";
+import { space } from "../../../shared/theme/metrics";
+import { ActionButton } from "../../../shared/ui/ActionButton";
+import { ButtonRow } from "../../../shared/ui/ButtonRow";
+import { Card } from "../../../shared/ui/Card";
+import { Loading } from "../../../shared/ui/Loading";
+import { Muted } from "../../../shared/ui/Muted";
+import { Stack } from "../../../shared/ui/Stack";
+
+// The QR library is large, and few members ever open this screen.
+const InviteCard = lazy(() => import("../../../features/invites/InviteCard"));
+
+const PICTURE_BUTTON = Platform.select({
+  web: { icon: "download", label: "share.download" },
+  default: { icon: "gallery", label: "share.picture" },
+} as const);
+
+export function SharePanel({ poolName, invite }: { poolName: string; invite: Invite }) {
+  const { t } = useTranslation("invites");
+  const { shareLink, copyLink, copyCode } = useInviteSharing(invite);
+  const [card, setCard] = useState<Svg | null>(null);
+
+  async function sharePicture() {
+    if (!card) return;
+    const name = `${t("card.fileName", { code: formatInviteCode(invite.code) })}.png`;
+    await shareFile({ name, mimeType: "image/png", bytes: await pictureOf(card) });
+  }
+
+  return (
+    <Card>
+      <View style={styles.panel}>
+        <View style={styles.card}>
+          <Suspense fallback={<Loading />}>
+            <InviteCard ref={setCard} poolName={poolName} invite={invite} />
+          </Suspense>
+        </View>
+        <Stack style={styles.ways}>
+          <Stack gap={space.sm}>
+            <ActionButton
+              icon="share"
+              label={t("share.link")}
+              onPress={() => shareLink(poolName)}
+              worksOffline
+            />
+            <ActionButton
+              kind="secondary"
+              icon={PICTURE_BUTTON.icon}
+              label={t(PICTURE_BUTTON.label)}
+              disabled={!card}
+              onPress={sharePicture}
+              worksOffline
+            />
+            <ButtonRow>
+              <ActionButton
+                kind="outlined"
+                icon="link"
+                label={t("share.copyLink")}
+                onPress={copyLink}
+                worksOffline
+              />
+              <ActionButton
+                kind="outlined"
+                icon="copy"
+                label={t("share.copyCode")}
+                onPress={copyCode}
+                worksOffline
+              />
+            </ButtonRow>
+          </Stack>
+          <Text variant="titleSmall" selectable>
+            {invite.url}
+          </Text>
+          <Muted>
+            {t("share.limits", { count: invite.usesLeft, expiresAt: invite.expiresAt })}{" "}
+            {t("share.caution")}
+          </Muted>
+        </Stack>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: space.xl,
+    rowGap: space.lg,
+  },
+  card: {
+    width: "100%",
+    maxWidth: INVITE_CARD.width,
+    aspectRatio: INVITE_CARD.width / INVITE_CARD.height,
+  },
+  ways: { flexGrow: 1, flexShrink: 1, flexBasis: INVITE_CARD.width },
+});

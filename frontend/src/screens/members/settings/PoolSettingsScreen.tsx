@@ -1,0 +1,80 @@
+import type { Pool } from "@rainpot/contract/pools";
+import { isFinished } from "@rainpot/rules/lifecycle";
+import { useTranslation } from "react-i18next";
+import { useGetPoolConsequencesQuery } from "../../../features/members/api";
+import { useLeavePool } from "../../../features/members/useLeavePool";
+import { useGetPoolQuery } from "../../../features/pools/api";
+import type { ScreenProps } from "../../../shared/routes/navigation";
+import { Card } from "../../../shared/ui/Card";
+import { MenuRow } from "../../../shared/ui/MenuRow";
+import { QueryPage } from "../../../shared/ui/QueryPage";
+import { QueryView } from "../../../shared/ui/QueryView";
+import { AboutCard } from "./AboutCard";
+import { BlockedRow } from "./BlockedRow";
+import { HandOverRow } from "./HandOverRow";
+import { CancelRow, EndEarlyRow, StartRow } from "./periodActs";
+import { RenewalRow } from "./RenewalRow";
+
+function OrganizerCard({ pool }: { pool: Pool }) {
+  const { t } = useTranslation("poolSettings");
+  const consequences = useGetPoolConsequencesQuery({ id: pool.id });
+  const { status } = pool;
+  return (
+    <Card title={t("running")}>
+      <QueryView query={consequences}>
+        {({ start, handOver, cancel, endEarly }) => (
+          <>
+            {status === "forming" ? (
+              <StartRow pool={pool} effect={start} />
+            ) : (
+              <RenewalRow pool={pool} />
+            )}
+            {!isFinished(status) && <HandOverRow pool={pool} effect={handOver} />}
+            {status === "forming" && <CancelRow pool={pool} effect={cancel} />}
+            {status === "active" && <EndEarlyRow pool={pool} effect={endEarly} />}
+          </>
+        )}
+      </QueryView>
+    </Card>
+  );
+}
+
+function obstacleToLeaving({ status }: Pool) {
+  if (status === "forming") return "errors:organizer_cannot_leave";
+  return isFinished(status) ? "errors:pool_finished" : "leavingClosed";
+}
+
+function MembershipCard({ pool }: { pool: Pool }) {
+  const { t } = useTranslation(["poolSettings", "members", "errors"]);
+  const leave = useLeavePool();
+  const title = t("members:leaving.action");
+  return (
+    <Card title={t("membership")}>
+      {pool.can.leave ? (
+        <MenuRow
+          icon="signOut"
+          tone="negative"
+          title={title}
+          subtitle={t("members:leaving.hint")}
+          onPress={() => leave(pool)}
+        />
+      ) : (
+        <BlockedRow title={title} reason={t(obstacleToLeaving(pool))} />
+      )}
+    </Card>
+  );
+}
+
+export function PoolSettingsScreen({ route }: ScreenProps<"PoolSettings">) {
+  return (
+    <QueryPage query={useGetPoolQuery({ id: route.params.poolId })}>
+      {(pool) => (
+        <>
+          <AboutCard pool={pool} />
+          {pool.membership.role === "organizer" && <OrganizerCard pool={pool} />}
+          <MembershipCard pool={pool} />
+        </>
+      )}
+    </QueryPage>
+  );
+}

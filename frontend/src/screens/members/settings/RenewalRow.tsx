@@ -1,0 +1,40 @@
+import type { Pool } from "@rainpot/contract/pools";
+import { renewalOpensAt } from "@rainpot/rules/lifecycle";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppNavigation } from "../../../shared/routes/navigation";
+import { MenuRow } from "../../../shared/ui/MenuRow";
+import { BlockedRow } from "./BlockedRow";
+import { RenewalSheet } from "./RenewalSheet";
+
+export function RenewalRow({ pool }: { pool: Pool }) {
+  const { t } = useTranslation(["poolSettings", "errors"]);
+  const navigation = useAppNavigation();
+  const [offering, setOffering] = useState(false);
+  const { renewalId, endAt, asOf } = pool;
+  const title = t("renewal.action");
+  const renewed = t("errors:already_renewed");
+
+  if (renewalId) {
+    const open = () => navigation.push("Pool", { poolId: renewalId });
+    return <MenuRow icon="renew" title={t("renewal.open")} subtitle={renewed} onPress={open} />;
+  }
+  if (!pool.can.renew) {
+    const when = endAt && renewalOpensAt(new Date(endAt));
+    const tooEarly = when && when > new Date(asOf);
+    return (
+      <BlockedRow title={title} reason={tooEarly ? t("renewal.opensOn", { when }) : renewed} />
+    );
+  }
+  return (
+    <>
+      <MenuRow
+        icon="renew"
+        title={title}
+        subtitle={t("renewal.hint")}
+        onPress={() => setOffering(true)}
+      />
+      {offering && <RenewalSheet pool={pool} onClose={() => setOffering(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Member } from "@rainpot/contract/members";
+import type { Pool } from "@rainpot/contract/pools";
+import { useTranslation } from "react-i18next";
+import { useHandOver } from "../../../features/members/useHandOver";
+import { useRemoveMember } from "../../../features/members/useRemoveMember";
+import { useFormat } from "../../../shared/i18n/useFormat";
+import { Facts } from "../../../shared/ui/Facts";
+import { MenuRow } from "../../../shared/ui/MenuRow";
+import { Sheet } from "../../../shared/ui/Sheet";
+import { inviteUsed } from "./inviteUsed";
+import { StageBadge } from "./StageBadge";
+
+interface Props {
+  pool: Pool;
+  member: Member;
+  onClose: () => void;
+}
+
+function MemberFacts({
+  member: { details, joinedAt },
+  currency,
+}: {
+  member: Member;
+  currency: string;
+}) {
+  const { t } = useTranslation("members");
+  const { day, money } = useFormat();
+  if (!details) return null;
+  return (
+    <>
+      <StageBadge stage={details.stage} />
+      <Facts
+        facts={[
+          { label: t("details.declaredTotal"), value: money(details.declaredTotal, currency) },
+          { label: t("details.premiumPaid"), value: money(details.premiumPaid, currency) },
+          { label: t("details.joined"), value: day(joinedAt) },
+          { label: t("details.invite"), value: inviteUsed(details, t) },
+          details.invite && {
+            label: t("details.invitedBy"),
+            value: details.invite.createdByName ?? t("former"),
+          },
+          {
+            label: t("details.email"),
+            value: t(details.emailVerified ? "details.verified" : "details.unverified"),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+export function MemberSheet({ pool, member, onClose }: Props) {
+  const { t } = useTranslation("members");
+  const handOver = useHandOver(pool);
+  const remove = useRemoveMember(pool);
+  const isOther = member.role !== "organizer";
+
+  const closeAnd = (act: (member: Member) => void) => () => {
+    onClose();
+    act(member);
+  };
+
+  return (
+    <Sheet title={member.displayName ?? t("former")} onClose={onClose}>
+      <MemberFacts member={member} currency={pool.currency} />
+      {isOther && pool.can.handOver && member.paymentStatus === "paid" && (
+        <MenuRow icon="organizer" title={t("handOver.action")} onPress={closeAnd(handOver)} />
+      )}
+      {isOther && pool.can.manageMembers && (
+        <MenuRow
+          icon="removeMember"
+          tone="negative"
+          title={t("removal.action")}
+          onPress={closeAnd(remove)}
+        />
+      )}
+    </Sheet>
+  );
+}

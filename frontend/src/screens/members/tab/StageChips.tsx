@@ -1,0 +1,19 @@
+import type { PoolProgress } from "@rainpot/contract/members";
+import { useTranslation } from "react-i18next";
+import { Chips } from "../../../shared/ui/Chips";
+import { filtersFor, type Filter } from "./headcount";
+
+interface Props {
+  progress: PoolProgress;
+  value: Filter;
+  onChange: (filter: Filter) => void;
+}
+
+export function StageChips({ progress, value, onChange }: Props) {
+  const { t } = useTranslation("members");
+  const options = filtersFor(progress, value).map(({ filter, count }) => ({
+    value: filter,
+    label: t("filter.option", { name: t(`filter.${filter}`), count }),
+  }));
+  return <Chips label={t("filter.label")} options={options} value={value} onChange={onChange} />;
+}

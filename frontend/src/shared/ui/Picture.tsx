@@ -4,12 +4,12 @@ import { useAppTheme } from "../theme/theme";
 import { pictures, type Ink, type PictureName } from "./pictures";
 
 export function Picture({ name }: { name: PictureName }) {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const fills: Record<Ink, string> = {
     line: "none",
     paper: colors.surface,
     rain: colors.primary,
-    warm: colors.tertiaryContainer,
+    warm: dark ? colors.tertiary : colors.tertiaryContainer,
   };
   return (
     <Svg width={180} height={144} viewBox="0 0 160 128" style={styles.picture} aria-hidden>

@@ -1,11 +1,11 @@
+import { drop } from "../theme/logo";
+
 export type Ink = "line" | "paper" | "rain" | "warm";
 
 type Shape = readonly [ink: Ink, path: string];
 
 const circle = (x: number, y: number, r: number) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
-
-const drop = (x: number, y: number) => `M${x} ${y}c4 5 6 8 6 11a6 6 0 0 1-12 0c0-3 2-6 6-11z`;
 
 const person = (ink: Ink, x: number, y: number): Shape[] => [
   [ink, `M${x - 20} ${y + 44}v-8a20 20 0 0 1 40 0v8z`],

@@ -1,10 +1,9 @@
-import { lazy, Suspense, useState } from "react";
+import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useFormat } from "../i18n/useFormat";
+import { DateSheet } from "./DateSheet";
 import { PickerButton } from "./PickerButton";
 import { useField, type FieldProps } from "./useField";
-
-const DatePicker = lazy(() => import("./DatePicker"));
 
 export function DateField<Values extends FieldValues, Output>({
   label,
@@ -13,7 +12,7 @@ export function DateField<Values extends FieldValues, Output>({
   max,
   ...field
 }: FieldProps<Values, Output> & { min: string; max: string }) {
-  const { day, language, locale } = useFormat();
+  const { day } = useFormat();
   const { value, onChange, setFocusTarget, error } = useField(field);
   const [picking, setPicking] = useState(false);
   const date = typeof value === "string" ? value : undefined;
@@ -29,18 +28,14 @@ export function DateField<Values extends FieldValues, Output>({
         onPress={() => setPicking(true)}
       />
       {picking && (
-        <Suspense>
-          <DatePicker
-            label={label}
-            language={language}
-            locale={locale}
-            date={date}
-            min={min}
-            max={max}
-            onPick={onChange}
-            onClose={() => setPicking(false)}
-          />
-        </Suspense>
+        <DateSheet
+          title={label}
+          date={date}
+          min={min}
+          max={max}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );

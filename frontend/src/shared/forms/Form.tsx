@@ -28,15 +28,16 @@ export function Form<Values extends FieldValues, Output>({
   const available = useOnline() || worksOffline;
   const { isDirty } = useFormState({ control: form.control });
   const { busy, start } = useTask();
-  const [failure, setFailure] = useState<string>();
+  const [refusal, setRefusal] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
-  const [holds] = useState(() => new Set<string>());
+  const [hold, setHold] = useState<string>();
+  const [heldBack, setHeldBack] = useState(false);
 
   function showRefusal(error: unknown) {
     const { message, fields } = toApiError(error);
-    if (!fields) return setFailure(message);
+    if (!fields) return setRefusal(message);
     for (const [name, problem] of Object.entries(fields)) {
-      if (!shownFields.has(name)) setFailure(problem);
+      if (!shownFields.has(name)) setRefusal(problem);
       else form.setError(name as Path<Values>, { message: problem }, { shouldFocus: true });
     }
   }
@@ -48,15 +49,16 @@ export function Form<Values extends FieldValues, Output>({
   }
 
   function submit() {
-    const [hold] = holds;
-    setFailure(hold);
+    setRefusal(undefined);
+    setHeldBack(hold !== undefined);
     if (available && !hold) start(() => form.handleSubmit(send)().catch(showRefusal));
   }
 
+  const failure = heldBack ? hold : refusal;
   const unsent = isDirty && !busy;
   return (
     <FormProvider {...form}>
-      <SubmissionContext value={{ submit, available, busy, unsent, failure, shownFields, holds }}>
+      <SubmissionContext value={{ submit, available, busy, unsent, failure, shownFields, setHold }}>
         <Stack role="form" gap={space.lg}>
           {children}
         </Stack>

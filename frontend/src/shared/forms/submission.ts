@@ -10,8 +10,7 @@ interface Submission {
   failure: string | undefined;
   /** The names of the fields on screen, which are the only ones that can show a message. */
   shownFields: Set<string>;
-  /** Why the form cannot be sent yet. */
-  holds: Set<string>;
+  setHold: (reason: string | undefined) => void;
 }
 
 export const SubmissionContext = createContext<Submission | null>(null);
@@ -22,15 +21,19 @@ export function useSubmission() {
   return submission;
 }
 
-function useEntry(set: Set<string>, entry: string | undefined) {
+export function useShownField(name: string) {
+  const { shownFields } = useSubmission();
   useEffect(() => {
-    if (entry === undefined) return;
-    set.add(entry);
-    return () => void set.delete(entry);
-  }, [set, entry]);
+    shownFields.add(name);
+    return () => void shownFields.delete(name);
+  }, [shownFields, name]);
 }
 
-export const useShownField = (name: string) => useEntry(useSubmission().shownFields, name);
-
 /** Keeps the form from being sent for as long as there is a reason. */
-export const useHold = (reason: string | undefined) => useEntry(useSubmission().holds, reason);
+export function useHold(reason: string | undefined) {
+  const { setHold } = useSubmission();
+  useEffect(() => {
+    setHold(reason);
+    return () => setHold(undefined);
+  }, [setHold, reason]);
+}

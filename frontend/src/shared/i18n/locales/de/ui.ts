@@ -12,6 +12,7 @@ export const ui: typeof en = {
   retry: "Erneut versuchen",
   search: "Suchen",
   showMore: "Mehr anzeigen",
+  useDay: "{{day, day}} übernehmen",
   denied: {
     title: "Zugriff verweigert",
     message:

@@ -10,6 +10,7 @@ export const ui = {
   retry: "Try again",
   search: "Search",
   showMore: "Show more",
+  useDay: "Use {{day, day}}",
   denied: {
     title: "Access denied",
     message: "This is not open to your account. To join a pool, ask its organizer for an invite.",

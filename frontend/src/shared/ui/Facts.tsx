@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { space } from "../theme/metrics";
+import { useAppTheme } from "../theme/theme";
 import { Inline } from "./Inline";
 import { Muted } from "./Muted";
 import { Stack } from "./Stack";
@@ -12,13 +13,15 @@ interface Fact {
 }
 
 export function Facts({ facts }: { facts: readonly (Fact | false | null | undefined)[] }) {
+  const borderColor = useAppTheme().colors.outlineVariant;
   return (
     <Stack gap={space.sm}>
       {facts.map(
         (fact) =>
           fact && (
-            <Inline key={fact.label} accessible spread gap={space.lg}>
+            <Inline key={fact.label} accessible wrap>
               <Muted>{fact.label}</Muted>
+              <View style={[styles.leader, { borderColor }]} />
               {typeof fact.value === "string" ? (
                 <Text variant="titleSmall" style={styles.value}>
                   {fact.value}
@@ -33,4 +36,7 @@ export function Facts({ facts }: { facts: readonly (Fact | false | null | undefi
   );
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 1, fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  leader: { flexGrow: 1, marginTop: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  value: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+});

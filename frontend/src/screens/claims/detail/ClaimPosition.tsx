@@ -9,18 +9,17 @@ import { Stack } from "../../../shared/ui/Stack";
 import { ClaimBadges } from "../ClaimBadges";
 import { STATUS_LOOKS } from "../statusLooks";
 import { AppealOffer } from "./AppealOffer";
-import { detailOf, headlineOf, taskOf } from "./position";
+import { detailOf, headlineOf, toneOf } from "./position";
 
 export function ClaimPosition({ claim }: { claim: ClaimDetail }) {
   const { t } = useTranslation("claims");
   const navigation = useAppNavigation();
-  const { icon, tone } = STATUS_LOOKS[claim.status];
   const { payout, currency, voteCount, jurorCount, appealId, appealOf, appealDeadline } = claim;
   const when = claim.decidedAt ?? claim.decisionDeadline ?? claim.voteDeadline;
   return (
     <PositionCard
-      icon={icon}
-      tone={taskOf(claim) ? "accent" : tone}
+      icon={STATUS_LOOKS[claim.status].icon}
+      tone={toneOf(claim)}
       badge={<ClaimBadges claim={claim} />}
       title={t(`headline.${headlineOf(claim)}`, { payout, currency })}
       detail={t(`detail.${detailOf(claim)}`, { when, hours: EXTENSION_HOURS })}

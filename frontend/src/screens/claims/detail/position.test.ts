@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { detailOf, headlineOf, taskOf } from "./position";
+import { detailOf, headlineOf } from "./position";
 
 const claim = (changes = {}) => ({
   status: "in_review",
@@ -22,9 +22,9 @@ describe("where a claim stands", () => {
   });
 
   test("an open question is a task for the claimant alone", () => {
-    expect(taskOf(claim({ ...questioned(null), can: { answer: true } }))).toBe("answer");
-    expect(taskOf(claim({ ...questioned({}), can: { answer: true } }))).toBeUndefined();
-    expect(taskOf(claim(questioned(null)))).toBeUndefined();
+    expect(headlineOf(claim({ ...questioned(null), can: { answer: true } }))).toBe("answer");
+    expect(headlineOf(claim({ ...questioned({}), can: { answer: true } }))).toBe("in_review");
+    expect(headlineOf(claim(questioned(null)))).toBe("in_review");
   });
 
   test("only the claimant is told that the money is theirs", () => {

@@ -1,11 +1,18 @@
 import type { ClaimDetail } from "@rainpot/contract/claims";
+import { STATUS_LOOKS } from "../statusLooks";
 
 /** What the claim is waiting for from the reader, if anything. */
-export function taskOf({ can, confidential }: ClaimDetail) {
+function taskOf({ can, confidential }: ClaimDetail) {
   if (can.vote) return "vote";
   if (can.decide) return "decide";
   const unanswered = confidential?.questions.some(({ answer }) => answer === null);
   return can.answer && unanswered ? "answer" : undefined;
+}
+
+/** A denial is bad enough news without a whole card in red. */
+export function toneOf(claim: ClaimDetail) {
+  if (taskOf(claim)) return "accent";
+  return claim.status === "denied" ? "neutral" : STATUS_LOOKS[claim.status].tone;
 }
 
 /** Which sentence tells the reader where the claim stands. */

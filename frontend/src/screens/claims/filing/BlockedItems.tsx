@@ -4,19 +4,19 @@ import { useAppNavigation } from "../../../shared/routes/navigation";
 import { Button } from "../../../shared/ui/Button";
 import { Notice } from "../../../shared/ui/Notice";
 
-/** Says why an item is missing from the form, and leads to the claim that is in its way. */
+/** Says what limits a new claim on an item, and leads to the earlier claim behind that. */
 export function BlockedItems({ items }: { items: ClaimableItem[] }) {
   const { t } = useTranslation("claims");
   const navigation = useAppNavigation();
   return items.map((item) => {
-    if (!item.obstacle) return null;
     const claimId = item.openClaimId ?? item.appealableClaimId;
+    if (!item.obstacle && !claimId) return null;
     return (
       <Notice
         key={item.id}
         tone="neutral"
         title={item.name}
-        message={t(`filing.obstacle.${item.obstacle}`, { date: item.earliestDate })}
+        message={t(`filing.obstacle.${item.obstacle ?? "appealable"}`, { date: item.earliestDate })}
       >
         {claimId !== null && (
           <Button

@@ -49,6 +49,8 @@ export const claims: typeof en = {
     noItems: "Du hast in diesem Pool keinen bezahlten Gegenstand.",
     toItems: "Zu meinen Gegenständen",
     obstacle: {
+      appealable:
+        "Dein letzter Fall dazu wurde abgelehnt. Geht es um denselben Vorfall, leg Einspruch ein.",
       claim_open: "Ein Schadenfall zu diesem Gegenstand wartet auf die Entscheidung.",
       cover_not_started: "Der Schutz für diesen Gegenstand beginnt am {{date, day}}.",
       cover_used_up: "Anerkannte Schadenfälle haben den Schutz dieses Gegenstands aufgebraucht.",

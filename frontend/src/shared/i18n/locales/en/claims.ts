@@ -41,6 +41,8 @@ export const claims = {
     noItems: "You have no paid item in this pool.",
     toItems: "See my items",
     obstacle: {
+      appealable:
+        "Your last claim for this item was denied. For the same incident, appeal instead.",
       claim_open: "A claim for this item is waiting for a decision.",
       cover_not_started: "Cover for this item starts on {{date, day}}.",
       cover_used_up: "Approved claims have used up this item's cover.",

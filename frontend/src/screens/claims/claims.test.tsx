@@ -1,0 +1,105 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Calendar } from "react-native-paper-dates";
+import { renderSignedIn } from "../../../test/render";
+import { replyWith } from "../../../test/replies";
+
+const NOON = "2027-03-03T12:00:00.000Z";
+const terms = { covered: "Dents", excluded: "Wear", evidence: "Photos of the damage" };
+
+const claim = {
+  id: "c1",
+  poolId: "p1",
+  poolName: "Brass band",
+  currency: "EUR",
+  itemName: "Trumpet",
+  claimantName: "Kim",
+  incidentDate: "2027-03-01",
+  type: "damage",
+  description: "It slid off the music stand.",
+  amountRequested: 20_000,
+  fullPayout: 18_000,
+  payoutIfApproved: 18_000,
+  payout: null,
+  photoUrls: [],
+  status: "in_review",
+  jurorCount: 5,
+  voteCount: 2,
+  voteDeadline: NOON,
+  myRole: "juror",
+  can: { vote: true },
+  terms,
+  item: { declaredValue: 50_000, coveredFrom: NOON, photoUrls: [] },
+  earlierClaims: [],
+  timeline: [{ kind: "filed", at: NOON }],
+  jurorReasons: [],
+  organizerReason: null,
+  appealOf: null,
+  appealId: null,
+  appealReason: null,
+  appealDeadline: null,
+};
+
+async function press(text) {
+  const target = await screen.findByText(text);
+  await act(async () => fireEvent.press(target));
+}
+
+/** The calendar draws nothing until it is told its size. */
+function layOutCalendar() {
+  const [frame] = screen.UNSAFE_getByType(Calendar.type).findAll(({ props }) => props.onLayout);
+  fireEvent(frame, "layout", { nativeEvent: { layout: { width: 390, height: 420 } } });
+}
+
+test("a juror opens a duty, gives a reason and confirms the vote", async () => {
+  const requests = replyWith({
+    "GET /jury-duties": { items: [claim], nextCursor: null },
+    "GET /claims/c1": claim,
+    "POST /claims/c1/votes": claim,
+  });
+  await renderSignedIn("jury");
+
+  await press("Trumpet");
+  fireEvent.changeText(await screen.findByLabelText("Your reason"), "The dent is plain to see.");
+  await press("Approve");
+  await press("Vote to approve");
+
+  await screen.findByText("Your vote is in");
+  expect(requests.find(({ route }) => route === "POST /claims/c1/votes").body).toEqual({
+    decision: "approve",
+    reason: "The dent is plain to see.",
+    shareReason: false,
+  });
+});
+
+test("a payout that the fund cut short is labelled partial, with what is missing", async () => {
+  const outcome = { status: "approved", payout: 12_000, partial: true, decidedAt: NOON, can: {} };
+  replyWith({ "GET /claims/c1": { ...claim, ...outcome } });
+  await renderSignedIn("claims/c1");
+
+  expect(await screen.findByText("Partial payout")).toBeOnTheScreen();
+  expect(screen.getByText(/€60\.00 is still missing/)).toBeOnTheScreen();
+});
+
+test("the claim form takes a covered day, names what it still lacks and sends nothing", async () => {
+  const item = {
+    id: "0b9c7e52-6d0e-4f7a-9a41-3f6f1f0c2d11",
+    name: "Trumpet",
+    coverLeft: 50_000,
+    earliestDate: "2020-02-01",
+    latestDate: "2020-02-20",
+  };
+  const requests = replyWith({
+    "GET /pools/p1/claim-options": { currency: "EUR", terms, items: [item] },
+  });
+  await renderSignedIn("pools/p1/claims/new");
+
+  await press("Choose");
+  layOutCalendar();
+  fireEvent.press(screen.getByTestId("react-native-paper-dates-day-2020-1-14"));
+  await press("Use 14 February 2020");
+  await press("Submit claim");
+
+  await screen.findByText("Add at least one photo.");
+  await waitFor(() => expect(screen.getAllByText("This is required.")).toHaveLength(3));
+  expect(requests.filter(({ route }) => route.startsWith("POST"))).toEqual([]);
+});

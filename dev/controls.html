@@ -66,7 +66,8 @@
       }
       input,
       select {
-        flex: 1;
+        flex: 1 1 10rem;
+        background: var(--card);
         min-width: 6rem;
         border: 1px solid var(--muted);
       }

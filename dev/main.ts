@@ -36,7 +36,7 @@ runProgram(async () => {
     DATABASE_URL: databaseUrl,
     PORT: String(port),
     PUBLIC_URL: addressOf(port),
-    APP_URL: appPort ? addressOf(appPort) : undefined,
+    APP_URL: appPort ? `${addressOf(appPort)}/app` : undefined,
     ...(DEV_HOST && { HOST: DEV_HOST }),
   });
   server.clock.offsetMs = (await readDevState(server)).clockOffsetMs;

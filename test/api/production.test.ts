@@ -146,6 +146,15 @@ describe("a running server", () => {
     );
   });
 
+  test("streams downloads, with the fonts that the PDF needs", async () => {
+    const { onFirst } = await signUp("books@example.org");
+    const { id } = await onFirst.createPool(POOL);
+    const response = await onFirst.fetch(`/pools/${id}/statement.pdf`);
+
+    expect(response.headers.get("Content-Disposition")).toMatch(/^attachment;.*\.pdf/);
+    expect(await response.text()).toMatch(/^%PDF.*%%EOF/s);
+  });
+
   test("sends mail in the background", async () => {
     await signUp("mail@example.org");
 

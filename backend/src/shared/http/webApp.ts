@@ -4,6 +4,7 @@ import precompressedFiles from "express-static-gzip";
 
 // Expo puts a hash of the content into these files' names.
 const HASHED = /^[\\/]?(_expo|assets)[\\/]/;
+const FILE_NAME = /\.\w+$/;
 
 /** The exported web app. Any other path is one of its screens, so a link survives a reload. */
 export function webApp(directory: string) {
@@ -22,7 +23,7 @@ export function webApp(directory: string) {
     )
     .get("/{*screen}", (request, response, next) => {
       // A script of an older version must fail to load, not turn into a page.
-      if (HASHED.test(request.path)) return next();
+      if (FILE_NAME.test(request.path)) return next();
       response.set("Cache-Control", "no-cache").sendFile("index.html", { root: directory });
     });
 }

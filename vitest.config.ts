@@ -1,9 +1,12 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 const onPostgres = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {

@@ -94,7 +94,7 @@ test("signing out leaves nothing for the next person, in any tab", async ({ serv
   await chooseFromMenu(page, "Profile");
   await button(page, "Sign out").click();
   await expect(button(otherTab, "Sign in")).toBeVisible();
-  expect(await stored(page)).not.toMatch(/Brass band|Olga/);
+  await expect.poll(() => stored(page)).not.toMatch(/Brass band|Olga/);
   expect(await page.context().cookies()).toEqual([]);
 
   await signIn(page, await server.signUp("Kim"));
@@ -152,10 +152,4 @@ test("deletion lists what blocks it, and works once that is settled", async ({ s
   await field(page, "Password").fill(organizer.password);
   await button(page, "Delete for good").click();
   await expect(shown(page, "Your account and your personal data have been deleted.")).toBeVisible();
-});
-
-test("an address that leads nowhere offers the way home", async ({ server, open }) => {
-  const page = await open(await server.signUp("Kim"), "no/such/screen");
-  await button(page, "Go to My Pools").click();
-  await expect(page).toHaveURL("pools");
 });

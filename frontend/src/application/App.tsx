@@ -1,7 +1,10 @@
 import { Provider } from "react-redux";
-import { persistStore } from "redux-persist";
+import { KEY_PREFIX, persistStore } from "redux-persist";
 import { PersistGate } from "redux-persist/integration/react";
+import { baseApi } from "../shared/api/baseApi";
+import { selectUserId, session } from "../shared/api/session";
 import { watchConnection } from "../shared/api/watchConnection";
+import { reloadWhenAnotherTabStores } from "../shared/platform/page";
 import { Appearance } from "./Appearance";
 import { CrashBoundary } from "./CrashBoundary";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -9,8 +12,13 @@ import { createStore } from "./store";
 import { UpdateOffer } from "./UpdateOffer";
 
 const store = createStore();
-const persistor = persistStore(store);
+const persistor = persistStore(store, null, () => {
+  // A tab can save one more reply between another tab's sign-out and its own reload.
+  if (!selectUserId(store.getState())) store.dispatch(baseApi.util.resetApiState());
+});
 watchConnection(store);
+// Tabs share one cookie, so each follows when another signs in or out.
+reloadWhenAnotherTabStores(KEY_PREFIX + session.name);
 
 export function App() {
   return (

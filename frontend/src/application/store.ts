@@ -6,8 +6,8 @@ import { baseApi } from "../shared/api/baseApi";
 import { connection } from "../shared/api/connection";
 import { interceptRequests } from "../shared/api/interceptors";
 import { offlineCopy } from "../shared/api/offlineCopy";
-import { emptiesCache, savedReplies } from "../shared/api/savedReplies";
-import { session } from "../shared/api/session";
+import { savedReplies } from "../shared/api/savedReplies";
+import { restarted, session, signedOut } from "../shared/api/session";
 
 const onDevice = (key: string, whitelist?: string[]) => ({
   key,
@@ -17,14 +17,15 @@ const onDevice = (key: string, whitelist?: string[]) => ({
 });
 
 const reducer = combineSlices(baseApi, connection, {
-  session: persistReducer(onDevice("session", ["userId", "chosenServerUrl"]), session.reducer),
-  preferences: persistReducer(onDevice("preferences"), preferences.reducer),
-  savedReplies: persistReducer(onDevice("savedReplies"), savedReplies.reducer),
+  session: persistReducer(onDevice(session.name, ["userId", "chosenServerUrl"]), session.reducer),
+  preferences: persistReducer(onDevice(preferences.name), preferences.reducer),
+  savedReplies: persistReducer(onDevice(savedReplies.name), savedReplies.reducer),
 });
 
 const cacheReset: Middleware = (store) => (next) => (action) => {
   const result = next(action);
-  if (emptiesCache(action)) store.dispatch(baseApi.util.resetApiState());
+  if (signedOut.match(action) || restarted.match(action))
+    store.dispatch(baseApi.util.resetApiState());
   return result;
 };
 

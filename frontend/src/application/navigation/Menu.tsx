@@ -14,20 +14,20 @@ import { MenuItem } from "./MenuItem";
 
 const LOGO_SIZE = 40;
 
-export function Menu({ state, navigation }: DrawerContentComponentProps) {
+type MenuProps = DrawerContentComponentProps & { onOpen: (name: MenuEntry["name"]) => void };
+
+export function Menu({ state, navigation, onOpen }: MenuProps) {
   const { t } = useTranslation();
   const counts = useMenuCounts();
   const staysOpen = useMenuStaysOpen();
   const isShown = useDrawerStatus() === "open" || staysOpen;
-  const [stackRoute] = state.routes;
-  const stack: { name: string }[] = stackRoute?.state?.routes ?? [];
+  const stack: { name: string }[] = state.routes[0]?.state?.routes ?? [];
   const section = stack.findLast((route) => MENU_ENTRIES.some(({ name }) => name === route.name));
 
-  // My Pools lies beneath every other section, so the system's back button leads home.
   function open(name: MenuEntry["name"]) {
-    const home = stack.find((route) => route.name === "MyPools") ?? { name: "MyPools" };
-    const routes = name === "MyPools" ? [home] : [home, { name }];
-    navigation.reset({ routes: [{ key: stackRoute?.key, name: "Stack", state: { routes } }] });
+    navigation.closeDrawer();
+    // In one step with the closing, the browser's history would take this for going back.
+    requestAnimationFrame(() => onOpen(name));
   }
 
   return (

@@ -62,7 +62,7 @@ export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
             tabBarIcon: ({ color }) => <Icon name={ICONS[name]} color={color} />,
           }}
         >
-          {(props) => <PoolTab {...(props as PoolTabProps)} poolId={poolId} />}
+          {(props) => <PoolTab {...props} poolId={poolId} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

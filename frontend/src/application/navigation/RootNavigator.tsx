@@ -1,7 +1,6 @@
 import { lazy, Suspense, useEffect } from "react";
 import { reportCrashesAs } from "../../features/crashReports/crashReports";
 import { useUserId } from "../../shared/api/session";
-import { announceUserToOtherTabs } from "../../shared/platform/page";
 import { navigationTheme } from "../../shared/theme/navigationTheme";
 import { useAppTheme } from "../../shared/theme/theme";
 import { Loading } from "../../shared/ui/Loading";
@@ -14,10 +13,7 @@ export function RootNavigator() {
   const userId = useUserId();
   const theme = navigationTheme(useAppTheme().dark ? "dark" : "light");
 
-  useEffect(() => {
-    reportCrashesAs(userId);
-    announceUserToOtherTabs(userId);
-  }, [userId]);
+  useEffect(() => reportCrashesAs(userId), [userId]);
 
   if (!userId) return <SignedOutNavigator theme={theme} />;
   return (

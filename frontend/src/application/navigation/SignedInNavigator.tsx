@@ -12,12 +12,12 @@ import { selectDestination } from "../../shared/api/session";
 import { addSignedInText } from "../../shared/i18n/signedInText";
 import type { Routes } from "../../shared/routes/navigation";
 import { documentTitle } from "./documentTitle";
-import { goUp } from "./goUp";
 import { Menu } from "./Menu";
 import { MENU_WIDTH, useMenuStaysOpen } from "./menuEntries";
 import { PoolTabs } from "./PoolTabs";
 import { SignedInHeader } from "./SignedInHeader";
 import { signedInLinks, stateForPath } from "./signedInLinks";
+import { goUp, openSection } from "./stackActions";
 import { stackScreens } from "./stackScreens";
 
 addSignedInText();
@@ -28,7 +28,10 @@ const Stack = createNativeStackNavigator<Routes>();
 function ScreenStack() {
   const { i18n } = useTranslation();
   return (
-    <Stack.Navigator screenOptions={{ header: (props) => <SignedInHeader {...props} /> }}>
+    <Stack.Navigator
+      initialRouteName="MyPools"
+      screenOptions={{ header: (props) => <SignedInHeader {...props} /> }}
+    >
       {stackScreens.map(([name, { component, title }]) => (
         <Stack.Screen
           key={name}
@@ -62,7 +65,12 @@ export default function SignedInNavigator({ theme }: { theme: Theme }) {
       }}
     >
       <Drawer.Navigator
-        drawerContent={(props) => <Menu {...props} />}
+        drawerContent={(props) => (
+          <Menu
+            {...props}
+            onOpen={(name) => container.dispatch(openSection(container.getRootState(), name))}
+          />
+        )}
         screenOptions={{
           headerShown: false,
           drawerType: staysOpen ? "permanent" : "front",

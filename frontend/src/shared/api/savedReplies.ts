@@ -1,10 +1,8 @@
-import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
-import { restarted, signedIn, signedOut } from "./session";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { baseApi } from "./baseApi";
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
 export const MAX_SAVED_CHARACTERS = 500_000;
-
-export const emptiesCache = isAnyOf(signedOut, restarted);
 
 interface SavedReply {
   key: string;
@@ -40,9 +38,8 @@ export const savedReplies = createSlice({
       );
     },
   },
-  // Another tab may still have saved a reply after the last person signed out.
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(emptiesCache, signedIn), () => ({ newestFirst: [] })),
+    builder.addCase(baseApi.util.resetApiState, () => ({ newestFirst: [] })),
   selectors: {
     selectSavedReply: (state, key: string) => state.newestFirst.find((reply) => reply.key === key),
   },

@@ -2,6 +2,6 @@
 
 export function describePage(_page: { language: string; scheme: "light" | "dark" }) {}
 
-export function announceUserToOtherTabs(_userId: string | null) {}
+export function reloadWhenAnotherTabStores(_key: string) {}
 
 export function openStartPage() {}

@@ -5,14 +5,10 @@ export function describePage({ language, scheme }: { language: string; scheme: "
   document.documentElement.style.colorScheme = scheme;
 }
 
-const tabs = new BroadcastChannel("user");
-
-/** Tabs share one cookie, so a tab starts afresh when another one signs in or out. */
-export function announceUserToOtherTabs(userId: string | null) {
-  tabs.postMessage(userId);
-  tabs.onmessage = ({ data }) => {
-    if (data !== userId) location.reload();
-  };
+export function reloadWhenAnotherTabStores(key: string) {
+  window.addEventListener("storage", (change) => {
+    if (change.key === key) location.reload();
+  });
 }
 
 /** Loading the page anew also fetches a script that failed to arrive. */

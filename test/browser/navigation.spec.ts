@@ -1,0 +1,60 @@
+import { formingPool } from "../support/pools";
+import { expect, test } from "./support/fixtures";
+import { button, chooseFromMenu, field, heading, shown } from "./support/steps";
+
+const WIDE = { viewport: { width: 1280, height: 800 } };
+
+test("a screen opened by a link leads back to its pool, and then home", async ({
+  server,
+  open,
+}) => {
+  const { pool, organizer } = await formingPool(server);
+  const page = await open(organizer, `pools/${pool.id}/claims`);
+
+  await button(page, "Back").click();
+  await expect(page).toHaveURL(`pools/${pool.id}`);
+  await expect(page).toHaveTitle("Brass band · Rainpot");
+  await page.getByRole("tab", { name: "Discussion" }).click();
+  await expect(page).toHaveURL(`pools/${pool.id}/discussion`);
+  await button(page, "Back").click();
+  await expect(page).toHaveURL("pools");
+});
+
+test("a wide window keeps the menu beside a pool, and it asks before typing is lost", async ({
+  server,
+  open,
+}) => {
+  const { pool, organizer } = await formingPool(server);
+  const page = await open(organizer, `pools/${pool.id}`, WIDE);
+  const menu = page.getByRole("navigation");
+
+  await button(menu, "Profile").click();
+  await field(page, "Your name").fill("Olga K.");
+  await button(menu, "How it works").click();
+  await button(page, "Discard").click();
+  await expect(heading(page, "How it works")).toBeVisible();
+
+  await page.goBack();
+  await expect(shown(page, "Brass band").first()).toBeVisible();
+});
+
+test("the browser's back button leads home from a section of the menu", async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp("Kim"));
+  await chooseFromMenu(page, "Activity");
+  await expect(page).toHaveURL("activity");
+  await chooseFromMenu(page, "Profile");
+  await expect(page).toHaveURL("profile");
+
+  await page.goBack();
+  await expect(heading(page, "My Pools")).toBeVisible();
+  await expect(page.getByRole("navigation")).toBeHidden();
+});
+
+test("an address that leads nowhere offers the way home", async ({ server, open }) => {
+  const page = await open(await server.signUp("Kim"), "no/such/screen");
+  await button(page, "Go to My Pools").click();
+  await expect(page).toHaveURL("pools");
+});

@@ -22,8 +22,10 @@ function contentOf(endpoint, fields) {
   return { body };
 }
 
+export const paramsOf = ({ path }) => Array.from(path.matchAll(PATH_PARAM), ([, name]) => name);
+
 function requestOf(endpoint, input) {
-  const params = Array.from(endpoint.path.matchAll(PATH_PARAM), ([, name]) => name);
+  const params = paramsOf(endpoint);
   const path = endpoint.path.replace(PATH_PARAM, (_, name) => {
     assert.ok(name in input, `${endpoint.path} needs "${name}"`);
     return encodeURIComponent(input[name]);

@@ -21,14 +21,24 @@ export async function createScratchDatabase() {
   };
 }
 
-/** Every row of every table as text, by table, for proving that something is stored nowhere. */
-export async function dumpTables(db, schemas = ["public", "graphile_worker"]) {
-  const tables = await db.rows(
+const tablesOf = (db, schemas = ["public", "graphile_worker"]) =>
+  db.rows(
     "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname = ANY($1)",
     [schemas],
   );
+
+/** Gives a function that sums up each table, quickly enough to call around every request. */
+export async function checksummer(db) {
+  // A refused request may still count against a rate limit.
+  const tables = (await tablesOf(db)).filter(({ name }) => name !== "public.rate_limits");
+  const sums = tables.map(({ name }) => `(SELECT sum(hashtext(t::text)) FROM ${name} t) "${name}"`);
+  return () => db.one(`SELECT ${sums.join()}`);
+}
+
+/** Every row of every table as text, by table, for proving that something is stored nowhere. */
+export async function dumpTables(db, schemas) {
   const dump = {};
-  for (const { name } of tables) {
+  for (const { name } of await tablesOf(db, schemas)) {
     const rows = await db.rows(`SELECT t::text AS row FROM ${name} t ORDER BY 1`);
     dump[name] = rows.map(({ row }) => row);
   }

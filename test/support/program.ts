@@ -15,6 +15,7 @@ export function startProgram(args, env, cwd) {
 
   return {
     ended,
+    input: child.stdin,
     async untilPrinted(text) {
       while (!output.includes(text)) {
         const outcome = await Promise.race([once(child, "printed"), ended]);

@@ -1,3 +1,4 @@
+import { createInterface } from "node:readline";
 import { stopOnSignal } from "../../backend/src/shared/program";
 import { composeWithStandIns } from "../../dev/standInServer";
 
@@ -10,3 +11,8 @@ stopOnSignal(server.stop);
 await server.listen();
 if (worker) server.worker.start();
 console.log("ready");
+
+for await (const offsetMs of createInterface(process.stdin)) {
+  server.clock.offsetMs = Number(offsetMs);
+  console.log(`clock at ${offsetMs}`);
+}

@@ -15,5 +15,14 @@ export async function startServerProcess(server, { env, trouble = {}, worker = f
   const program = startProgram(["--import", "tsx", ENTRY, options], environment);
   await program.untilPrinted("ready\n");
   const url = `http://localhost:${environment.PORT}`;
-  return { ...program, url, clientOf: (person) => createClient(url, person.accessToken) };
+  return {
+    ...program,
+    url,
+    clientOf: (person) => createClient(url, person.accessToken),
+    /** Moves its calendar to where the test server's stands now. */
+    followClock() {
+      program.input.write(`${server.clock.offsetMs}\n`);
+      return program.untilPrinted(`clock at ${server.clock.offsetMs}\n`);
+    },
+  };
 }

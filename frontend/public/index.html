@@ -40,11 +40,15 @@
         <svg width="80" height="80" viewBox="0 0 96 96" aria-hidden="true">
           <rect width="96" height="96" rx="22" fill="#1b5a9b" />
           <path
-            fill="#ffb874"
-            d="M48 14c6 7.5 9.5 12.5 9.5 17a9.5 9.5 0 0 1-19 0c0-4.5 3.5-9.5 9.5-17z"
+            fill="#A3C9FF"
+            d="M32 21c4 5 6 8 6 11a6 6 0 0 1-12 0c0-3 2-6 6-11zM48 12c4 5 6 8 6 11a6 6 0 0 1-12 0c0-3 2-6 6-11z"
           />
-          <path fill="#fff" d="M21 46h54a3.5 3.5 0 0 1 0 7H21a3.5 3.5 0 0 1 0-7z" />
-          <path fill="#fff" d="M24 56h48v6a18 18 0 0 1-18 18H42a18 18 0 0 1-18-18z" />
+          <path fill="#FFB874" d="M64 23c4 5 6 8 6 11a6 6 0 0 1-12 0c0-3 2-6 6-11z" />
+          <path fill="#FFFFFF" d="M22 45h52a3 3 0 0 1 0 6H22a3 3 0 0 1 0-6z" />
+          <path
+            fill="#FFFFFF"
+            d="M27 54h42q4 5 4 11c0 10-8 17-18 17H41c-10 0-18-7-18-17q0-6 4-11z"
+          />
         </svg>
         <div>Rainpot</div>
         <noscript>needs JavaScript.</noscript>

@@ -122,6 +122,21 @@ test.each([undefined, "a key"])(
   },
 );
 
+test("null counts as left out, except where it clears a value", async () => {
+  const kim = await server.signUp();
+  const pool = await kim.createPool({ ...POOL, description: null, timeZone: null, terms: null });
+  expect(pool).toMatchObject({ description: "", timeZone: "UTC" });
+
+  const { id, name } = await addItem(kim, pool, { serialNumber: "SN-1" });
+  expect(await kim.updateItem({ id, name: null, serialNumber: null })).toMatchObject({
+    name,
+    serialNumber: null,
+  });
+  await expect(kim.createPool({ ...POOL, name: null, constructor: null })).rejects.toMatchObject({
+    fields: { name: "This is required." },
+  });
+});
+
 describe("a malformed request", () => {
   const JSON_TYPE = "application/json";
 

@@ -1,9 +1,9 @@
 import { promisify } from "node:util";
 import { checkInput, id, MAX_BODY_BYTES, type Endpoint } from "@rainpot/contract";
-import { mapValues, memoize } from "es-toolkit";
+import { isPlainObject, mapValues, memoize, omit } from "es-toolkit";
 import { json, type Request, type Response } from "express";
 import multer from "multer";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Caller } from "../accessTokens";
 import { Refusal } from "../refusal";
 import { InvalidInput } from "./failures";
@@ -22,8 +22,17 @@ const uploadParser = memoize((fileSize: number) =>
   ),
 );
 
+/** Many clients write a field that they leave out as null. It stays only where it means "none". */
+function withoutBlanks(schema: z.ZodType, body: unknown) {
+  if (!(schema instanceof z.ZodObject) || !isPlainObject(body)) return body;
+  const blanks = Object.entries<z.ZodType>(schema.shape)
+    .filter(([name, field]) => body[name] === null && !field.safeParse(null).success)
+    .map(([name]) => name);
+  return omit(body, blanks);
+}
+
 function parse(schema: z.ZodType, input: unknown) {
-  const checked = checkInput(schema, input);
+  const checked = checkInput(schema, withoutBlanks(schema, input));
   if (!checked.ok) throw new InvalidInput(checked.problems);
   return checked.value;
 }

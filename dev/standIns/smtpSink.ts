@@ -17,15 +17,16 @@ const MAX_KEPT = 5000;
 /** A real SMTP server on loopback that keeps what it is sent, oldest first. */
 export async function startSmtpSink() {
   let caught: CaughtMail[] = [];
-  let refusalCode: number | undefined;
+  let refusal: { responseCode: number; words: string } | undefined;
 
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, answer) {
-      if (!refusalCode) return answer();
-      answer(Object.assign(new Error(`<${address}> refused`), { responseCode: refusalCode }));
+      if (!refusal) return answer();
+      const { responseCode, words } = refusal;
+      answer(Object.assign(new Error(`${words}: <${address}>`), { responseCode }));
     },
     onData(stream, { envelope }, answer) {
       simpleParser(stream).then(({ subject = "", text = "", html }) => {
@@ -57,9 +58,9 @@ export async function startSmtpSink() {
     clear() {
       caught = [];
     },
-    /** Answers every recipient with this SMTP reply code; without one, accepts mail again. */
-    refuseWith(code?: number) {
-      refusalCode = code;
+    /** Answers every recipient with this SMTP reply; without one, accepts mail again. */
+    refuseWith(responseCode?: number, words = "Refused") {
+      refusal = responseCode ? { responseCode, words } : undefined;
     },
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };

@@ -130,10 +130,15 @@ describe("mail", () => {
     expect(subjectsFor(ana)).toEqual(["Your refund from Brass band"]);
   });
 
-  test("outlasts an SMTP outage in a queue that holds no address or name", async () => {
+  test.each([
+    [451, "4.3.0 Try again later"],
+    [550, "5.7.1 Relaying denied"],
+    [550, "Relay not permitted"],
+    [553, "5.1.8 Sender address rejected"],
+  ])("outlasts the reply %i %s, in a queue that holds no address or name", async (code, words) => {
     const { pool, members } = await formingPool(server, { joined: 2 });
     const [olga, ana] = members;
-    server.smtp.refuseWith(451);
+    server.smtp.refuseWith(code, words);
     onTestFinished(() => server.smtp.refuseWith());
     await olga.cancelPool({ id: pool.id });
     await server.finishJobs();
@@ -141,7 +146,7 @@ describe("mail", () => {
     expect(await queuedJobs()).toEqual([
       {
         payload: { activityId: (await feedOf(ana))[0].id, userId: ana.id },
-        lastError: "Error: Mail was not accepted: EENVELOPE at RCPT TO, reply 451",
+        lastError: `Error: Mail was not accepted: EENVELOPE at RCPT TO, reply ${code}`,
       },
     ]);
 
@@ -152,7 +157,7 @@ describe("mail", () => {
 
   test("to a mailbox that does not exist is not tried again", async () => {
     const { pool, organizer } = await formingPool(server);
-    server.smtp.refuseWith(550);
+    server.smtp.refuseWith(550, "5.1.1 User unknown");
     onTestFinished(() => server.smtp.refuseWith());
     await record(refund(pool, [organizer]));
     await server.finishJobs();

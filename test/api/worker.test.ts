@@ -43,6 +43,17 @@ test("a job that keeps failing is never given up, and its error keeps no address
   );
 });
 
+test("a job with a lifetime is given up once it fails after that", async () => {
+  const job = { name: "stale", giveUpAfterDays: 30, run: vi.fn().mockRejectedValue(new Error()) };
+  await queue(job);
+  await alter(job, "created_at = now() - interval '29 days'");
+  workOn(job);
+  await eventually(async () => expect(await queued(job)).toMatchObject({ lastError: "Error" }));
+
+  await alter(job, "created_at = now() - interval '31 days', run_at = now()");
+  await eventually(async () => expect(await queued(job)).toBeUndefined());
+});
+
 test("a job that a dead worker held is taken over at once", async () => {
   const job = { name: "orphaned", run: vi.fn().mockResolvedValue(undefined) };
   await queue(job);

@@ -10,6 +10,8 @@ export interface Job<Payload = never> {
   delaySeconds?: number;
   /** Higher numbers wait for lower ones. The default is 0. */
   priority?: number;
+  /** Without it, a job that fails is retried for ever. */
+  giveUpAfterDays?: number;
   run: (context: Context, payload: Payload) => Promise<void>;
 }
 

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from "node:events";
+import { differenceInDays } from "date-fns/differenceInDays";
 import { delay } from "es-toolkit";
 import { parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
 import type { Context } from "../context";
@@ -12,8 +13,12 @@ const RESTART_AFTER_MS = 1000;
 
 const taskOf =
   (context: Context, job: Job): Task =>
-  (payload) =>
+  (payload, { job: queued }) =>
     job.run(context, payload as never).catch((err: unknown) => {
+      if (differenceInDays(new Date(), queued.created_at) >= (job.giveUpAfterDays ?? Infinity)) {
+        context.log.error({ err, job: job.name }, "job given up");
+        return;
+      }
       context.log.warn({ err, job: job.name }, "job will be retried");
       // The queue stores this message.
       throw new Error(withoutAddresses(String(err)));

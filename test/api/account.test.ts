@@ -148,12 +148,13 @@ describe("resetting a password", () => {
 });
 
 describe("changing the password", () => {
-  test("keeps this sign-in, ends the others, and survives a retry", async () => {
+  test("keeps this sign-in, ends the others, and survives a double tap and a retry", async () => {
     const kim = await server.signUp();
     const laptop = await signIn(kim, kim.password);
     const change = { currentPassword: kim.password, newPassword: NEW_PASSWORD };
-    await kim.changePassword(change, { key: "lost" });
-    await kim.changePassword(change, { key: "lost" });
+    const send = () => kim.changePassword(change, { key: "tap" });
+    await Promise.all([send(), send()]);
+    await send();
 
     expect((await signIn(kim, NEW_PASSWORD)).user).toEqual(await kim.getMe());
     await expect(server.clientFor(laptop.accessToken).getMe()).rejects.toMatchObject({

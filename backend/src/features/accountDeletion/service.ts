@@ -40,7 +40,7 @@ async function holdStill(tx: Transaction, userId: string) {
 }
 
 export async function deleteAccount(context: Context, userId: string, password: string) {
-  await confirmPassword(context, userId, password, "password");
+  await confirmPassword(context, context.db, userId, password, "password");
   await inTransaction(context, async (tx) => {
     await holdStill(tx, userId);
     const blockers = await findBlockers(tx, userId);

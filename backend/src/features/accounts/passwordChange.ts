@@ -1,7 +1,7 @@
 import type { Caller } from "../../shared/accessTokens";
 import type { Context, Transaction } from "../../shared/context";
+import type { Queryable } from "../../shared/database/queries";
 import { Refusal } from "../../shared/refusal";
-import { inTransaction } from "../../shared/transaction";
 import { hashPassword, isRightPassword } from "../auth/passwords";
 import { endSessionsOf } from "../auth/sessions";
 import { MISSES_WHILE_SIGNED_IN } from "./limits";
@@ -9,7 +9,8 @@ import { credentialsById, type Credentials } from "./queries";
 
 /** Asks for the password again before a step that a borrowed phone should not be enough for. */
 export async function confirmPassword(
-  { db, rateLimits }: Context,
+  { rateLimits }: Context,
+  db: Queryable,
   userId: string,
   password: string,
   field: string,
@@ -33,14 +34,17 @@ export async function replacePassword(tx: Transaction, old: Credentials, passwor
 }
 
 export async function changePassword(
-  context: Context,
+  tx: Transaction,
   { userId, sessionId }: Caller,
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ) {
-  const credentials = await confirmPassword(context, userId, currentPassword, "currentPassword");
-  const passwordHash = await hashPassword(newPassword);
-  await inTransaction(context, async (tx) => {
-    await replacePassword(tx, credentials, passwordHash);
-    await endSessionsOf(tx, userId, sessionId);
-  });
+  const credentials = await confirmPassword(
+    tx.context,
+    tx,
+    userId,
+    currentPassword,
+    "currentPassword",
+  );
+  await replacePassword(tx, credentials, await hashPassword(newPassword));
+  await endSessionsOf(tx, userId, sessionId);
 }

@@ -44,5 +44,5 @@ export const accountRoutes: Route[] = [
   write(api.updateMe, (tx, { userId, body }) => updateProfile(tx, userId, body)),
   write(api.requestEmailVerification, (tx, { userId }) => requestVerification(tx, userId)),
   respond(api.verifyEmail, (context, { userId, body }) => verifyEmail(context, userId, body.code)),
-  respond(api.changePassword, (context, call) => changePassword(context, call, call.body)),
+  write(api.changePassword, (tx, call) => changePassword(tx, call, call.body)),
 ];

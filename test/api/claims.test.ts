@@ -115,11 +115,14 @@ describe("filing", () => {
     });
   });
 
-  test("an incident on the day two periods share is claimed in either, but not in both", async () => {
+  test.each([
+    ["directly", (pool) => pool],
+    ["after a cancelled try", async (pool, by) => by.cancelPool(await by.renewPool(pool))],
+  ])("a day shared with a period renewed %s is claimed in either, not both", async (_, before) => {
     const { pool, organizer, members } = await activePool(server, { size: 6 });
     const [, ana, ben] = members;
     moveClockTo(server, pool.endAt, -24);
-    const renewal = await organizer.renewPool({ id: pool.id });
+    const renewal = await organizer.renewPool(await before(pool, organizer));
     for (const member of members) await member.pay({ id: renewal.id });
     server.clock.advance(24);
     const sharedDay = { incidentDate: pool.endAt.slice(0, 10) };

@@ -36,12 +36,17 @@ export function checkIncidentDate(date: string, room: ClaimRoom) {
   }
 }
 
-// An item is known again in the other period if it was carried over, or has its name or a photo.
+// The whole line of renewals counts, since a cancelled one may lie between two periods. An item is
+// known again in the other period if it was carried over, or has its name or a photo.
 const CLAIMED_IN_OTHER_PERIOD = `
+  WITH RECURSIVE periods AS (
+    SELECT p.id, p.renewal_of FROM items i JOIN pools p ON p.id = i.pool_id WHERE i.id = $1
+    UNION
+    SELECT p.id, p.renewal_of
+    FROM periods JOIN pools p ON p.id = periods.renewal_of OR p.renewal_of = periods.id)
   SELECT FROM items i
-  JOIN pools p ON p.id = i.pool_id
-  JOIN claims c ON c.claimant_id = i.owner_id AND c.incident_date = $2
-  JOIN pools other ON other.id = c.pool_id AND (other.id = p.renewal_of OR other.renewal_of = p.id)
+  JOIN claims c ON c.claimant_id = i.owner_id AND c.incident_date = $2 AND c.pool_id <> i.pool_id
+  JOIN periods ON periods.id = c.pool_id
   JOIN items twin ON twin.id = c.item_id
   WHERE i.id = $1 AND (c.status <> 'withdrawn' OR c.bars_refiling)
     AND (twin.id = i.carried_from_id OR twin.carried_from_id = i.id

@@ -60,6 +60,26 @@ test("an open claim or a pending vote blocks deleting an account; later the word
   });
 });
 
+test.each(["a juror", "a bystander"])(
+  "the claimant sees the same words go when %s deletes their account",
+  async (role) => {
+    const { claimant, bystander, jurors, claim, seenBy } = await hearing();
+    for (const juror of jurors.slice(0, 2)) await juror.askQuestion({ id: claim.id, body: "Why?" });
+    await vote(claim, jurors.slice(0, 3), "deny", { shareReason: true });
+    await server.advanceClock(381 * 24);
+    expect((await seenBy(claimant)).jurorReasons).toHaveLength(3);
+
+    const leaver = role === "a juror" ? jurors[0] : bystander;
+    await leaver.deleteMe({ password: leaver.password });
+
+    expect(await seenBy(claimant)).toMatchObject({
+      jurorReasons: [],
+      confidential: { questions: [{ body: "" }, { body: "" }] },
+    });
+    expect((await seenBy(jurors[1])).myVote).toMatchObject({ decision: "deny" });
+  },
+);
+
 test("the police reference is for the claimant, the jury, and the organizer who has to decide", async () => {
   const policeReference = "ST/0412/88";
   const { organizer, claimant, bystander, jurors, seenBy } = await hearing({ policeReference });

@@ -15,6 +15,10 @@ export const claimBlockers = (db: Queryable, userId: string) =>
     [userId],
   );
 
+const COULD_HAVE_HEARD = `
+  SELECT c.id FROM memberships m JOIN claims c ON c.pool_id = m.pool_id
+  WHERE m.user_id = $1 AND m.premium_paid > 0`;
+
 const ERASURES = [
   `UPDATE claims
    SET description = '', police_reference = NULL, appeal_reason = NULL, withdrawal_reason = NULL
@@ -23,7 +27,10 @@ const ERASURES = [
    WHERE claim_id IN (SELECT id FROM claims WHERE claimant_id = $1)`,
   `UPDATE claims SET deciding_organizer_id = NULL, organizer_reason = NULL
    WHERE deciding_organizer_id = $1`,
-  "UPDATE claim_questions SET asked_by = NULL, body = '' WHERE asked_by = $1",
+  // If only their own words left a case file, the claimant would learn that they sat on its jury.
+  `UPDATE claim_questions SET body = '' WHERE claim_id IN (${COULD_HAVE_HEARD})`,
+  `UPDATE jury_seats SET share_reason = false WHERE claim_id IN (${COULD_HAVE_HEARD})`,
+  "UPDATE claim_questions SET asked_by = NULL WHERE asked_by = $1",
   "UPDATE jury_seats SET juror_id = NULL, reason = NULL WHERE juror_id = $1",
 ];
 

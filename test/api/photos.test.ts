@@ -2,6 +2,7 @@ import { readdir } from "node:fs/promises";
 import { MAX_PHOTO_BYTES, photoIdOf, thumbnailUrl } from "@rainpot/contract";
 import sharp from "sharp";
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { UPLOADS_PER_PERSON } from "../../backend/src/features/photos/routes";
 import { photoOf, pictureOf, uploadPhoto } from "../support/photos";
 import { addItem, poolDetails } from "../support/pools";
 import { useServer } from "../support/server";
@@ -65,6 +66,16 @@ describe("uploading", () => {
     const stored = await server.db.rows("SELECT id FROM photos WHERE owner_id = $1", [kim.id]);
     expect(stored).toHaveLength(1);
     expect(replies.map(({ url }) => photoIdOf(url))).toEqual(Array(3).fill(stored[0].id));
+  });
+
+  test("a person who has used up the day's uploads is told to wait, and others are not", async () => {
+    const [kim, lee] = [await server.signUp(), await server.signUp()];
+    const { points } = UPLOADS_PER_PERSON;
+    await server.context.rateLimits.spend(UPLOADS_PER_PERSON, kim.id, points - 1);
+    await uploadPhoto(kim);
+
+    await expect(uploadPhoto(kim)).rejects.toMatchObject({ status: 429 });
+    expect(await statusOf(await uploadPhoto(lee))).toBe(200);
   });
 });
 

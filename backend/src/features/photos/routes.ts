@@ -6,7 +6,11 @@ import { readPhotoFile } from "./files";
 import { photoUrl, secondsLeftOnLink } from "./links";
 import { storeUpload } from "./upload";
 
-const UPLOADS_PER_PERSON: RateLimit = { purpose: "upload", points: 300, seconds: 24 * 60 * 60 };
+export const UPLOADS_PER_PERSON: RateLimit = {
+  purpose: "upload",
+  points: 300,
+  seconds: 24 * 60 * 60,
+};
 
 export const photoRoutes: Route[] = [
   // Not a `write`: that would hold a database connection while the picture waits its turn.
@@ -20,10 +24,7 @@ export const photoRoutes: Route[] = [
     const secondsLeft = secondsLeftOnLink(settings, params.id, query);
     const content = secondsLeft > 0 && (await readPhotoFile(photoStore, params.id, query.size));
     if (!content) throw new Refusal("access_denied");
-    http.response.set({
-      "Cache-Control": `private, max-age=${secondsLeft}, immutable`,
-      "Cross-Origin-Resource-Policy": "cross-origin",
-    });
+    http.response.set("Cache-Control", `private, max-age=${secondsLeft}, immutable`);
     return { content };
   }),
 ];

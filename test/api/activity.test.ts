@@ -1,5 +1,5 @@
 import { MAX_UNREAD_COUNT } from "@rainpot/contract";
-import { range } from "es-toolkit";
+import { range, takeWhile } from "es-toolkit";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { recordActivity } from "../../backend/src/features/activity/record";
 import { inTransaction } from "../../backend/src/shared/transaction";
@@ -37,6 +37,34 @@ describe("the feed", () => {
     expect(subjectsFor(ana)).toEqual([]);
   });
 
+  test("notes changes to items, invites and posts for those whom they concern", async () => {
+    const { pool, members } = await formingPool(server, { joined: 3, membersMayInvite: true });
+    const [olga, ana, ben] = members;
+    const sinceJoining = async (person) =>
+      takeWhile(
+        (await feedOf(person)).map(({ type }) => type),
+        (type) => type !== "member_joined",
+      ).reverse();
+
+    const { id } = await addItem(ana, pool);
+    await ana.updateItem({ id, name: "Cornet" });
+    await ana.deleteItem({ id });
+    const invite = await ana.createInvite({ id: pool.id });
+    await olga.revokeInvite({ id: pool.id, inviteId: invite.id });
+    await olga.deletePost(await ana.createPost({ id: pool.id, body: "Cornet for sale" }));
+
+    expect(await sinceJoining(ana)).toEqual([
+      "item_added",
+      "item_edited",
+      "item_removed",
+      "invite_created",
+      "post_removed",
+    ]);
+    await ana.deleteMe({ password: ana.password });
+    expect(await sinceJoining(olga)).toEqual(["invite_created", "invite_revoked", "member_left"]);
+    expect(await sinceJoining(ben)).toEqual(["member_left"]);
+  });
+
   test("merges pools and private news in order, with cursors that tell nothing new", async () => {
     const { pool, organizer } = await formingPool(server);
     const other = await organizer.createPool(poolDetails());
@@ -70,7 +98,7 @@ describe("the feed", () => {
   test("counts others' acts as unread until they are marked, and the mark never goes back", async () => {
     const { organizer, invite } = await formingPool(server, { joined: 3 });
     const feed = await feedOf(organizer);
-    expect(feed.map(({ unread }) => unread)).toEqual([true, true, false]);
+    expect(feed.map(({ unread }) => unread)).toEqual([true, true, false, false]);
     expect(await unreadOf(organizer)).toBe(2);
 
     await (await server.signUp()).joinPool({ code: invite.code });
@@ -80,6 +108,7 @@ describe("the feed", () => {
     expect(await unreadOf(organizer)).toBe(1);
     expect((await feedOf(organizer)).map(({ unread }) => unread)).toEqual([
       true,
+      false,
       false,
       false,
       false,

@@ -2,9 +2,10 @@ import { randomInt, randomUUID } from "node:crypto";
 import type { NewInvite } from "@rainpot/contract";
 import { daysAfter, drawInviteCode, FORMING_DAYS, memberGoal, usesToFill } from "@rainpot/rules";
 import { min } from "date-fns/min";
-import { differenceBy, invariant } from "es-toolkit";
+import { differenceBy, invariant, uniq } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
+import { recordActivity } from "../activity/record";
 import { lockPoolAsMember } from "../poolAccess/lock";
 import { lockPoolTo } from "../pools/powers";
 import { INVITE_COLUMNS, toInvite, type InviteRow } from "./queries";
@@ -52,6 +53,8 @@ export async function createInvite(
   const expiresAt = min([daysAfter(tx.now, days), pool.formingDeadline]);
   const [invite] = await issueInvites(tx, [{ poolId, createdBy: userId, expiresAt, uses }]);
   invariant(invite, "Every order gives an invite");
+  const to = uniq([userId, pool.organizerId]);
+  recordActivity(tx, { type: "invite_created", poolId, actorId: userId, to });
   return toInvite(tx.context, pool, invite);
 }
 
@@ -68,4 +71,6 @@ export async function revokeInvite(
     [inviteId, poolId, tx.now, userId, pool.organizerId],
   );
   if (!revoked) throw new Refusal("organizer_only");
+  const to = uniq([userId, pool.organizerId]);
+  recordActivity(tx, { type: "invite_revoked", poolId, actorId: userId, to });
 }

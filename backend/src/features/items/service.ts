@@ -1,6 +1,7 @@
 import { MAX_ITEMS_PER_MEMBER, type ItemChanges, type ItemInput } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
+import { recordActivity } from "../activity/record";
 import { attachPhotos } from "../photos/attach";
 import { lockPoolAsMember } from "../poolAccess/lock";
 import type { PoolRow } from "../poolAccess/poolRow";
@@ -8,6 +9,9 @@ import { sendTransfers } from "../transfers/send";
 import { loadItem, type OwnItem } from "./queries";
 import { quoteItem } from "./quote";
 import { refreshStanding } from "./standing";
+
+/** What a member owns is their own affair until they claim for it. */
+const forOwner = (poolId: string, ownerId: string) => ({ poolId, actorId: ownerId, to: [ownerId] });
 
 export async function addItem(tx: Transaction, userId: string, poolId: string, input: ItemInput) {
   const pool = await lockPoolAsMember(tx, poolId, userId);
@@ -23,6 +27,11 @@ export async function addItem(tx: Transaction, userId: string, poolId: string, i
   );
   if (!added) throw new Refusal("too_many_items", { params: { max: MAX_ITEMS_PER_MEMBER } });
   await refreshStanding(tx, poolId, [userId]);
+  recordActivity(tx, {
+    ...forOwner(poolId, userId),
+    type: "item_added",
+    params: { declaredValue },
+  });
   return loadItem(tx, userId, added.id);
 }
 
@@ -50,6 +59,7 @@ export async function editItem(
   if (declaredValue && declaredValue !== (item.raisedValue ?? item.declaredValue)) {
     await changeValue(tx, pool, item, declaredValue);
   }
+  recordActivity(tx, { ...forOwner(pool.id, item.ownerId), type: "item_edited" });
   return loadItem(tx, item.ownerId, item.id);
 }
 
@@ -78,7 +88,13 @@ export async function removeItem(tx: Transaction, item: OwnItem) {
   if (!item.can.delete) throw new Refusal("item_locked");
   await tx.run("DELETE FROM items WHERE id = $1", [item.id]);
   await refundIfPaid(tx, item, item.premium);
-  await refreshStanding(tx, item.poolId, [item.ownerId]);
+  const { poolId, ownerId, declaredValue } = item;
+  await refreshStanding(tx, poolId, [ownerId]);
+  recordActivity(tx, {
+    ...forOwner(poolId, ownerId),
+    type: "item_removed",
+    params: { declaredValue },
+  });
 }
 
 async function refundIfPaid(tx: Transaction, item: OwnItem, amount: number) {

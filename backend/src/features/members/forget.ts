@@ -1,4 +1,5 @@
 import type { Transaction } from "../../shared/context";
+import { recordActivity } from "../activity/record";
 import { endMemberships } from "../pools/membership";
 
 /**
@@ -11,5 +12,8 @@ export async function forgetMemberships(tx: Transaction, userId: string) {
      WHERE m.user_id = $1 AND p.finished_at IS NULL`,
     [userId],
   );
-  for (const pool of livePools) await endMemberships(tx, pool.id, [userId], "left");
+  for (const { id: poolId } of livePools) {
+    await endMemberships(tx, poolId, [userId], "left");
+    recordActivity(tx, { type: "member_left", poolId, actorId: userId });
+  }
 }

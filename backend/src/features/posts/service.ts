@@ -2,6 +2,7 @@ import { post } from "@rainpot/contract";
 import type { z } from "zod";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
+import { recordActivity } from "../activity/record";
 import { lockPoolAsMember } from "../poolAccess/lock";
 import { publish } from "../realtime/publish";
 
@@ -33,4 +34,12 @@ export async function deletePost(tx: Transaction, postId: string, userId: string
   if (userId !== found.authorId && userId !== pool.organizerId) throw new Refusal("organizer_only");
   await tx.run("DELETE FROM posts WHERE id = $1", [found.id]);
   publish(tx, { type: "post.deleted", poolId: pool.id, postId: found.id });
+  if (userId !== found.authorId) {
+    recordActivity(tx, {
+      type: "post_removed",
+      poolId: pool.id,
+      actorId: userId,
+      to: [found.authorId],
+    });
+  }
 }

@@ -3,6 +3,7 @@ import { uniq } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { enqueue } from "../../shared/jobs/job";
 import { Refusal } from "../../shared/refusal";
+import { recordActivity } from "../activity/record";
 import { issueInvites } from "../invites/service";
 import { lockPoolTo } from "../pools/powers";
 import { mailInvite } from "./inviteMail";
@@ -38,6 +39,9 @@ export async function inviteRoster(
     toInvite.map((email) => ({ ...order, email })),
   );
   for (const invite of invites) enqueue(tx, mailInvite, { inviteId: invite.id, again: false });
+  if (invites.length > 0) {
+    recordActivity(tx, { type: "roster_invited", poolId, actorId: userId, to: [userId] });
+  }
   return { invited: invites.length };
 }
 

@@ -1,9 +1,10 @@
 import type { EventType } from "./eventType";
 import { claimEvents } from "./events/claims";
+import { memberEvents } from "./events/members";
 import { moneyEvents } from "./events/money";
 import { poolEvents } from "./events/pools";
 
-const declared = { ...poolEvents, ...moneyEvents, ...claimEvents };
+const declared = { ...poolEvents, ...memberEvents, ...moneyEvents, ...claimEvents };
 
 export type ActivityType = keyof typeof declared;
 

@@ -33,3 +33,5 @@ export const toPool =
     `pools/${poolId}${screen}`;
 
 export const toClaim = ({ claimId }: { claimId: string }) => `claims/${claimId}`;
+
+export const PAY_NOW: Message = { en: "Review and pay", de: "Prüfen und bezahlen" };

@@ -4,6 +4,27 @@ const toMyMoney = () => "money";
 const tryAgain = { en: "Try again", de: "Erneut versuchen" };
 
 export const moneyEvents = {
+  item_added: defineEvent<{ declaredValue: number }>({
+    text: {
+      en: "You added an item worth {{declaredValue, money}}.",
+      de: "Du hast einen Gegenstand im Wert von {{declaredValue, money}} hinzugefügt.",
+    },
+    path: toPool("/items"),
+  }),
+  item_edited: defineEvent({
+    text: {
+      en: "You changed one of your items.",
+      de: "Du hast einen deiner Gegenstände geändert.",
+    },
+    path: toPool("/items"),
+  }),
+  item_removed: defineEvent<{ declaredValue: number }>({
+    text: {
+      en: "You removed an item worth {{declaredValue, money}}.",
+      de: "Du hast einen Gegenstand im Wert von {{declaredValue, money}} entfernt.",
+    },
+    path: toPool("/items"),
+  }),
   payment_received: defineEvent<{ amount: number }>({
     text: {
       en: "Your premium of {{amount, money}} is paid.",

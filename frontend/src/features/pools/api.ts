@@ -1,4 +1,5 @@
 import { inviteEndpoints } from "@rainpot/contract/invites";
+import { outlookEndpoints } from "@rainpot/contract/outlook";
 import { poolEndpoints } from "@rainpot/contract/pools";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
@@ -8,6 +9,8 @@ export const {
   useListPoolsInfiniteQuery,
   useGetPoolQuery,
   useGetPoolSummaryQuery,
+  useGetOutlookQuery,
+  useGetQuoteQuery,
   useCreatePoolMutation,
   useGetInvitationQuery,
   useLazyGetInvitationQuery,
@@ -17,6 +20,8 @@ export const {
     listPools: pagedQuery(build, poolEndpoints.listPools, () => [tags.mine]),
     getPool: query(build, poolEndpoints.getPool, ({ id }) => [tags.pool(id)]),
     getPoolSummary: query(build, poolEndpoints.getPoolSummary, ({ id }) => [tags.pool(id)]),
+    getOutlook: query(build, outlookEndpoints.getOutlook, ({ id }) => [tags.pool(id)]),
+    getQuote: query(build, outlookEndpoints.getQuote),
     createPool: mutation(build, poolEndpoints.createPool, () => [tags.mine]),
     getInvitation: query(build, inviteEndpoints.getInvitation),
     joinPool: mutation(build, inviteEndpoints.joinPool, () => [tags.mine]),

@@ -10,6 +10,14 @@ import { MoneyText } from "../../shared/ui/MoneyText";
 import { Muted } from "../../shared/ui/Muted";
 import { Row } from "../../shared/ui/Row";
 
+const SUBTITLES = {
+  forming: "list.joinBy",
+  active: "list.runsUntil",
+  closing: "list.ended",
+  closed: "list.ended",
+  cancelled: "list.neverStarted",
+} as const;
+
 export function PoolRow({ pool }: { pool: ListedPool }) {
   const { t } = useTranslation("pools");
   const navigation = useAppNavigation();
@@ -19,6 +27,7 @@ export function PoolRow({ pool }: { pool: ListedPool }) {
     <Row
       leading={<IconTile icon={pool.category} tone={finished ? "neutral" : "primary"} />}
       title={pool.name}
+      subtitle={t(SUBTITLES[pool.status], { replace: pool })}
       onPress={() => navigation.navigate("Pool", { poolId: pool.id })}
     >
       <Inline spread>

@@ -13,14 +13,14 @@ import { Notice } from "../../../shared/ui/Notice";
 import { PositionCard } from "../../../shared/ui/PositionCard";
 import { useCoverFacts } from "../useCoverFacts";
 import { Basket, type StageProps } from "./Basket";
+import { hasMandate } from "./stage";
 
 function Total({ pool, checkout, onPay }: StageProps) {
   const { t } = useTranslation("items");
   const { money } = useFormat();
   const coverFacts = useCoverFacts(pool);
   const notSetUp = useGetServerInfoQuery().data?.paymentsEnabled === false;
-  const { amountDue, amountPending, currency, cover, mandate } = checkout;
-  const hasMandate = mandate.mandateStatus === "active" || mandate.earlierMandateInUse;
+  const { amountDue, amountPending, currency, cover } = checkout;
   return (
     <Figures
       headline={{ label: t("checkout.total"), value: money(amountDue, currency) }}
@@ -32,7 +32,7 @@ function Total({ pool, checkout, onPay }: StageProps) {
       {notSetUp ? (
         <Notice tone="accent" message={t("checkout.notSetUp")} />
       ) : (
-        <Muted>{t(hasMandate ? "checkout.knownMandate" : "checkout.newMandate")}</Muted>
+        <Muted>{t(hasMandate(checkout) ? "checkout.knownMandate" : "checkout.newMandate")}</Muted>
       )}
       <ActionButton
         icon="card"
@@ -56,8 +56,8 @@ export function PaymentDue({ pool, checkout, onPay }: StageProps) {
     <>
       <PositionCard
         icon={renewing ? "renew" : "wallet"}
-        title={t("checkout.due", { name: pool.name })}
-        detail={t(renewing ? "checkout.renewalDetail" : "checkout.dueDetail")}
+        title={t("checkout.due", { replace: checkout })}
+        detail={t(renewing ? "checkout.renewalDetail" : "checkout.dueDetail", { name: pool.name })}
       />
       <Basket pool={pool} checkout={checkout}>
         <Button

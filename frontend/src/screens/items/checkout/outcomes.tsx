@@ -10,6 +10,7 @@ import { EmptyState } from "../../../shared/ui/EmptyState";
 import { PositionCard } from "../../../shared/ui/PositionCard";
 import { BackToPool } from "../BackToPool";
 import { Basket, type StageProps } from "./Basket";
+import { hasMandate } from "./stage";
 
 export function PaymentPending({ pool, checkout }: StageProps) {
   const { t } = useTranslation(["items", "pools"]);
@@ -49,7 +50,7 @@ export function PaymentFailed({ pool, checkout, onPay }: StageProps) {
           onPress={onPay}
         />
       </PositionCard>
-      <MandateCard />
+      {hasMandate(checkout) && <MandateCard />}
       <Basket pool={pool} checkout={checkout} />
       <TermsCard terms={pool.terms} folded />
     </>

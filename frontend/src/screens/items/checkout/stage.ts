@@ -8,3 +8,7 @@ export function stageOf({ items, amountDue, cover }: Checkout): Stage {
   if (!cover) return "tooLate";
   return items.some((item) => item.paymentStatus === "failed") ? "failed" : "due";
 }
+
+/** Without one, paying asks the provider for a new mandate first. */
+export const hasMandate = ({ mandate }: Checkout) =>
+  mandate.mandateStatus === "active" || mandate.earlierMandateInUse;

@@ -77,13 +77,13 @@ export const items: typeof en = {
   tooLate: "Dieser Pool nimmt keine Gegenstände mehr auf",
   toPool: "Zurück zum Pool",
   checkout: {
-    due: "Noch ein Schritt zu deinem Schutz in „{{name}}“",
+    due: "Prüfen und {{amountDue, money}} zahlen",
     renewalDetail:
-      "Öffne einen Gegenstand, um den Wert zu ändern oder ihn zu löschen. Abgebucht wird erst, wenn du zahlst.",
+      "Das kommt mit in die nächste Laufzeit von „{{name}}“. Öffne einen Gegenstand, um ihn zu ändern oder zu löschen.",
     notSetUp:
       "Auf diesem Server sind noch keine Zahlungen eingerichtet. Deine Gegenstände bleiben gespeichert, du kannst später zahlen.",
     dueDetail:
-      "Du zahlst einmal. Was der Pool nicht für Schäden braucht, geht an die Mitglieder zurück.",
+      "Du zahlst einmal für deinen Schutz in „{{name}}“. Was nicht für Schäden gebraucht wird, geht an die Mitglieder zurück.",
     approvalDetail:
       "Bestätige das Mandat auf der Seite des Zahlungsanbieters, um die Zahlung abzuschließen.",
     settled: "Es gibt nichts zu bezahlen",

@@ -54,6 +54,10 @@ export const pools: typeof en = {
     emptyTitle: "Noch keine Pools",
     emptyMessage:
       "Erstelle einen Pool für deinen Verein oder tritt mit deinem Einladungscode einem bei.",
+    joinBy: "Beitritt bis {{formingDeadline, day}}",
+    runsUntil: "Läuft bis {{endAt, day}}",
+    ended: "Beendet am {{endAt, day}}",
+    neverStarted: "Nie gestartet",
     finished: "Beendete Pools ({{number, number}})",
   },
   create: {

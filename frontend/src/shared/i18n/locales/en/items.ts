@@ -73,12 +73,13 @@ export const items = {
   tooLate: "This pool takes no more items",
   toPool: "Back to the pool",
   checkout: {
-    due: "One step to your cover in {{name}}",
+    due: "Review and pay {{amountDue, money}}",
     renewalDetail:
-      "Open an item to change its value or delete it. Nothing is charged until you pay.",
+      "These come along into the next period of “{{name}}”. Open an item to change or delete it.",
     notSetUp:
       "Payments are not set up on this server. Your items are saved, so you can pay once they are.",
-    dueDetail: "You pay once. What the pool does not need for claims comes back to its members.",
+    dueDetail:
+      "You pay once for your cover in “{{name}}”. What is not needed for claims comes back to the members.",
     approvalDetail: "Approve the mandate on the payment provider’s page to finish paying.",
     settled: "There is nothing to pay",
     alsoPending: "Another {{amountPending, money}} is being collected already.",

@@ -50,6 +50,10 @@ export const pools = {
     enterCode: "Enter invite code",
     emptyTitle: "No pools yet",
     emptyMessage: "Start a pool for your club, or join one with the code that you were sent.",
+    joinBy: "Joining closes by {{formingDeadline, day}}",
+    runsUntil: "Runs until {{endAt, day}}",
+    ended: "Ended on {{endAt, day}}",
+    neverStarted: "Never started",
     finished: "Finished pools ({{number, number}})",
   },
   create: {

@@ -1,0 +1,86 @@
+import { quoteRequest, type Quote, type QuoteRequest } from "@rainpot/contract/outlook";
+import { MAX_TARGET_MEMBERS } from "@rainpot/rules/lifecycle";
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useGetQuoteQuery } from "../../../features/pools/api";
+import { Card } from "../../../shared/ui/Card";
+import { NumberField } from "../../../shared/forms/NumberField";
+import { useSettled } from "../../../shared/forms/useSettled";
+import { useFormat } from "../../../shared/i18n/useFormat";
+import { Figures } from "../../../shared/ui/Figures";
+import { Notice } from "../../../shared/ui/Notice";
+import { QueryView } from "../../../shared/ui/QueryView";
+import { Stack } from "../../../shared/ui/Stack";
+import type { PoolControl } from "./usePoolForm";
+
+function Price({ quote }: { quote: Quote }) {
+  const { t } = useTranslation("pools");
+  const { money, number, percent } = useFormat();
+  return (
+    <Stack aria-live="polite">
+      <Figures
+        headline={{
+          label: t("create.premiumFor", { replace: quote }),
+          value: money(quote.premium, quote.currency),
+          note: t("create.paidOnce", { replace: quote }),
+        }}
+        figures={[
+          { label: t("create.rate"), value: percent(quote.premiumRate) },
+          { label: t("create.minMembers"), value: number(quote.minMembers) },
+        ]}
+      />
+    </Stack>
+  );
+}
+
+interface TargetProps {
+  control: PoolControl;
+  cover: QuoteRequest;
+  quote: Quote;
+}
+
+function Target({ control, cover, quote }: TargetProps) {
+  const { t } = useTranslation("pools");
+  const members = useSettled(useWatch({ control, name: "targetMembers" })) ?? 0;
+  const aimsHigher = members > quote.minMembers && members <= MAX_TARGET_MEMBERS;
+  const atTarget = useGetQuoteQuery(aimsHigher ? { body: { ...cover, members } } : skipToken).data;
+  return (
+    <Card>
+      <NumberField
+        control={control}
+        name="targetMembers"
+        label={t("fields.target")}
+        hint={t("fields.targetHint", { minMembers: quote.minMembers })}
+      />
+    </Card>
+  );
+}
+
+export function LiveQuote({ control }: { control: PoolControl }) {
+  const { t } = useTranslation("pools");
+  const [category, periodMonths, currency, coverCap] = useWatch({
+    control,
+    name: ["category", "periodMonths", "currency", "coverCap"],
+  });
+  // A cap means nothing without its currency, so the two wait together.
+  const cover = quoteRequest.safeParse({
+    category,
+    periodMonths,
+    currency: useSettled(currency),
+    coverCap: useSettled(coverCap),
+  }).data;
+  const query = useGetQuoteQuery(cover ? { body: cover } : skipToken);
+
+  if (!cover) return <Notice message={t("create.needsCap")} />;
+  return (
+    <QueryView query={query.isError ? { ...query, data: undefined } : query}>
+      {(quote) => (
+        <>
+          <Price quote={quote} />
+          <Target control={control} cover={cover} quote={quote} />
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Outlook } from "@rainpot/contract/outlook";
+import type { Pool } from "@rainpot/contract/pools";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../../shared/i18n/useFormat";
+import { Figures } from "../../../shared/ui/Figures";
+
+export function FundCard({ pool, outlook }: { pool: Pool; outlook: Outlook | undefined }) {
+  const { t } = useTranslation("pools");
+  const { money } = useFormat();
+  const figure = (label: string, amount: number) => ({
+    label,
+    value: money(amount, pool.currency),
+  });
+  return (
+    <Figures
+      headline={figure(t("figures.fund"), pool.fundBalance)}
+      figures={[
+        figure(t("figures.payouts"), pool.paidOut),
+        figure(t("figures.reserved"), pool.reserved),
+        ...(outlook ? [figure(t("figures.projectedSurplus"), outlook.expectedSurplus)] : []),
+      ]}
+    />
+  );
+}

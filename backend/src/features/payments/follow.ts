@@ -4,8 +4,8 @@ import { inTransaction } from "../../shared/transaction";
 import { itemsInCharge, totalDue } from "../items/premiums";
 import { followMandate } from "../mandates/follow";
 import { mandateInUse } from "../mandates/queries";
-import { askProvider } from "../paymentProvider/ask";
 import type { Progress } from "../paymentProvider/followUp";
+import { followOrder } from "../paymentProvider/order";
 import { lockPool } from "../poolAccess/lock";
 import { findPendingCharge, type Charge } from "./charge";
 import { dropCharge, recordAnswer } from "./settle";
@@ -21,13 +21,11 @@ export async function followCharge(context: Context, chargeId: string): Promise<
   const { membershipId, mandateId, amount, currency } = charge;
   if (!mandateId) return "pending";
 
-  const receipt = await askProvider(context, charge.providerId, (service) =>
-    service.charge(membershipId, { mandateId, amount, currency, key: chargeId }),
-  );
-  if (receipt.status !== "pending" || !charge.providerId) {
-    await inTransaction(context, (tx) => recordAnswer(tx, charge, receipt));
-  }
-  return receipt.status === "pending" ? "pending" : "ended";
+  return followOrder(context, {
+    providerId: charge.providerId,
+    send: (service) => service.charge(membershipId, { mandateId, amount, currency, key: chargeId }),
+    record: (tx, answer) => recordAnswer(tx, charge, answer),
+  });
 }
 
 export async function followChargesOf(context: Context, userId: string) {

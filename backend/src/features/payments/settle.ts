@@ -1,7 +1,6 @@
 import { coverBought } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { enqueue } from "../../shared/jobs/job";
-import type { PaymentReceipt } from "../../shared/services/payments";
 import { recordActivity } from "../activity/record";
 import { payApprovedClaims } from "../claims/payouts";
 import { markPaid, markUnpaid, totalDue } from "../items/premiums";
@@ -9,6 +8,7 @@ import { noteLateRefund } from "../items/refunds";
 import { refreshStanding } from "../items/standing";
 import { book } from "../ledger/entries";
 import { mandateRecheck } from "../mandates/jobs";
+import type { OrderAnswer } from "../paymentProvider/order";
 import { lockPool } from "../poolAccess/lock";
 import type { PoolRow } from "../poolAccess/poolRow";
 import { recountPaidMembers } from "../pools/activation";
@@ -17,12 +17,15 @@ import { sendTransfers } from "../transfers/send";
 import type { Charge } from "./charge";
 
 /** Acts on the provider's word once, however many processes bring it. */
-export async function recordAnswer(tx: Transaction, charge: Charge, receipt: PaymentReceipt) {
+export async function recordAnswer(
+  tx: Transaction,
+  charge: Charge,
+  { status, providerId }: OrderAnswer,
+) {
   const pool = await lockPool(tx, charge.poolId);
-  const status = receipt.status === "active" ? "paid" : receipt.status;
   const recorded = await tx.run(
     "UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND status = 'pending'",
-    [charge.id, status, receipt.id],
+    [charge.id, status, providerId],
   );
   if (!recorded || status === "pending") return;
 

@@ -1,10 +1,9 @@
 import type { Context, Transaction } from "../../shared/context";
-import type { MoneyOrder, PaymentReceipt } from "../../shared/services/payments";
-import { inTransaction } from "../../shared/transaction";
+import type { MoneyOrder } from "../../shared/services/payments";
 import { recordActivity } from "../activity/record";
 import { book } from "../ledger/entries";
-import { askProvider } from "../paymentProvider/ask";
 import type { Progress } from "../paymentProvider/followUp";
+import { followOrder, type OrderAnswer } from "../paymentProvider/order";
 import { lockPool } from "../poolAccess/lock";
 import { publish } from "../realtime/publish";
 
@@ -28,24 +27,25 @@ export async function followTransfer(context: Context, transferId: string): Prom
   if (!attempt) return "ended";
 
   const { mandateId, amount, currency, key } = attempt;
-  const receipt = await askProvider(context, attempt.providerId, (service) =>
-    service.payOut({ mandateId, amount, currency, key }),
-  );
-  if (receipt.status !== "pending" || !attempt.providerId) {
-    await inTransaction(context, (tx) => recordAnswer(tx, attempt, receipt));
-  }
-  return receipt.status === "pending" ? "pending" : "ended";
+  return followOrder(context, {
+    providerId: attempt.providerId,
+    send: (service) => service.payOut({ mandateId, amount, currency, key }),
+    record: (tx, answer) => recordAnswer(tx, attempt, answer),
+  });
 }
 
-async function recordAnswer(tx: Transaction, attempt: Attempt, receipt: PaymentReceipt) {
+async function recordAnswer(
+  tx: Transaction,
+  attempt: Attempt,
+  { status, providerId }: OrderAnswer,
+) {
   const { transferId, poolId, userId, claimId, amount } = attempt;
-  const status = receipt.status === "active" ? "paid" : receipt.status;
   await lockPool(tx, poolId);
   // The key keeps a late answer about an earlier attempt away from its retry.
   const recorded = await tx.run(
     `UPDATE transfers SET status = $3, provider_id = $4, paid_at = $5
      WHERE id = $1 AND attempt_key = $2 AND status = 'pending'`,
-    [transferId, attempt.key, status, receipt.id, status === "paid" ? tx.now : null],
+    [transferId, attempt.key, status, providerId, status === "paid" ? tx.now : null],
   );
   if (!recorded || status === "pending") return;
 

@@ -2,6 +2,7 @@ import type { Context, Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { inTransaction } from "../../shared/transaction";
 import { forgetAccount } from "../accounts/forget";
+import { lockUser } from "../accounts/lock";
 import { confirmPassword } from "../accounts/passwordChange";
 import { forgetActivity } from "../activity/forget";
 import { endSessionsOf } from "../auth/sessions";
@@ -33,7 +34,7 @@ async function lockPoolsOf(tx: Transaction, userId: string) {
 /** Keeps anyone from giving the person a new duty or debt. Locks go in every write's order. */
 async function holdStill(tx: Transaction, userId: string) {
   await lockPoolsOf(tx, userId);
-  await tx.run("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [userId]);
+  await lockUser(tx, userId);
   // This waits for the person's own writes, one of which may have joined or created a pool.
   await endSessionsOf(tx, userId);
   await lockPoolsOf(tx, userId);

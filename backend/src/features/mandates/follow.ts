@@ -1,5 +1,6 @@
 import type { Context } from "../../shared/context";
 import { inTransaction } from "../../shared/transaction";
+import { lockUser } from "../accounts/lock";
 import { askProvider, requirePayments, statusOf } from "../paymentProvider/ask";
 import type { Progress } from "../paymentProvider/followUp";
 import { mandateInUse } from "./queries";
@@ -28,7 +29,7 @@ const RECORD_REVOCATION = `
 /** Every change to a person's mandates locks that person first, so they happen one at a time. */
 const changeMandates = (context: Context, userId: string, sql: string, values: unknown[]) =>
   inTransaction(context, async (tx) => {
-    await tx.run("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [userId]);
+    await lockUser(tx, userId);
     await tx.run(sql, values);
   });
 

@@ -3,6 +3,8 @@ import { uniq } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { enqueue } from "../../shared/jobs/job";
 import { Refusal } from "../../shared/refusal";
+import { lockUser } from "../accounts/lock";
+import { getUser } from "../accounts/queries";
 import { recordActivity } from "../activity/record";
 import { issueInvites } from "../invites/service";
 import { lockPoolTo } from "../pools/powers";
@@ -11,11 +13,9 @@ import { invitesLeftToday, sortAddresses } from "./queries";
 
 async function requireMayMail(tx: Transaction, userId: string, count: number) {
   // The lock keeps two lists, sent to different pools at once, from both fitting under the limit.
-  const sender = await tx.one<{ verified: boolean }>(
-    "SELECT email_verified_at IS NOT NULL AS verified FROM users WHERE id = $1 FOR NO KEY UPDATE",
-    [userId],
-  );
-  if (!sender.verified) throw new Refusal("roster_needs_verified_email");
+  await lockUser(tx, userId);
+  const { emailVerified } = await getUser(tx, userId);
+  if (!emailVerified) throw new Refusal("roster_needs_verified_email");
 
   const left = await invitesLeftToday(tx, userId, tx.now);
   if (count > left) {

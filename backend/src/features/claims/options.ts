@@ -9,7 +9,7 @@ import {
 import type { z } from "zod";
 import type { Context } from "../../shared/context";
 import { photoUrls } from "../photos/links";
-import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
+import { POOL_COLUMNS, POOL_OF_MEMBER, type PoolRow } from "../poolAccess/poolRow";
 import { readAsMember } from "../poolAccess/read";
 import { CLAIM_COLUMNS, type ClaimRow } from "./claimRow";
 
@@ -64,9 +64,7 @@ export async function getClaimOptions(
 ): Promise<ClaimOptions> {
   const pool = await readAsMember<PoolRow & Pick<ClaimOptions, "terms">>(
     context,
-    `SELECT ${POOL_COLUMNS}, p.terms, m.pool_id
-     FROM pools p JOIN memberships m ON m.pool_id = p.id
-     WHERE p.id = $1 AND m.user_id = $2`,
+    `SELECT ${POOL_COLUMNS}, p.terms, m.pool_id FROM ${POOL_OF_MEMBER}`,
     [poolId, userId],
   );
   const heading = { poolName: pool.name, currency: pool.currency, terms: pool.terms };

@@ -1,16 +1,13 @@
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { isDue } from "./due";
-import { POOL_COLUMNS, requireOrganizer, type PoolRow } from "./poolRow";
+import { POOL_COLUMNS, POOL_OF_MEMBER, requireOrganizer, type PoolRow } from "./poolRow";
 
 const LOCK_POOL = `SELECT ${POOL_COLUMNS} FROM pools p WHERE p.id = $1 FOR NO KEY UPDATE`;
 
 // Locking the membership too makes PostgreSQL check it again after waiting for the pool.
 const LOCK_POOL_OF_MEMBER = `
-  SELECT ${POOL_COLUMNS}
-  FROM pools p JOIN memberships m ON m.pool_id = p.id
-  WHERE p.id = $1 AND m.user_id = $2
-  FOR NO KEY UPDATE OF p, m`;
+  SELECT ${POOL_COLUMNS} FROM ${POOL_OF_MEMBER} FOR NO KEY UPDATE OF p, m`;
 
 async function lockCaughtUp(tx: Transaction, sql: string, values: string[]) {
   let pool = await tx.first<PoolRow>(sql, values);

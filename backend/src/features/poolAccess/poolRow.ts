@@ -40,6 +40,10 @@ export const POOL_COLUMNS = `
   p.earliest_start_at, p.steps_done, p.next_due_at, p.paid_members, p.fund_balance, p.paid_out,
   p.reserved`;
 
+/** Pool $1 beside the membership of user $2. It gives an outsider no row. */
+export const POOL_OF_MEMBER = `
+  pools p JOIN memberships m ON m.pool_id = p.id AND p.id = $1 AND m.user_id = $2`;
+
 /** The pool as it is now, for a transaction that already holds its lock. */
 export const loadPool = (db: Queryable, poolId: string) =>
   db.one<PoolRow>(`SELECT ${POOL_COLUMNS} FROM pools p WHERE p.id = $1`, [poolId]);

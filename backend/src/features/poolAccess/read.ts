@@ -4,7 +4,7 @@ import { Refusal } from "../../shared/refusal";
 import { inTransaction } from "../../shared/transaction";
 import { isDue } from "./due";
 import { lockPool } from "./lock";
-import { POOL_COLUMNS, requireOrganizer, type PoolRow } from "./poolRow";
+import { POOL_COLUMNS, POOL_OF_MEMBER, requireOrganizer, type PoolRow } from "./poolRow";
 
 /** A read selects these beside its own columns, so that checking deadlines costs no query. */
 export interface PoolStamp {
@@ -35,13 +35,10 @@ export async function readAsMember<Row>(context: Context, sql: string, values: u
   return row;
 }
 
-const POOL_OF_MEMBER = `
-  SELECT ${POOL_COLUMNS}, m.pool_id
-  FROM pools p JOIN memberships m ON m.pool_id = p.id
-  WHERE p.id = $1 AND m.user_id = $2`;
+const READ_POOL = `SELECT ${POOL_COLUMNS}, m.pool_id FROM ${POOL_OF_MEMBER}`;
 
 export const readPoolAsMember = (context: Context, poolId: string, userId: string) =>
-  readAsMember<PoolRow>(context, POOL_OF_MEMBER, [poolId, userId]);
+  readAsMember<PoolRow>(context, READ_POOL, [poolId, userId]);
 
 export async function readPoolAsOrganizer(context: Context, poolId: string, userId: string) {
   const pool = await readPoolAsMember(context, poolId, userId);

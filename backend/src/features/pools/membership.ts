@@ -4,6 +4,7 @@ import type { Transaction } from "../../shared/context";
 import type { Queryable } from "../../shared/database/queries";
 import { Refusal } from "../../shared/refusal";
 import { releaseMembers } from "../items/refunds";
+import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
 import { publish } from "../realtime/publish";
 
 type Membership = z.output<typeof membership>;
@@ -37,11 +38,10 @@ export const toMembership = (row: MembershipRow): Membership => ({
 });
 
 export async function findMembership(db: Queryable, poolId: string, userId: string) {
-  const row = await db.first<MembershipRow>(
-    `SELECT ${MEMBERSHIP_COLUMNS} FROM pools p JOIN memberships m ON m.pool_id = p.id
-     WHERE p.id = $1 AND m.user_id = $2`,
-    [poolId, userId],
-  );
+  const row = await db.first<MembershipRow>(`SELECT ${MEMBERSHIP_COLUMNS} FROM ${POOL_OF_MEMBER}`, [
+    poolId,
+    userId,
+  ]);
   return row && toMembership(row);
 }
 

@@ -2,7 +2,7 @@ import { obstacleTo, type PoolSituation, type Power } from "@rainpot/rules";
 import type { Context, Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { lockPoolAsMember } from "../poolAccess/lock";
-import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
+import { POOL_COLUMNS, POOL_OF_MEMBER, type PoolRow } from "../poolAccess/poolRow";
 import { readAsMember } from "../poolAccess/read";
 
 export type SituatedPool = PoolRow & PoolSituation;
@@ -22,10 +22,7 @@ export const SITUATION_COLUMNS = `${POOL_COLUMNS},
     AS has_own_undecided_claim,
   EXISTS (SELECT FROM pools WHERE renewal_of = p.id) AS renewed`;
 
-const SITUATION = `
-  SELECT ${SITUATION_COLUMNS}, m.pool_id, m.payment_status
-  FROM pools p JOIN memberships m ON m.pool_id = p.id
-  WHERE p.id = $1 AND m.user_id = $2`;
+const SITUATION = `SELECT ${SITUATION_COLUMNS}, m.pool_id, m.payment_status FROM ${POOL_OF_MEMBER}`;
 
 export function requirePower(power: Power, pool: PoolSituation, now: Date) {
   const obstacle = obstacleTo(power, pool, now);

@@ -3,7 +3,7 @@ import { fromPpm, isFinished, powersIn } from "@rainpot/rules";
 import { z } from "zod";
 import type { Context, Transaction } from "../../shared/context";
 import { readCursor, toPage } from "../../shared/database/paging";
-import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
+import { POOL_COLUMNS, POOL_OF_MEMBER, type PoolRow } from "../poolAccess/poolRow";
 import { readAsMember, readCaughtUp } from "../poolAccess/read";
 import { MEMBERSHIP_COLUMNS, toMembership, type MembershipRow } from "./membership";
 import { SITUATION_COLUMNS, type SituatedPool } from "./powers";
@@ -66,8 +66,7 @@ const POOL_DETAIL = `
     (SELECT display_name FROM users WHERE id = p.organizer_id) AS organizer_name,
     (SELECT renewal.id FROM pools renewal JOIN memberships ON pool_id = renewal.id
      WHERE renewal.renewal_of = p.id AND user_id = m.user_id) AS renewal_id
-  FROM pools p JOIN memberships m ON m.pool_id = p.id
-  WHERE p.id = $1 AND m.user_id = $2`;
+  FROM ${POOL_OF_MEMBER}`;
 
 export async function getPool(context: Context, poolId: string, userId: string) {
   const row = await readAsMember<DetailRow>(context, POOL_DETAIL, [poolId, userId]);

@@ -1,6 +1,7 @@
 import type { poolSummary } from "@rainpot/contract";
 import type { z } from "zod";
 import type { Context } from "../../shared/context";
+import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
 import { readAsMember } from "../poolAccess/read";
 
 const SUMMARY = `
@@ -12,10 +13,8 @@ const SUMMARY = `
      WHERE t.user_id = m.user_id AND t.pool_id = p.id
        AND t.kind <> 'payout' AND t.created_at >= p.finished_at
      ORDER BY t.status = 'paid' LIMIT 1) AS refund_status
-  FROM pools p
-  JOIN memberships m ON m.pool_id = p.id,
-  LATERAL (SELECT sum(premium_paid) AS premiums FROM memberships WHERE pool_id = p.id) paid
-  WHERE p.id = $1 AND m.user_id = $2`;
+  FROM ${POOL_OF_MEMBER},
+  LATERAL (SELECT sum(premium_paid) AS premiums FROM memberships WHERE pool_id = p.id) paid`;
 
 export async function getPoolSummary(context: Context, poolId: string, userId: string) {
   const row = await readAsMember<z.output<typeof poolSummary>>(context, SUMMARY, [poolId, userId]);

@@ -214,7 +214,9 @@ describe("what needs a person", () => {
     await live.heard({ type: "claim.vote_count", claimId: claim.id, voteCount: 1, jurorCount: 4 });
 
     moveClockTo(server, claim.voteDeadline, 48);
-    expect(await tasksOf(olga)).toMatchObject([{ kind: "decide", ...about }]);
+    expect(await tasksOf(olga)).toMatchObject([
+      { kind: "decide", dueAt: (await olga.getClaim(claim)).decisionDeadline, ...about },
+    ]);
     expect(await tasksOf(cem)).toEqual([]);
   });
 

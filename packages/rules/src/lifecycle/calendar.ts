@@ -20,11 +20,14 @@ export interface PoolStep {
   dueAt: Date;
 }
 
-interface PoolCalendar {
+export interface PaymentCalendar {
   status: PoolStatus;
   formingDeadline: Date;
   earliestStartAt: Date | null;
   startAt: Date | null;
+}
+
+interface PoolCalendar extends PaymentCalendar {
   endAt: Date | null;
   endedEarly: boolean;
   stepsDone: readonly PoolStepName[];
@@ -57,7 +60,7 @@ export const nextPoolStep = (pool: PoolCalendar): PoolStep | undefined =>
     .sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime())[0];
 
 /** When someone who has not paid has to, or null once it is too late. */
-export function payBy(pool: PoolCalendar, now: Date) {
+export function payBy(pool: PaymentCalendar, now: Date) {
   if (pool.status === "cancelled") return null;
   const deadlines = pool.startAt
     ? [paymentDeadline(pool.startAt)]

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { PoolStatus } from "@rainpot/rules";
 import { Router } from "express";
 import { z } from "zod";
 import { publish } from "../../backend/src/features/realtime/publish";
@@ -9,7 +10,7 @@ const TICK_MS = 2000;
 
 interface LivePool {
   poolId: string;
-  status: string;
+  status: PoolStatus;
 }
 
 interface OpenClaim {

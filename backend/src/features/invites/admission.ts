@@ -13,22 +13,22 @@ const WRONG_CODES_SIGNED_OUT: RateLimit = {
   seconds: 60 * 60,
 };
 
-export type Visitor = { userId: string } | { userId: null; network: string };
+export type InviteHolder = { userId: string } | { userId: null; network: string };
 
 export async function findInvite(
   { rateLimits }: Context,
   db: Queryable,
   typedCode: string,
-  visitor: Visitor,
+  holder: InviteHolder,
 ) {
   const lookUp = () =>
     db.first<{ id: string; code: string; poolId: string }>(
       "SELECT id, code, pool_id FROM invites WHERE code = $1",
       [readInviteCode(typedCode)],
     );
-  const invite = await (visitor.userId === null
-    ? rateLimits.guess(WRONG_CODES_SIGNED_OUT, visitor.network, lookUp)
-    : rateLimits.guess(WRONG_CODES, visitor.userId, lookUp));
+  const invite = await (holder.userId === null
+    ? rateLimits.guess(WRONG_CODES_SIGNED_OUT, holder.network, lookUp)
+    : rateLimits.guess(WRONG_CODES, holder.userId, lookUp));
   if (!invite) throw new Refusal("invite_unknown", { field: "code" });
   return invite;
 }
@@ -50,12 +50,12 @@ const ADMISSION = `
   FROM invites i JOIN pools p ON p.id = i.pool_id
   WHERE i.id = $1`;
 
-/** Refuses, naming the cause, unless the invite would let the visitor in or they are in already. */
+/** Refuses, naming the cause, unless the invite would let its holder in or they are in already. */
 export async function checkAdmission(
   db: Queryable,
   pool: PoolRow,
   inviteId: string,
-  { userId }: Visitor,
+  { userId }: InviteHolder,
   now: Date,
 ) {
   const admission = await db.one<Admission>(ADMISSION, [inviteId, userId]);

@@ -11,14 +11,14 @@ import { runDueSteps } from "../poolAccess/read";
 import { addMembers, getMembership } from "../pools/membership";
 import { toPoolOffer } from "../pools/queries";
 import { loadPoolTexts } from "../pools/service";
-import { checkAdmission, findInvite, type Visitor } from "./admission";
+import { checkAdmission, findInvite, type InviteHolder } from "./admission";
 
-async function openInvite(context: Context, typedCode: string, visitor: Visitor) {
+async function openInvite(context: Context, typedCode: string, holder: InviteHolder) {
   const { db, clock } = context;
-  const { id, code, poolId } = await findInvite(context, db, typedCode, visitor);
+  const { id, code, poolId } = await findInvite(context, db, typedCode, holder);
   const stored = await loadPool(db, poolId);
   const pool = isDue(stored, clock.now()) ? await runDueSteps(context, poolId) : stored;
-  const admission = await checkAdmission(db, pool, id, visitor, clock.now());
+  const admission = await checkAdmission(db, pool, id, holder, clock.now());
   return { code, pool, admission, premiumAtCap: premiumFor(pool.coverCap, pool) };
 }
 

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { Context, Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import type { Settings } from "../../shared/settings";
-import { photoUrl } from "../photos/links";
+import { photoUrls } from "../photos/links";
 import { readAsMember, readPoolAsMember, type PoolStamp } from "../poolAccess/read";
 
 export type OwnItem = z.output<typeof item>;
@@ -32,11 +32,11 @@ const toItem = (
   { photoIds, poolIsForming, nextDueAt, ...row }: ItemRow,
 ): OwnItem => ({
   ...row,
-  photoUrls: photoIds.map((photoId) => photoUrl(settings, photoId)),
+  photoUrls: photoUrls(settings, photoIds),
   can: { edit: poolIsForming, delete: poolIsForming || !row.paidAt },
 });
 
-export const readItem = async (context: Context, userId: string, itemId: string) =>
+export const getItem = async (context: Context, userId: string, itemId: string) =>
   toItem(context.settings, await readAsMember<ItemRow>(context, OWN_ITEM, [userId, itemId]));
 
 export async function loadItem(tx: Transaction, userId: string, itemId: string) {
@@ -45,7 +45,7 @@ export async function loadItem(tx: Transaction, userId: string, itemId: string) 
   return toItem(tx.context.settings, row);
 }
 
-export async function readItems(context: Context, userId: string, poolId: string) {
+export async function listItems(context: Context, userId: string, poolId: string) {
   const pool = await readPoolAsMember(context, poolId, userId);
   const rows = await context.db.rows<ItemRow>(
     `${OWN_ITEMS} AND i.pool_id = $2 ORDER BY i.created_at, i.name`,

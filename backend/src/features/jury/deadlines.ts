@@ -18,7 +18,7 @@ async function jurorsYetToVote(tx: Transaction, claim: ClaimRow) {
   return holdersOf(seats.filter((seat) => !seat.recused && !seat.decision));
 }
 
-const steps: Record<ClaimStep, (tx: Transaction, claim: ClaimRow) => Promise<void>> = {
+const STEPS: Record<ClaimStep, (tx: Transaction, claim: ClaimRow) => Promise<void>> = {
   async remind(tx, claim) {
     await tx.run("UPDATE claims SET reminded = true WHERE id = $1", [claim.id]);
     const about = aboutClaim(claim, { deadline: claim.voteDeadline });
@@ -55,7 +55,7 @@ export async function nextClaimStep(tx: Transaction, poolId: string) {
   );
   const upcoming = undecided.map((claim) => {
     const { step, dueAt } = upcomingClaimStep(claim);
-    return { dueAt, run: (whenDue: Transaction) => steps[step](whenDue, claim) };
+    return { dueAt, run: (whenDue: Transaction) => STEPS[step](whenDue, claim) };
   });
   return minBy(upcoming, ({ dueAt }) => dueAt.getTime());
 }

@@ -1,7 +1,7 @@
 import type { Mandate, MandateStatus } from "@rainpot/contract";
 import type { Queryable } from "../../shared/database/queries";
 
-export async function readMandate(db: Queryable, userId: string): Promise<Mandate> {
+export async function getMandate(db: Queryable, userId: string): Promise<Mandate> {
   const latest = await db.first<{
     status: MandateStatus;
     approvalUrl: string | null;

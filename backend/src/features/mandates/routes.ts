@@ -2,20 +2,20 @@ import { api } from "@rainpot/contract";
 import { respond, write, type Route } from "../../shared/http/route";
 import { waitBriefly } from "../paymentProvider/followUp";
 import { followMandate } from "./follow";
-import { readMandate } from "./queries";
+import { getMandate } from "./queries";
 import { requestMandate } from "./request";
 
 export const mandateRoutes: Route[] = [
-  respond(api.getMandate, ({ db }, { userId }) => readMandate(db, userId)),
+  respond(api.getMandate, ({ db }, { userId }) => getMandate(db, userId)),
   write(
     api.createMandate,
     async (tx, { userId }) => {
       await requestMandate(tx, userId, "profile");
-      return readMandate(tx, userId);
+      return getMandate(tx, userId);
     },
     async (context, { userId }) => {
       await waitBriefly(context, followMandate(context, userId));
-      return readMandate(context.db, userId);
+      return getMandate(context.db, userId);
     },
   ),
 ];

@@ -2,13 +2,13 @@ import { coverBought } from "@rainpot/rules";
 import { partition } from "es-toolkit";
 import type { Context } from "../../shared/context";
 import { totalDue } from "../items/premiums";
-import { readItems } from "../items/queries";
-import { readMandate } from "../mandates/queries";
+import { listItems } from "../items/queries";
+import { getMandate } from "../mandates/queries";
 
-export async function readCheckout(context: Context, userId: string, poolId: string) {
+export async function getCheckout(context: Context, userId: string, poolId: string) {
   const [{ pool, items }, mandate] = await Promise.all([
-    readItems(context, userId, poolId),
-    readMandate(context.db, userId),
+    listItems(context, userId, poolId),
+    getMandate(context.db, userId),
   ]);
   const unpaid = items.filter((item) => item.amountDue > 0);
   const [pending, due] = partition(unpaid, (item) => item.paymentStatus === "pending");

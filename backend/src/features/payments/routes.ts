@@ -1,17 +1,17 @@
 import { api } from "@rainpot/contract";
 import { respond, write, type Route } from "../../shared/http/route";
-import { readItem } from "../items/queries";
+import { getItem } from "../items/queries";
 import { followMandate } from "../mandates/follow";
-import { readMandate } from "../mandates/queries";
+import { getMandate } from "../mandates/queries";
 import { waitBriefly } from "../paymentProvider/followUp";
 import { getMembership } from "../pools/membership";
-import { readCheckout } from "./checkout";
+import { getCheckout } from "./checkout";
 import { followChargesOf } from "./follow";
 import { deleteItem, pay, updateItem } from "./service";
 
 export const paymentRoutes: Route[] = [
   respond(api.getCheckout, (context, { userId, params }) =>
-    readCheckout(context, userId, params.id),
+    getCheckout(context, userId, params.id),
   ),
   write(
     api.pay,
@@ -24,14 +24,14 @@ export const paymentRoutes: Route[] = [
   respond(api.checkPayments, async (context, { userId }) => {
     const following = followMandate(context, userId).then(() => followChargesOf(context, userId));
     await waitBriefly(context, following);
-    return readMandate(context.db, userId);
+    return getMandate(context.db, userId);
   }),
   write(
     api.updateItem,
     (tx, { userId, params, body }) => updateItem(tx, userId, params.id, body),
     async (context, { userId, params }) => {
       await waitBriefly(context, followChargesOf(context, userId));
-      return readItem(context, userId, params.id);
+      return getItem(context, userId, params.id);
     },
   ),
   write(api.deleteItem, (tx, { userId, params }) => deleteItem(tx, userId, params.id)),

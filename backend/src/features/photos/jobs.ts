@@ -21,7 +21,7 @@ export function removeFilesAfterCommit(tx: Transaction, photos: { id: string }[]
   }
 }
 
-export const sweepUnattachedPhotos: Job = {
+const sweepUnattachedPhotos: Job = {
   name: "sweep_unattached_photos",
   schedule: "17 3 * * *",
   run: (context) =>

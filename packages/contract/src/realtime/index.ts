@@ -1,3 +1,4 @@
+import type { PoolStatus } from "@rainpot/rules/lifecycle";
 import type { Post } from "../posts";
 
 export const SOCKET_PATH = "/ws";
@@ -11,7 +12,7 @@ export type SocketEvent = { poolId: string } & (
   | { type: "post.deleted"; postId: string }
   | { type: "claim.vote_count"; claimId: string; voteCount: number; jurorCount: number }
   | { type: "claim.changed"; claimId: string }
-  | { type: "pool.status"; status: string }
+  | { type: "pool.status"; status: PoolStatus }
   | { type: "pool.changed" }
   | { type: "member.joined" | "member.left"; userId: string }
   | { type: "payment.changed" }

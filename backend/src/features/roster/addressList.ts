@@ -1,4 +1,4 @@
-import { emailAddress } from "@rainpot/contract";
+import { emailAddress, normalized } from "@rainpot/contract";
 import { MAX_ROSTER_ADDRESSES, MAX_ROSTER_BYTES, MAX_ROSTER_ROWS } from "@rainpot/rules";
 import chardet from "chardet";
 import { attempt, maxBy, trim, uniq } from "es-toolkit";
@@ -17,8 +17,7 @@ const AROUND_AN_ADDRESS = [".", "'", "‘", "’"];
 const ADDRESS_HEADING = /^(e\W?)?mail/i;
 
 const tidyCell = (cell: string) =>
-  cell
-    .normalize("NFKC")
+  normalized(cell, "NFKC")
     .replace(/\p{Cf}/gu, "")
     .replace(/\s+/g, " ")
     .trim();

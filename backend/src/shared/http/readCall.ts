@@ -9,17 +9,14 @@ import { Refusal } from "../refusal";
 import { InvalidInput } from "./failures";
 import { languageOf } from "./language";
 
-const MAX_FORM_PARTS = 10;
+// A nested field name such as a[4000000000] would make multer walk a list of that length.
+const FORM_LIMITS = { files: 1, parts: 10, fieldSize: 1024, fieldNestingDepth: 0 };
 const MEGABYTE = 1024 * 1024;
 
 const jsonParser = memoize((limit: number) => promisify(json({ limit })));
 
 const uploadParser = memoize((fileSize: number) =>
-  promisify(
-    multer({ limits: { fileSize, files: 1, parts: MAX_FORM_PARTS, fieldSize: 1024 } }).single(
-      "file",
-    ),
-  ),
+  promisify(multer({ limits: { ...FORM_LIMITS, fileSize } }).single("file")),
 );
 
 /** Many clients write a field that they leave out as null. It stays only where it means "none". */

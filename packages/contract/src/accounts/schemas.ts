@@ -1,5 +1,14 @@
 import { z } from "zod";
-import { characterCount, emailAddress, id, LANGUAGES, line, problem, timestamp } from "../core";
+import {
+  characterCount,
+  emailAddress,
+  id,
+  LANGUAGES,
+  line,
+  normalized,
+  problem,
+  timestamp,
+} from "../core";
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
@@ -17,7 +26,7 @@ const password = z
     (text) => characterCount(text) <= MAX_PASSWORD_LENGTH,
     problem("text_too_long", { max: MAX_PASSWORD_LENGTH }),
   )
-  .normalize("NFKC");
+  .overwrite((text) => normalized(text, "NFKC"));
 
 const newPassword = password.refine(
   (text) => characterCount(text) >= MIN_PASSWORD_LENGTH,

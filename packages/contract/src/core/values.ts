@@ -19,6 +19,13 @@ export const positiveMoney = z.int("not_minor_units").positive("amount_not_posit
 /** Counts code points, as PostgreSQL's char_length does. */
 export const characterCount = (text: string) => Array.from(text).length;
 
+// No script puts over 30 marks on a letter. The two half-width signs turn into marks as well.
+const PILE_OF_MARKS = /[\p{M}\uff9e\uff9f]{31}/u;
+
+/** Normalizing sorts a letter's marks in quadratic time, so text with a pile of them is left as it is. */
+export const normalized = (text: string, form: "NFC" | "NFKC") =>
+  PILE_OF_MARKS.test(text) ? text : text.normalize(form);
+
 // PostgreSQL cannot store NUL or half a surrogate pair, and other control codes show as nothing.
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}/u;
 const VISIBLE = /[^\s\p{Cf}]/u;
@@ -26,7 +33,7 @@ const VISIBLE = /[^\s\p{Cf}]/u;
 const boundedText = (tidy: (text: string) => string) => (min: number, max: number) =>
   z
     .string()
-    .overwrite((text) => (VISIBLE.test(text) ? tidy(text).normalize().trim() : ""))
+    .overwrite((text) => (VISIBLE.test(text) ? normalized(tidy(text), "NFC").trim() : ""))
     .refine((text) => min === 0 || text !== "", problem("required"))
     .refine((text) => !UNPRINTABLE.test(text), problem("text_unprintable"))
     .refine((text) => characterCount(text) >= min, problem("text_too_short", { min }))

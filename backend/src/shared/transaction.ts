@@ -1,6 +1,9 @@
 import type { BatchWriter, Context, Transaction } from "./context";
 import { queriesOn } from "./database/queries";
 
+// A machine that vanishes in mid-transaction would otherwise keep its pool locked for hours.
+const BEGIN = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '30s'";
+
 export async function inTransaction<Result>(
   context: Context,
   work: (tx: Transaction) => Promise<Result>,
@@ -26,7 +29,7 @@ export async function inTransaction<Result>(
   });
 
   try {
-    await connection.query("BEGIN");
+    await connection.query(BEGIN);
     const tx = asOf();
     const result = await work(tx);
     // A writer may collect for another; the iterator also visits what is added meanwhile.

@@ -12,6 +12,8 @@ export interface Database extends Queryable {
 
 const SIDE_CONNECTIONS = 2;
 const CONNECT_TIMEOUT_MS = 20_000;
+// After a failover a connection may stay open and never answer.
+const ANSWER_TIMEOUT_MS = 60_000;
 
 // Amounts and rates are integers far below 2^53, and a calendar date has no time zone.
 const types = new pg.TypeOverrides();
@@ -26,8 +28,8 @@ const optionsFor = (url: string): pg.ClientConfig => ({
   types,
 });
 
-function openPool(url: string, max: number, log: Logger) {
-  const pool = new pg.Pool({ ...optionsFor(url), max });
+export function openPool(url: string, max: number, log: Logger) {
+  const pool = new pg.Pool({ ...optionsFor(url), max, query_timeout: ANSWER_TIMEOUT_MS });
   // Without listeners, a cut connection would end the process.
   const noteLoss = (err: Error) => {
     if (!pool.ending) log.warn({ err }, "database connection lost");

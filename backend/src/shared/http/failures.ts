@@ -36,7 +36,8 @@ export class InvalidInput extends Refusal {
 // SQLSTATE classes: connection, deadlock, resources, shutdown.
 const PASSING_SQL_STATE = /^(08|40|53|57)/;
 // pg gives these no code.
-const LOST_CONNECTION = /^Connection terminated|^timeout exceeded|is not queryable$/;
+const LOST_CONNECTION =
+  /^Connection terminated|^timeout exceeded|^Query read timeout|is not queryable$/;
 
 function isOutage(error: Error) {
   if (error instanceof pg.DatabaseError) return PASSING_SQL_STATE.test(error.code ?? "");

@@ -2,7 +2,9 @@ import { EventEmitter, once } from "node:events";
 import { differenceInDays } from "date-fns/differenceInDays";
 import { delay } from "es-toolkit";
 import { parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
+import type pg from "pg";
 import type { Context } from "../context";
+import { openPool } from "../database/connection";
 import { withoutAddresses } from "../logging";
 import type { Job } from "./job";
 import { queueLogger } from "./queueLogger";
@@ -38,7 +40,7 @@ const schedulesOf = (jobs: Job[]) =>
     ),
   );
 
-async function startRunner(context: Context, jobs: Job[]) {
+async function startRunner(context: Context, jobs: Job[], pgPool: pg.Pool) {
   const events = new EventEmitter() as WorkerEvents;
   // The name tells `rescueJobs` that this worker is alive.
   events.on("pool:listen:success", ({ client, workerPool }) => {
@@ -52,8 +54,7 @@ async function startRunner(context: Context, jobs: Job[]) {
   return run({
     ...queueOptions(context, jobs),
     parsedCronItems: schedulesOf(jobs),
-    connectionString: context.settings.databaseUrl,
-    maxPoolSize: JOBS_AT_ONCE,
+    pgPool,
     concurrency: JOBS_AT_ONCE,
     events,
     // Only in batches does the queue catch and retry a failure to record a job's outcome.
@@ -61,27 +62,34 @@ async function startRunner(context: Context, jobs: Job[]) {
   });
 }
 
-/** Runs jobs in the background. A runner ends when it loses the database, so another takes over. */
+/**
+ * Runs jobs in the background. A runner that loses the database may have locked a job without
+ * hearing of it, so it is replaced, and its successor frees whatever it held.
+ */
 export function createWorker(context: Context, jobs: Job[]) {
-  const stopping = new AbortController();
-  const stopRequested = once(stopping.signal, "abort");
+  let stopping = new AbortController();
   let running = Promise.resolve();
 
-  async function keepRunning() {
-    while (!stopping.signal.aborted) {
+  async function keepRunning(signal: AbortSignal) {
+    const stopRequested = once(signal, "abort");
+    while (!signal.aborted) {
+      const connections = openPool(context.settings.databaseUrl, JOBS_AT_ONCE, context.log);
       try {
-        const runner = await startRunner(context, jobs);
-        if (await Promise.race([runner.promise, stopRequested])) await runner.stop();
+        const runner = await startRunner(context, jobs, connections);
+        const cutOff = once(runner.events, "worker:getJob:error");
+        if (await Promise.race([runner.promise, cutOff, stopRequested])) await runner.stop();
       } catch (err) {
         context.log.warn({ err }, "worker stopped unexpectedly");
       }
+      await connections.end();
       await Promise.race([delay(RESTART_AFTER_MS), stopRequested]);
     }
   }
 
   return {
     start() {
-      running = keepRunning();
+      stopping = new AbortController();
+      running = keepRunning(stopping.signal);
     },
     stop() {
       stopping.abort();

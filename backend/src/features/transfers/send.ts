@@ -14,6 +14,20 @@ interface TransferOrder {
   claimId?: string;
 }
 
+// The key follows from the order and the payee's history in the pool. A pool that closes a second
+// time, because a backup was restored, therefore repeats its keys and pays nobody twice.
+const INSERT_TRANSFERS = `
+  INSERT INTO transfers
+    (id, pool_id, user_id, kind, claim_id, amount, created_at, mandate_id, attempt_key)
+  SELECT "transferId", $1::uuid, "userId", kind, "claimId", amount, $3,
+    (SELECT mandate_id FROM users WHERE id = "userId"),
+    md5(concat_ws(' ', $1::uuid, "userId", kind, "claimId", amount,
+      ARRAY(SELECT id FROM charges WHERE user_id = "userId" AND pool_id = $1 AND status = 'paid'
+            ORDER BY id),
+      (SELECT count(*) FROM transfers WHERE user_id = "userId" AND pool_id = $1)))::uuid
+  FROM json_to_recordset($2)
+    AS transfer ("transferId" uuid, "userId" uuid, kind text, "claimId" uuid, amount bigint)`;
+
 /** Takes money out of a locked pool's fund now, and sends it once the transaction has committed. */
 export async function sendTransfers(tx: Transaction, poolId: string, orders: TransferOrder[]) {
   const transfers = orders
@@ -21,14 +35,7 @@ export async function sendTransfers(tx: Transaction, poolId: string, orders: Tra
     .map((order) => ({ ...order, transferId: randomUUID() }));
   if (transfers.length === 0) return;
 
-  await tx.run(
-    `INSERT INTO transfers (id, pool_id, user_id, kind, claim_id, amount, mandate_id, created_at)
-     SELECT "transferId", $1, "userId", kind, "claimId", amount,
-            (SELECT mandate_id FROM users WHERE id = "userId"), $3
-     FROM json_to_recordset($2)
-       AS transfer ("transferId" uuid, "userId" uuid, kind text, "claimId" uuid, amount bigint)`,
-    [poolId, JSON.stringify(transfers), tx.now],
-  );
+  await tx.run(INSERT_TRANSFERS, [poolId, JSON.stringify(transfers), tx.now]);
   await book(tx, poolId, transfers);
   for (const { transferId } of transfers) enqueue(tx, transferFollowUp, { id: transferId });
 }

@@ -7,7 +7,10 @@ import * as enSignedOut from "./en/signedOut";
 
 // A singular may spell out its count.
 const valuesNamedIn = (text) =>
-  mapValues(flattenObject(text), (sentence) => new Set(sentence.match(/{{(?!count).+?}}/g)));
+  mapValues(
+    flattenObject(text),
+    (sentence) => new Set(String(sentence).match(/{{(?!count).+?}}/g)),
+  );
 
 test("each German sentence shows the same values as its English one", () => {
   expect(valuesNamedIn({ ...deSignedOut, ...deSignedIn })).toEqual(

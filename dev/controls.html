@@ -34,8 +34,9 @@
         background: var(--card);
         box-shadow: 0 1px 3px #0003;
       }
-      section.wide {
+      .wide {
         grid-column: 1 / -1;
+        flex-basis: 100%;
       }
       h1,
       a {
@@ -82,6 +83,16 @@
         opacity: 0.5;
         cursor: progress;
       }
+      code,
+      dt {
+        color: var(--rain);
+        font-family: ui-monospace, monospace;
+        font-weight: 600;
+        user-select: all;
+      }
+      dd {
+        margin: 0 0 8px;
+      }
       summary {
         padding: 10px 0;
         cursor: pointer;
@@ -105,6 +116,34 @@
     <h1>Rainpot controls</h1>
     <p>These steer the development server. <a href="/app" target="_blank">Open the app</a></p>
     <main>
+      <section class="wide" id="logins" hidden>
+        <h2>Test logins</h2>
+        <p>The password is <code id="password"></code> for all of them.</p>
+        <dl></dl>
+        <p id="invite">The invite code <code></code> opens <span></span>.</p>
+      </section>
+      <section>
+        <h2>Sample members</h2>
+        <p>They join a forming pool and pay. Pay before it starts, or your cover waits 14 days.</p>
+        <form data-route="POST /sample/members">
+          <select name="poolId" id="pools" aria-label="Forming pool" class="wide" required></select>
+          <button name="seatsLeft" value="1">Leave me the last seat</button>
+          <button name="seatsLeft" value="0">Fill every seat</button>
+        </form>
+      </section>
+      <section>
+        <h2>Sample jurors</h2>
+        <p>They vote on a claim in review. Test logins and your own accounts keep their votes.</p>
+        <form data-route="POST /sample/votes">
+          <select name="claimId" id="claims" aria-label="Claim" class="wide" required></select>
+          <select name="votes" aria-label="How many votes">
+            <option value="">Until it is decided</option>
+            <option value="1">One vote</option>
+          </select>
+          <button name="decision" value="approve">Approve</button>
+          <button name="decision" value="deny">Deny</button>
+        </form>
+      </section>
       <section>
         <h2>Calendar</h2>
         <p>For the pools, it is now <strong id="now"></strong>.</p>
@@ -126,7 +165,7 @@
             type="email"
             aria-label="E-mail address"
             placeholder="Everyone"
-            style="flex-basis: 100%"
+            class="wide"
           />
           <button name="outcome" value="active">Succeed</button>
           <button name="outcome" value="pending">Stay pending</button>
@@ -198,10 +237,34 @@
         return details;
       }
 
-      async function refresh() {
-        const [clock, rates, mail] = await Promise.all(
-          ["/clock", "/loss-rates", "/mail"].map((path) => call("GET", path)),
+      function offer(select, choices, whenEmpty) {
+        const options = choices.map(
+          ({ id, label }) => new Option(label, id, false, id === select.dataset.chosen),
         );
+        select.replaceChildren(...(options.length > 0 ? options : [new Option(whenEmpty, "")]));
+      }
+
+      function showSample({ logins, password, invite, pools, claims }) {
+        find("#logins").hidden = logins.length === 0;
+        find("#password").textContent = password;
+        find("#logins dl").replaceChildren(
+          ...logins.flatMap(({ email, name, about }) => [
+            element("dt", email),
+            element("dd", `${name} ${about}.`),
+          ]),
+        );
+        find("#invite").hidden = !invite;
+        find("#invite code").textContent = invite?.code;
+        find("#invite span").textContent = invite?.poolName;
+        offer(find("#pools"), pools, "No pool is forming");
+        offer(find("#claims"), claims, "No claim is in review");
+      }
+
+      async function refresh() {
+        const [clock, rates, mail, sample] = await Promise.all(
+          ["/clock", "/loss-rates", "/mail", "/sample"].map((path) => call("GET", path)),
+        );
+        showSample(sample);
         find("#now").textContent = new Date(clock.now).toLocaleString([], {
           dateStyle: "long",
           timeStyle: "short",
@@ -231,6 +294,7 @@
         button.disabled = false;
         await refresh();
       });
+      addEventListener("change", ({ target }) => (target.dataset.chosen = target.value));
       addEventListener("focus", refresh);
       await refresh();
     </script>

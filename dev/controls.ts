@@ -1,5 +1,5 @@
 import { createServer } from "node:http";
-import { category, lossRate } from "@rainpot/contract";
+import { category, errorTable, lossRate } from "@rainpot/contract";
 import { limitAsync } from "es-toolkit";
 import express, {
   Router,
@@ -10,11 +10,15 @@ import express, {
 import { z } from "zod";
 import { listLossRates, setLossRate } from "../backend/src/features/quotes/lossRates";
 import { listen, stopListening } from "../backend/src/shared/http/listening";
+import { Refusal } from "../backend/src/shared/refusal";
+import { ControlRefusal } from "./controlRefusal";
 import { LOOPBACK } from "./ports";
+import { resetData, type Seed } from "./reset";
+import { sampleControls } from "./sample/controls";
 import type { StandInServer } from "./standInServer";
 import { APPROVAL_PATH, paymentControls } from "./standIns/paymentsControls";
 import { timerEvents } from "./standIns/timerEvents";
-import { readDevState, saveClock, wipe } from "./state";
+import { readDevState, saveClock } from "./state";
 
 const CENTURY_HOURS = 100 * 366 * 24;
 const clockMove = z.object({ advanceHours: z.number().min(0).max(CENTURY_HOURS) });
@@ -37,10 +41,12 @@ const answerFailures: ErrorRequestHandler = (
   _next,
 ) => {
   if (error instanceof z.ZodError) refuse(response, 400, "invalid_input", z.prettifyError(error));
+  else if (error instanceof ControlRefusal) refuse(response, 409, error.code, error.message);
+  else if (error instanceof Refusal) refuse(response, 409, error.code, errorTable[error.code].en);
   else refuse(response, error.status ?? 500, "control_failed", error.message);
 };
 
-function dataControls(server: StandInServer) {
+function dataControls(server: StandInServer, seed: Seed) {
   const { db, clock } = server;
   const inTurn = limitAsync((work: () => Promise<unknown>) => work(), 1);
 
@@ -51,7 +57,19 @@ function dataControls(server: StandInServer) {
     await server.finishJobs();
   }
 
+  const changeOwnData = (work: () => Promise<unknown>) =>
+    inTurn(async () => {
+      if (!(await readDevState(server)).isDisposable) {
+        const message = "This database was not set up by npm run dev, so it is left alone.";
+        throw new ControlRefusal("foreign_database", message);
+      }
+      const result = await work();
+      await server.finishJobs();
+      return result;
+    });
+
   return Router()
+    .use(sampleControls(server, changeOwnData))
     .get("/clock", (_request, response) => response.json({ now: clock.now() }))
     .post("/clock", async (request, response) => {
       const { advanceHours } = clockMove.parse(request.body);
@@ -67,20 +85,12 @@ function dataControls(server: StandInServer) {
       response.json(change);
     })
     .post("/reset", async (_request, response) => {
-      if (!(await readDevState(server)).isDisposable) {
-        return refuse(
-          response,
-          409,
-          "foreign_database",
-          "This database was not set up by npm run dev, so it is left alone.",
-        );
-      }
-      await inTurn(() => wipe(server));
-      return response.json({ now: clock.now() });
+      await changeOwnData(() => resetData(server, seed));
+      response.json({ now: clock.now() });
     });
 }
 
-export async function startControls(server: StandInServer, port: number) {
+export async function startControls(server: StandInServer, port: number, seed: Seed) {
   const timer = timerEvents(server.context);
   const app = express()
     .use(keepOtherSitesOut, express.json())
@@ -88,7 +98,12 @@ export async function startControls(server: StandInServer, port: number) {
       response.sendFile("controls.html", { root: import.meta.dirname }),
     )
     .get("/app", (_request, response) => response.redirect(`${server.context.settings.appUrl}/`))
-    .use(dataControls(server), paymentControls(server.payments), server.smtp.routes, timer.routes)
+    .use(
+      dataControls(server, seed),
+      paymentControls(server.payments),
+      server.smtp.routes,
+      timer.routes,
+    )
     .use(answerFailures);
 
   const listener = createServer(app);

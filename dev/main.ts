@@ -6,6 +6,8 @@ import { startControls } from "./controls";
 import { createDatabaseIfMissing, developmentDatabaseUrl } from "./database";
 import { startExpo } from "./expo";
 import { freePort } from "./ports";
+import { prepareData, SEEDS } from "./reset";
+import { describeLogins } from "./sample/logins";
 import { composeWithStandIns } from "./standInServer";
 import { prepareDevState, readDevState } from "./state";
 
@@ -15,6 +17,7 @@ const variables = z.object({
   APP_PORT: portNumber.default(8081),
   /** This machine's address on the local network, for trying the app on a phone. */
   DEV_HOST: z.string().optional(),
+  DEV_SEED: z.enum(SEEDS, `must be one of ${SEEDS.join(", ")}`).default("sample"),
   UPLOAD_DIR: z.string().default(".data/uploads"),
   RATE_LIMIT_FACTOR: z.string().default("1000"),
   LOG_LEVEL: z.string().default("warn"),
@@ -22,7 +25,10 @@ const variables = z.object({
 
 runProgram(async () => {
   const { values: flags } = parseArgs({ options: { "with-app": { type: "boolean" } } });
-  const { PORT, DEV_PORT, APP_PORT, DEV_HOST, ...settings } = readVariables(variables, process.env);
+  const { PORT, DEV_PORT, APP_PORT, DEV_HOST, DEV_SEED, ...settings } = readVariables(
+    variables,
+    process.env,
+  );
   const addressOf = (port: number) => `http://${DEV_HOST ?? "localhost"}:${port}`;
 
   const databaseUrl = developmentDatabaseUrl();
@@ -39,8 +45,9 @@ runProgram(async () => {
     APP_URL: appPort ? `${addressOf(appPort)}/app` : undefined,
     ...(DEV_HOST && { HOST: DEV_HOST }),
   });
+  await prepareData(server, DEV_SEED);
   server.clock.offsetMs = (await readDevState(server)).clockOffsetMs;
-  const controls = await startControls(server, DEV_PORT);
+  const controls = await startControls(server, DEV_PORT, DEV_SEED);
   await server.listen();
   server.worker.start();
   const expo = appPort ? startExpo(appPort, server.url) : undefined;
@@ -55,5 +62,5 @@ Rainpot is running.
   App       ${server.context.settings.appUrl}${expo ? "" : " (after npm run build)"}
   API       ${server.url}
   Controls  ${controls.url}
-`);
+${await describeLogins(server.context)}`);
 });

@@ -8,6 +8,7 @@ import { startControls } from "../../dev/controls";
 import { freePort, LOOPBACK } from "../../dev/ports";
 import { prepareDevState } from "../../dev/state";
 import { createClient } from "../support/client";
+import { control } from "../support/controls";
 import { createScratchDatabase } from "../support/database";
 import { poolDetails } from "../support/pools";
 import { startProgram } from "../support/program";
@@ -21,13 +22,6 @@ const POOL = poolDetails({ name: "Choir", category: "eyewear" });
 let folder;
 const startDev = (env) =>
   startProgram(["--import", TSX, ENTRY], { DEV_SEED: "none", ...env }, folder);
-
-async function control(url, route, fields) {
-  const [method, path] = route.split(" ");
-  const headers = { "Content-Type": "application/json" };
-  const response = await fetch(url + path, { method, headers, body: JSON.stringify(fields) });
-  return { status: response.status, ...(await response.json()) };
-}
 
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), "rainpot-dev-"));
@@ -52,7 +46,7 @@ test("a database that was set up elsewhere is not reset", async () => {
   onTestFinished(server.stop);
   const kim = await server.signUp();
   await prepareDevState(server.environment.DATABASE_URL);
-  const controls = await startControls(server, 0);
+  const controls = await startControls(server, 0, "none");
   onTestFinished(controls.stop);
 
   expect((await control(controls.url, "POST /reset")).status).toBe(409);

@@ -24,7 +24,7 @@ export async function listTransfers(db: Queryable, userId: string, cursor?: stri
   return toPage(rows, (row) => [row.createdAt, row.id]);
 }
 
-export async function readTransfer(db: Queryable, userId: string, transferId: string) {
+export async function getTransfer(db: Queryable, userId: string, transferId: string) {
   const found = await db.first<Transfer>(`${OWN_TRANSFERS} AND t.id = $2`, [userId, transferId]);
   if (!found) throw new Refusal("access_denied");
   return found;

@@ -2,7 +2,7 @@ import { api } from "@rainpot/contract";
 import { respond, write, type Route } from "../../shared/http/route";
 import { waitBriefly } from "../paymentProvider/followUp";
 import { followTransfer } from "./follow";
-import { listTransfers, readTransfer } from "./queries";
+import { listTransfers, getTransfer } from "./queries";
 import { retryTransfer } from "./send";
 
 export const transferRoutes: Route[] = [
@@ -14,7 +14,7 @@ export const transferRoutes: Route[] = [
     (tx, { userId, params }) => retryTransfer(tx, userId, params.id),
     async (context, { userId, params }) => {
       await waitBriefly(context, followTransfer(context, params.id));
-      return readTransfer(context.db, userId, params.id);
+      return getTransfer(context.db, userId, params.id);
     },
   ),
 ];

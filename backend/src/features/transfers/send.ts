@@ -5,7 +5,7 @@ import { enqueue } from "../../shared/jobs/job";
 import { book } from "../ledger/entries";
 import { requirePayments } from "../paymentProvider/ask";
 import { transferFollowUp } from "./jobs";
-import { readTransfer } from "./queries";
+import { getTransfer } from "./queries";
 
 interface TransferOrder {
   kind: Transfer["kind"];
@@ -51,5 +51,5 @@ export async function retryTransfer(tx: Transaction, userId: string, transferId:
     [transferId, userId],
   );
   if (restarted) enqueue(tx, transferFollowUp, { id: transferId });
-  return readTransfer(tx, userId, transferId);
+  return getTransfer(tx, userId, transferId);
 }

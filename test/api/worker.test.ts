@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from "vitest";
-import { enqueue } from "../../backend/src/shared/jobs/job";
+import { enqueue, NotYet } from "../../backend/src/shared/jobs/job";
 import { rescueJobs } from "../../backend/src/shared/jobs/rescue";
 import { createWorker } from "../../backend/src/shared/jobs/worker";
 import { inTransaction } from "../../backend/src/shared/transaction";
@@ -41,6 +41,16 @@ test("a job that keeps failing is never given up, and its error keeps no address
       lastError: "Error: no [address]",
     }),
   );
+});
+
+test("a job that only waits for something is retried without a warning", async () => {
+  const warn = vi.spyOn(server.context.log, "warn");
+  const job = { name: "waiting", run: vi.fn().mockRejectedValue(new NotYet()) };
+  await queue(job);
+  workOn(job);
+
+  await eventually(async () => expect(await queued(job)).toMatchObject({ lastError: "Error" }));
+  expect(warn).not.toHaveBeenCalled();
 });
 
 test("a job with a lifetime is given up once it fails after that", async () => {

@@ -1,6 +1,6 @@
 import { withTimeout } from "es-toolkit";
 import type { Context } from "../../shared/context";
-import type { Job } from "../../shared/jobs/job";
+import { NotYet, type Job } from "../../shared/jobs/job";
 
 const REQUEST_PATIENCE_MS = 5_000;
 
@@ -14,7 +14,7 @@ export const followUpJob = (
   name,
   delaySeconds: 2,
   async run(context, { id }) {
-    if ((await follow(context, id)) === "pending") throw new Error("Pending at the provider");
+    if ((await follow(context, id)) === "pending") throw new NotYet("Pending at the provider");
   },
 });
 

@@ -15,6 +15,9 @@ export interface Job<Payload = never> {
   run: (context: Context, payload: Payload) => Promise<void>;
 }
 
+/** Has a job run again later, although nothing has gone wrong. */
+export class NotYet extends Error {}
+
 /** Mail to a whole club gives way to payments and to codes that someone is waiting for. */
 export const MAILING_PRIORITY = 10;
 

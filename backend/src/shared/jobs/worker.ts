@@ -6,7 +6,7 @@ import type pg from "pg";
 import type { Context } from "../context";
 import { openPool } from "../database/connection";
 import { withoutAddresses } from "../logging";
-import type { Job } from "./job";
+import { NotYet, type Job } from "./job";
 import { queueLogger } from "./queueLogger";
 import { rescueJobs } from "./rescue";
 
@@ -21,7 +21,8 @@ const taskOf =
         context.log.error({ err, job: job.name }, "job given up");
         return;
       }
-      context.log.warn({ err, job: job.name }, "job will be retried");
+      const level = err instanceof NotYet ? "debug" : "warn";
+      context.log[level]({ err, job: job.name }, "job will be retried");
       // The queue stores this message.
       throw new Error(withoutAddresses(String(err)));
     });

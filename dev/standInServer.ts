@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import { limitAsync } from "es-toolkit";
 import { compose } from "../backend/src/compose";
 import type { Services } from "../backend/src/shared/context";
@@ -31,6 +32,7 @@ export async function composeWithStandIns(environment: Environment, services?: P
   const payments = await startPaymentStandIn(settings.databaseUrl);
   const server = await compose(settings, {
     clock,
+    randomBelow: randomInt,
     payments,
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
     photoStore: folderPhotoStore(settings.uploadDir),

@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import { compose } from "./compose";
 import { runProgram, stopOnSignal } from "./shared/program";
 import { systemClock } from "./shared/services/clock";
@@ -10,6 +11,7 @@ runProgram(async () => {
   const settings = readSettings(process.env);
   const { context, worker, listen, stop } = await compose(settings, {
     clock: systemClock,
+    randomBelow: randomInt,
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
     photoStore: folderPhotoStore(settings.uploadDir),
     payments: settings.paymentModule ? await loadPaymentModule(settings.paymentModule) : null,

@@ -1,3 +1,4 @@
+import type { RandomBelow } from "@rainpot/rules";
 import type { Logger } from "pino";
 import type { AccessTokens } from "./accessTokens";
 import type { Database } from "./database/connection";
@@ -12,6 +13,8 @@ import type { Settings } from "./settings";
 /** The server's links to the outside, which each entry point chooses. */
 export interface Services {
   clock: Clock;
+  /** What juries are drawn with. */
+  randomBelow: RandomBelow;
   mailer: Mailer;
   photoStore: PhotoStore;
   /** Null where the operator has not set payments up. */

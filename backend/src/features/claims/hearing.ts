@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import type { ClaimType } from "@rainpot/contract";
 import { drawJury, firstVoteDeadline, fullPayout, upcomingClaimStep } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
@@ -60,7 +59,7 @@ export async function openHearing(
 ) {
   const { claimantId } = submission;
   const draw = { ...bench, claimantId, paidMemberIds: await paidMemberIds(tx, pool.id) };
-  const jurorIds = drawJury(draw, randomInt);
+  const jurorIds = drawJury(draw, tx.context.randomBelow);
   const claim = await insertClaim(tx, pool.id, submission, jurorIds.length);
   await addEvidence(tx, claim, submission.photoIds);
   await changeReserve(tx, pool.id, claim.amountRequested);

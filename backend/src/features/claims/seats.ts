@@ -22,7 +22,8 @@ export const holdersOf = (seats: Seat[]) => seats.map((seat) => seat.jurorId);
 
 export async function paidMemberIds(tx: Transaction, poolId: string) {
   const members = await tx.rows<{ userId: string }>(
-    "SELECT user_id FROM memberships WHERE pool_id = $1 AND payment_status = 'paid'",
+    `SELECT user_id FROM memberships
+     WHERE pool_id = $1 AND payment_status = 'paid' ORDER BY join_order`,
     [poolId],
   );
   return members.map((member) => member.userId);

@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { deadlineForReplacement, drawLots } from "@rainpot/rules";
 import { difference } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
@@ -25,7 +24,7 @@ export async function standAside(tx: Transaction, claimId: string, userId: strin
 
   const unavailable = [claim.claimantId, ...holdersOf(seats)];
   const candidates = difference(await paidMemberIds(tx, pool.id), unavailable);
-  const [replacement] = drawLots(candidates, 1, randomInt);
+  const [replacement] = drawLots(candidates, 1, tx.context.randomBelow);
   const changed = await tx.one<ClaimRow>(RECORD_RECUSAL, [
     claimId,
     userId,

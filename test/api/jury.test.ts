@@ -287,6 +287,17 @@ describe("appealing", () => {
     });
   });
 
+  test("nobody from the first jury replaces a juror who stands aside", async () => {
+    const { members, claimant, claim } = await claimBefore(9);
+    await decideByJury(claim, members, "deny");
+    const appeal = await claimant.appealClaim({ id: claim.id, reason });
+    const [leaving, ...staying] = await jurorsOf(appeal, members);
+
+    await leaving.standAside({ id: appeal.id, reason });
+
+    expect(await jurorsOf(appeal, members)).toEqual(staying);
+  });
+
   test("with too few fresh jurors the organizer hears the appeal, and that is the end", async () => {
     const { organizer, members, claimant, claim } = await claimBefore(7);
     await decideByJury(claim, members, "deny");

@@ -5,7 +5,7 @@ import { Refusal } from "../../shared/refusal";
 import { CLAIM_COLUMNS, type ClaimRow } from "../claims/claimRow";
 import { publishClaimChange } from "../claims/news";
 import { viewClaim } from "../claims/queries";
-import { appoint, holdersOf, paidMemberIds } from "../claims/seats";
+import { appoint, holdersOf, paidMemberIds, seatsOf } from "../claims/seats";
 import { countVotes } from "../claims/verdict";
 import { lockClaimAsJuror } from "./seat";
 
@@ -22,7 +22,8 @@ export async function standAside(tx: Transaction, claimId: string, userId: strin
   const { pool, claim, seats, hasVoted } = await lockClaimAsJuror(tx, claimId, userId);
   if (hasVoted) throw new Refusal("already_voted");
 
-  const unavailable = [claim.claimantId, ...holdersOf(seats)];
+  const firstHearing = claim.appealOf ? await seatsOf(tx, claim.appealOf) : [];
+  const unavailable = [claim.claimantId, ...holdersOf(seats), ...holdersOf(firstHearing)];
   const candidates = difference(await paidMemberIds(tx, pool.id), unavailable);
   const [replacement] = drawLots(candidates, 1, tx.context.randomBelow);
   const changed = await tx.one<ClaimRow>(RECORD_RECUSAL, [

@@ -44,7 +44,7 @@ test("check 10: of 1,000 in premiums with 300 paid out, a member who paid 100 ge
   await expect(shown(page, "Brass band")).toBeHidden();
   await button(page, "Finished pools (1)").click();
   await page.getByRole("button", { name: /Brass band/ }).click();
-  await button(page, "Close summary").click();
+  await button(page, "View the summary").click();
 
   await expect(figure(page, "Total premiums")).toContainText("€1,000.00");
   await expect(figure(page, "Payouts")).toContainText("€300.00");

@@ -31,7 +31,7 @@ export function PeriodCard({ pool, children }: PropsWithChildren<{ pool: Pool | 
       date !== null && { label: t(`period.${name}`), value: day(date, pool.timeZone) },
   );
   return (
-    <Card icon="calendar" title={t("period.title")}>
+    <Card icon="members" title={t(facts.length > 0 ? "period.title" : "period.undated")}>
       <MemberProgress pool={pool} />
       {facts.length > 0 && <Facts facts={facts} />}
       {children}

@@ -21,9 +21,7 @@ export function PaymentPending({ pool, checkout }: StageProps) {
         icon="pending"
         tone={mandate.approvalUrl ? "accent" : "primary"}
         title={t("pools:standing.pending.title", { amount, currency })}
-        detail={t(
-          mandate.approvalUrl ? "checkout.approvalDetail" : "pools:standing.pending.detail",
-        )}
+        detail={t(mandate.approvalUrl ? "checkout.approvalDetail" : "checkout.pendingDetail")}
       >
         <AwaitedApproval approvalUrl={mandate.approvalUrl} />
         <BackToPool poolId={pool.id} />

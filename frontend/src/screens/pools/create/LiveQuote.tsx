@@ -1,5 +1,4 @@
-import { quoteRequest, type Quote, type QuoteRequest } from "@rainpot/contract/outlook";
-import { MAX_TARGET_MEMBERS } from "@rainpot/rules/lifecycle";
+import { quoteRequest, type Quote } from "@rainpot/contract/outlook";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -34,29 +33,6 @@ function Price({ quote }: { quote: Quote }) {
   );
 }
 
-interface TargetProps {
-  control: PoolControl;
-  cover: QuoteRequest;
-  quote: Quote;
-}
-
-function Target({ control, cover, quote }: TargetProps) {
-  const { t } = useTranslation("pools");
-  const members = useSettled(useWatch({ control, name: "targetMembers" })) ?? 0;
-  const aimsHigher = members > quote.minMembers && members <= MAX_TARGET_MEMBERS;
-  const atTarget = useGetQuoteQuery(aimsHigher ? { body: { ...cover, members } } : skipToken).data;
-  return (
-    <Card>
-      <NumberField
-        control={control}
-        name="targetMembers"
-        label={t("fields.target")}
-        hint={t("fields.targetHint", { minMembers: quote.minMembers })}
-      />
-    </Card>
-  );
-}
-
 export function LiveQuote({ control }: { control: PoolControl }) {
   const { t } = useTranslation("pools");
   const [category, periodMonths, currency, coverCap] = useWatch({
@@ -78,7 +54,14 @@ export function LiveQuote({ control }: { control: PoolControl }) {
       {(quote) => (
         <>
           <Price quote={quote} />
-          <Target control={control} cover={cover} quote={quote} />
+          <Card>
+            <NumberField
+              control={control}
+              name="targetMembers"
+              label={t("fields.target")}
+              hint={t("fields.targetHint", { minMembers: quote.minMembers })}
+            />
+          </Card>
         </>
       )}
     </QueryView>

@@ -4,7 +4,7 @@ import { useAppNavigation } from "../../../shared/routes/navigation";
 import { Button } from "../../../shared/ui/Button";
 import { Notice } from "../../../shared/ui/Notice";
 
-export function RenewalNotice({ pool: { id, renewalId, can } }: { pool: Pool }) {
+export function RenewalNotice({ pool: { id, status, renewalId, can } }: { pool: Pool }) {
   const { t } = useTranslation("pools");
   const navigation = useAppNavigation();
   if (renewalId) {
@@ -20,7 +20,10 @@ export function RenewalNotice({ pool: { id, renewalId, can } }: { pool: Pool }) 
   }
   if (!can.renew) return null;
   return (
-    <Notice icon="renew" message={t("renewal.offer")}>
+    <Notice
+      icon="renew"
+      message={t(status === "cancelled" ? "renewal.secondTry" : "renewal.offer")}
+    >
       <Button
         kind="outlined"
         label={t("renewal.start")}

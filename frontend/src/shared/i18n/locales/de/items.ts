@@ -86,6 +86,8 @@ export const items: typeof en = {
       "Du zahlst einmal für deinen Schutz in „{{name}}“. Was nicht für Schäden gebraucht wird, geht an die Mitglieder zurück.",
     approvalDetail:
       "Bestätige das Mandat auf der Seite des Zahlungsanbieters, um die Zahlung abzuschließen.",
+    pendingDetail:
+      "Sie zählt, sobald der Zahlungsanbieter sie bestätigt. Du musst hier nicht warten.",
     settled: "Es gibt nichts zu bezahlen",
     alsoPending: "Weitere {{amountPending, money}} werden bereits eingezogen.",
     total: "Summe",

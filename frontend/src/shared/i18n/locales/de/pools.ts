@@ -86,6 +86,7 @@ export const pools: typeof en = {
   about: { title: "Über diesen Pool", organizer: "Organisator:in" },
   period: {
     title: "Mitglieder und Termine",
+    undated: "Mitglieder",
     deadline: "Beitritt bis spätestens",
     earliestStart: "Start frühestens",
     start: "Beginn des Schutzes",
@@ -124,7 +125,7 @@ export const pools: typeof en = {
     pending: {
       title: "Deine Zahlung über {{amount, money}} läuft",
       detail:
-        "Sie zählt, sobald der Zahlungsanbieter sie bestätigt. Die Anzeige aktualisiert sich von selbst.",
+        "Sie zählt, sobald der Zahlungsanbieter sie bestätigt. Dafür kann deine Freigabe nötig sein.",
     },
     failed: {
       title: "Deine Zahlung über {{amount, money}} ist fehlgeschlagen",
@@ -197,12 +198,13 @@ export const pools: typeof en = {
     items: "Meine Gegenstände",
     claims: "Schadenfälle",
     books: "Kassenbuch",
-    summary: "Abrechnung",
+    summary: "Abrechnung ansehen",
     settings: "Pool-Einstellungen",
   },
   renewal: {
     offer:
       "Damit dein Verein geschützt bleibt: Richte die nächste Laufzeit mit denselben Mitgliedern und Einstellungen ein.",
+    secondTry: "Du kannst es mit denselben Mitgliedern und Einstellungen noch einmal versuchen.",
     start: "Pool verlängern",
     exists: "Dieser Pool wurde um eine weitere Laufzeit verlängert.",
     open: "Nächste Laufzeit öffnen",

@@ -81,6 +81,7 @@ export const items = {
     dueDetail:
       "You pay once for your cover in “{{name}}”. What is not needed for claims comes back to the members.",
     approvalDetail: "Approve the mandate on the payment provider’s page to finish paying.",
+    pendingDetail: "It counts once the payment provider confirms it. You do not need to wait here.",
     settled: "There is nothing to pay",
     alsoPending: "Another {{amountPending, money}} is being collected already.",
     total: "Total",

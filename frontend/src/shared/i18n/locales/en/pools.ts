@@ -80,6 +80,7 @@ export const pools = {
   about: { title: "About this pool", organizer: "Organizer" },
   period: {
     title: "Members and dates",
+    undated: "Members",
     deadline: "Joining closes by",
     earliestStart: "Starts no earlier than",
     start: "Start of cover",
@@ -115,7 +116,7 @@ export const pools = {
     },
     pending: {
       title: "Your payment of {{amount, money}} is pending",
-      detail: "It counts once the payment provider confirms it. This updates by itself.",
+      detail: "It counts once the payment provider confirms it, which may need your approval.",
     },
     failed: {
       title: "Your payment of {{amount, money}} failed",
@@ -187,11 +188,12 @@ export const pools = {
     items: "My items",
     claims: "Claims",
     books: "Books",
-    summary: "Close summary",
+    summary: "View the summary",
     settings: "Pool settings",
   },
   renewal: {
     offer: "Keep your club covered: set up the next period with the same members and settings.",
+    secondTry: "You can try again with the same members and settings.",
     start: "Renew pool",
     exists: "This pool has been renewed for another period.",
     open: "Open the next period",

@@ -9,6 +9,7 @@ const UNCOMPILED = [
   "lucide-react-native",
   "color",
   "gifted-charts-core",
+  "country-to-currency",
   "immer",
   "react-redux",
   "standard-navigation",

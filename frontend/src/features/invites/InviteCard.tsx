@@ -16,7 +16,7 @@ const { colors } = themes.light;
 const { width, height } = INVITE_CARD;
 const CENTRE = width / 2;
 const BAND_HEIGHT = 96;
-const TITLE = { room: width - 24, baseline: 66, lineHeight: 25 };
+const TITLE = { room: width - 24, baseline: 66 };
 const QR_SIZE = 196;
 const QR_MARGIN = 24;
 
@@ -31,7 +31,8 @@ export default function InviteCard({ poolName, invite, ref }: Props) {
   const { t } = useTranslation("invites");
   const code = formatInviteCode(invite.code);
   const { lines, fontSize } = fitTitle(poolName, TITLE.room);
-  const firstBaseline = TITLE.baseline - ((lines.length - 1) * TITLE.lineHeight) / 2;
+  const lineHeight = 1.2 * fontSize;
+  const firstBaseline = TITLE.baseline - ((lines.length - 1) * lineHeight) / 2;
   return (
     <View
       accessible
@@ -53,7 +54,7 @@ export default function InviteCard({ poolName, invite, ref }: Props) {
             <Text
               key={place}
               x={CENTRE}
-              y={firstBaseline + place * TITLE.lineHeight}
+              y={firstBaseline + place * lineHeight}
               fontSize={fontSize}
               fontWeight="bold"
               fill={colors.onPrimary}

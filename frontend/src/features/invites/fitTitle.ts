@@ -13,14 +13,16 @@ function widthOf(character: string) {
 const sizeToFit = (line: string, room: number) =>
   room / Array.from(line).reduce((width, character) => width + widthOf(character), 0);
 
-/** Breaks at the space nearest to the middle, or in the middle where there is none. */
+/** Breaks after the space or hyphen nearest to the middle, or in the middle where there is none. */
 function inTwoLines(title: string) {
   const characters = Array.from(title);
   const middle = Math.floor(characters.length / 2);
   const [breakAt = middle] = characters
-    .flatMap((character, place) => (character === " " ? [place] : []))
+    .flatMap((character, place) => (" -".includes(character) ? [place + 1] : []))
     .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
-  return [characters.slice(0, breakAt).join(""), characters.slice(breakAt).join("").trim()];
+  return [characters.slice(0, breakAt), characters.slice(breakAt)].map((line) =>
+    line.join("").trim(),
+  );
 }
 
 /** SVG text neither wraps nor shrinks by itself. */

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { NativeModules, Share } from "react-native";
 import { renderSignedIn } from "../../../test/render";
 import { refusal, replyWith } from "../../../test/replies";
 
@@ -20,9 +20,6 @@ jest.mock("expo-file-system", () => ({
     create() {}
     write = (bytes) => mockFiles.set(this.uri, [...bytes]);
   },
-}));
-jest.mock("react-native-svg/src/fabric/NativeSvgViewModule", () => ({
-  default: { toDataURL: (_view, _size, drawn) => drawn("iVBORw==") },
 }));
 
 const DEADLINE = "2027-03-31T10:00:00.000Z";
@@ -71,6 +68,9 @@ beforeEach(() => jest.clearAllMocks());
 
 test("an invite is made on arrival, and its link and card go to the share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation((_view, _size, drawn) =>
+    drawn("iVBORw=="),
+  );
   const sentTo = await open("invite", {
     "GET /pools/band/invites": pageOf(),
     "POST /pools/band/invites": INVITE,

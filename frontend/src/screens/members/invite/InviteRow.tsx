@@ -5,11 +5,11 @@ import { useInviteSharing } from "../../../features/invites/useInviteSharing";
 import { useRevokeInvite } from "../../../features/invites/useRevokeInvite";
 import { useUserId } from "../../../shared/api/session";
 import { ActionButton } from "../../../shared/ui/ActionButton";
-import { Inline } from "../../../shared/ui/Inline";
+import { ButtonRow } from "../../../shared/ui/ButtonRow";
 import { Row } from "../../../shared/ui/Row";
 import { StatusBadge } from "../../../shared/ui/StatusBadge";
 
-export function InviteRow({ invite }: { invite: Invite }) {
+export function InviteRow({ invite, timeZone }: { invite: Invite; timeZone: string }) {
   const { t } = useTranslation(["invites", "members"]);
   const { copyLink } = useInviteSharing(invite);
   const revoke = useRevokeInvite(invite.poolId);
@@ -18,19 +18,19 @@ export function InviteRow({ invite }: { invite: Invite }) {
   const code = formatInviteCode(invite.code);
   const facts = [
     t("list.uses", { used: uses - usesLeft, uses }),
-    t("list.until", { expiresAt }),
-    ...(isOwn ? [] : [t("list.by", { name: invite.createdByName ?? t("members:former") })]),
+    (state === "open" || state === "expired") && t("list.until", { expiresAt, timeZone }),
+    !isOwn && t("list.by", { name: invite.createdByName ?? t("members:former") }),
   ];
   return (
     <Row
       title={code}
-      subtitle={facts.join(" · ")}
+      subtitle={facts.filter(Boolean).join(" · ")}
       trailing={
         <StatusBadge label={t(`state.${state}`)} tone={state === "open" ? "positive" : "neutral"} />
       }
     >
       {state === "open" && (
-        <Inline wrap>
+        <ButtonRow>
           <ActionButton
             kind="outlined"
             label={t("share.copyLink")}
@@ -42,7 +42,7 @@ export function InviteRow({ invite }: { invite: Invite }) {
             label={t("revoke.action")}
             onPress={() => revoke(invite.id, t("revoke.consequence", { code }))}
           />
-        </Inline>
+        </ButtonRow>
       )}
     </Row>
   );

@@ -33,7 +33,7 @@ function WaysToInvite({ pool, invites, listIsFresh }: Props) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      {invite && <SharePanel poolName={pool.name} invite={invite} />}
+      {invite && <SharePanel pool={pool} invite={invite} />}
       {!invite && creating && <Loading />}
       {!invite && !creating && (
         <EmptyState picture="people" title={t("none.title")} message={t("none.message")}>
@@ -79,7 +79,7 @@ export function InviteScreen({ route }: ScreenProps<"Invite">) {
         <PagedList
           query={invites}
           keyOf={(invite) => invite.id}
-          renderItem={(invite) => <InviteRow invite={invite} />}
+          renderItem={(invite) => <InviteRow invite={invite} timeZone={pool.timeZone} />}
           header={
             pool.can.invite ? (
               <WaysToInvite

@@ -28,7 +28,7 @@ export function NewInviteDialog({ pool, onClose }: { pool: Pool; onClose: () => 
         control={form.control}
         name="days"
         label={t("create.days")}
-        hint={t("create.daysHint", { deadline: pool.formingDeadline })}
+        hint={t("create.daysHint", { deadline: pool.formingDeadline, timeZone: pool.timeZone })}
       />
     </FormDialog>
   );

@@ -1,4 +1,5 @@
 import type { Invite } from "@rainpot/contract/invites";
+import type { Pool } from "@rainpot/contract/pools";
 import { formatInviteCode } from "@rainpot/rules/invites";
 import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,7 +25,7 @@ const PICTURE_BUTTON = Platform.select({
   default: { icon: "gallery", label: "share.picture" },
 } as const);
 
-export function SharePanel({ poolName, invite }: { poolName: string; invite: Invite }) {
+export function SharePanel({ pool, invite }: { pool: Pool; invite: Invite }) {
   const { t } = useTranslation("invites");
   const { shareLink, copyLink, copyCode } = useInviteSharing(invite);
   const [card, setCard] = useState<Svg | null>(null);
@@ -40,7 +41,7 @@ export function SharePanel({ poolName, invite }: { poolName: string; invite: Inv
       <View style={styles.panel}>
         <View style={styles.card}>
           <Suspense fallback={<Loading />}>
-            <InviteCard ref={setCard} poolName={poolName} invite={invite} />
+            <InviteCard ref={setCard} poolName={pool.name} invite={invite} />
           </Suspense>
         </View>
         <Stack style={styles.ways}>
@@ -48,7 +49,7 @@ export function SharePanel({ poolName, invite }: { poolName: string; invite: Inv
             <ActionButton
               icon="share"
               label={t("share.link")}
-              onPress={() => shareLink(poolName)}
+              onPress={() => shareLink(pool.name)}
               worksOffline
             />
             <ActionButton
@@ -80,7 +81,11 @@ export function SharePanel({ poolName, invite }: { poolName: string; invite: Inv
             {invite.url}
           </Text>
           <Muted>
-            {t("share.limits", { count: invite.usesLeft, expiresAt: invite.expiresAt })}{" "}
+            {t("share.limits", {
+              count: invite.usesLeft,
+              expiresAt: invite.expiresAt,
+              timeZone: pool.timeZone,
+            })}{" "}
             {t("share.caution")}
           </Muted>
         </Stack>

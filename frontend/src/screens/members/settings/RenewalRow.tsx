@@ -11,7 +11,7 @@ export function RenewalRow({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "errors"]);
   const navigation = useAppNavigation();
   const [offering, setOffering] = useState(false);
-  const { renewalId, endAt, asOf } = pool;
+  const { renewalId, endAt, asOf, timeZone } = pool;
   const title = t("renewal.action");
   const renewed = t("errors:already_renewed");
 
@@ -23,7 +23,10 @@ export function RenewalRow({ pool }: { pool: Pool }) {
     const when = endAt && renewalOpensAt(new Date(endAt));
     const tooEarly = when && when > new Date(asOf);
     return (
-      <BlockedRow title={title} reason={tooEarly ? t("renewal.opensOn", { when }) : renewed} />
+      <BlockedRow
+        title={title}
+        reason={tooEarly ? t("renewal.opensOn", { when, timeZone }) : renewed}
+      />
     );
   }
   return (

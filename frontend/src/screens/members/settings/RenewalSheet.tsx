@@ -34,7 +34,7 @@ function Offer({ pool, offer }: { pool: Pool; offer: RenewalPreview }) {
             label: t("start"),
             value: earliestStartAt ? day(earliestStartAt, timeZone) : t("onceFull"),
           },
-          !earliestStartAt && { label: t("payBy"), value: day(offer.formingDeadline) },
+          !earliestStartAt && { label: t("payBy"), value: day(offer.formingDeadline, timeZone) },
         ]}
       />
     </>

@@ -29,7 +29,7 @@ export function StartRow({ pool: { id, currency, timeZone }, effect }: Props<"st
   const ask = () =>
     confirm({
       title: t("start.title"),
-      message: count > 0 ? `${cover}\n\n${t("start.unpaid", { count, payBy })}` : cover,
+      message: count > 0 ? `${cover}\n\n${t("start.unpaid", { count, payBy, timeZone })}` : cover,
       confirmLabel: t("start.confirm"),
       async onConfirm() {
         await startPool({ id }).unwrap();

@@ -2,7 +2,6 @@ import type { Invitee } from "@rainpot/contract/invites";
 import { useTranslation } from "react-i18next";
 import { useRevokeInvite } from "../../../features/invites/useRevokeInvite";
 import { IconButton } from "../../../shared/ui/IconButton";
-import { IconTile } from "../../../shared/ui/IconTile";
 import { Row } from "../../../shared/ui/Row";
 
 export function InviteeRow({ poolId, invitee }: { poolId: string; invitee: Invitee }) {
@@ -11,7 +10,6 @@ export function InviteeRow({ poolId, invitee }: { poolId: string; invitee: Invit
   const { inviteId, email, invitedAt } = invitee;
   return (
     <Row
-      leading={<IconTile icon="mail" tone="neutral" />}
       title={email}
       subtitle={t("invitee.invitedOn", { when: invitedAt })}
       trailing={

@@ -1,11 +1,10 @@
 import type { Member } from "@rainpot/contract/members";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
 import { Avatar } from "../../../shared/ui/Avatar";
 import { Inline } from "../../../shared/ui/Inline";
-import { MoneyText } from "../../../shared/ui/MoneyText";
 import { Row } from "../../../shared/ui/Row";
-import { StatusBadge } from "../../../shared/ui/StatusBadge";
 import { inviteUsed } from "./inviteUsed";
 import { StageBadge } from "./StageBadge";
 
@@ -18,34 +17,36 @@ interface Props {
 
 export const MemberRow = memo(function MemberRow({ member, isReader, currency, onOpen }: Props) {
   const { t } = useTranslation("members");
-  const { details, role } = member;
+  const { details } = member;
+  const role = t(`role.${member.role}`);
   const name = member.displayName ?? t("former");
   const person = {
     leading: <Avatar name={member.displayName} />,
     title: isReader ? t("you", { name }) : name,
-    subtitle: t(`role.${role}`),
   };
 
   if (!details) {
     const refunded = member.paymentStatus === "refunded";
-    return <Row {...person} trailing={refunded && <StageBadge stage="refunded" />} />;
+    return (
+      <Row {...person} subtitle={role} trailing={refunded && <StageBadge stage="refunded" />} />
+    );
   }
+  const facts = [
+    role,
+    details.invite && inviteUsed(details, t),
+    !details.emailVerified && t("details.emailUnverified"),
+  ];
   return (
     <Row
       {...person}
-      trailing={
-        <MoneyText
-          amount={details.declaredTotal}
-          currency={currency}
-          caption={t("details.declared")}
-        />
-      }
+      subtitle={facts.filter(Boolean).join(" · ")}
       onPress={() => onOpen(member.userId)}
     >
-      <Inline wrap>
+      <Inline spread>
         <StageBadge stage={details.stage} />
-        {details.invite && <StatusBadge label={inviteUsed(details, t)} />}
-        {!details.emailVerified && <StatusBadge label={t("details.unverifiedBadge")} />}
+        <Text variant="titleSmall">
+          {t("details.declared", { amount: details.declaredTotal, currency })}
+        </Text>
       </Inline>
     </Row>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useGetPoolProgressQuery } from "../../../features/members/api";
 import { useSearch } from "../../../features/members/useSearch";
 import { useGetPoolQuery } from "../../../features/pools/api";
-import { useAppNavigation, type PoolTabProps } from "../../../shared/routes/navigation";
+import type { PoolTabProps } from "../../../shared/routes/navigation";
 import { Button } from "../../../shared/ui/Button";
 import { EmptyState } from "../../../shared/ui/EmptyState";
 import { KeyboardArea } from "../../../shared/ui/KeyboardArea";
@@ -12,6 +12,7 @@ import { pagedItems } from "../../../shared/ui/pagedItems";
 import { PagedList } from "../../../shared/ui/PagedList";
 import { QueryView } from "../../../shared/ui/QueryView";
 import { SearchBox } from "../../../shared/ui/SearchBox";
+import { FillingCard } from "./FillingCard";
 import type { Filter } from "./headcount";
 import { InviteeRow } from "./InviteeRow";
 import { MemberRow } from "./MemberRow";
@@ -34,8 +35,7 @@ function NobodyFound({ searched, onReset }: { searched: boolean; onReset: () => 
 }
 
 function MemberList({ pool }: { pool: Pool }) {
-  const { t } = useTranslation(["members", "invites"]);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation("members");
   const { typed, setTyped, search } = useSearch();
   const [filter, setFilter] = useState<Filter>("all");
   const [openedId, setOpenedId] = useState<string>();
@@ -54,13 +54,7 @@ function MemberList({ pool }: { pool: Pool }) {
   const header = (
     <>
       {progress && <StandingCard pool={pool} progress={progress} />}
-      {!isOrganizer && pool.can.invite && (
-        <Button
-          icon="invite"
-          label={t("invites:title")}
-          onPress={() => navigation.navigate("Invite", { poolId: pool.id })}
-        />
-      )}
+      {!isOrganizer && pool.status === "forming" && <FillingCard pool={pool} />}
       <SearchBox
         label={t(filter === "invited" ? "search.address" : "search.name")}
         value={typed}

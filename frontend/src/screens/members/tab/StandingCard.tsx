@@ -25,6 +25,7 @@ function RemindButton({ pool, progress }: Props) {
   const { t } = useTranslation("members");
   const { toast } = useFeedback();
   const [remindUnpaid] = useRemindUnpaidMutation();
+  const resting = progress.nextReminderAt !== null;
 
   async function remind() {
     const { reminded } = await remindUnpaid({ id: pool.id }).unwrap();
@@ -35,8 +36,8 @@ function RemindButton({ pool, progress }: Props) {
     <ActionButton
       kind="outlined"
       icon="bell"
-      label={t("reminder.send", { count: progress.remindable })}
-      disabled={progress.nextReminderAt !== null}
+      label={resting ? t("reminder.resting") : t("reminder.send", { count: progress.remindable })}
+      disabled={resting}
       onPress={remind}
     />
   );
@@ -54,23 +55,27 @@ export function StandingCard({ pool, progress }: Props) {
     <Card>
       <Stack gap={space.xs} aria-live="polite">
         <Heading>{t(`standing.${standing.kind}`, { count: standing.count })}</Heading>
-        <Muted>{t("standing.daysLeft", { count: daysLeft ?? 0, payBy })}</Muted>
+        <Muted>
+          {t("standing.daysLeft", { count: daysLeft ?? 0, payBy, timeZone: pool.timeZone })}
+        </Muted>
       </Stack>
       {pool.status === "forming" && <MemberProgress pool={pool} />}
-      <ButtonRow>
-        {pool.can.invite && (
-          <Button icon="invite" label={t("invites:title")} onPress={() => open("Invite")} />
-        )}
-        {pool.can.manageMembers && (
-          <Button
-            kind="secondary"
-            icon="mail"
-            label={t("invites:roster.title")}
-            onPress={() => open("Roster")}
-          />
-        )}
-        {remindable > 0 && <RemindButton pool={pool} progress={progress} />}
-      </ButtonRow>
+      {(pool.can.invite || remindable > 0) && (
+        <ButtonRow>
+          {pool.can.invite && (
+            <Button icon="invite" label={t("invites:title")} onPress={() => open("Invite")} />
+          )}
+          {pool.can.manageMembers && (
+            <Button
+              kind="secondary"
+              icon="mail"
+              label={t("invites:roster.title")}
+              onPress={() => open("Roster")}
+            />
+          )}
+          {remindable > 0 && <RemindButton pool={pool} progress={progress} />}
+        </ButtonRow>
+      )}
       {remindable > 0 && nextReminderAt !== null && (
         <Muted small>{t("reminder.next", { when: nextReminderAt })}</Muted>
       )}

@@ -33,7 +33,7 @@ export const invites: typeof en = {
   },
   closed: { title: "Einladen ist nicht möglich", back: "Zurück zum Pool" },
   list: {
-    title: "Einladungscodes",
+    title: "Alle Codes",
     uses: "{{used, number}} von {{uses, number}} genutzt",
     until: "bis {{expiresAt, day}}",
     by: "von {{name}}",
@@ -101,7 +101,7 @@ export const invites: typeof en = {
       later: "Über dem Tageslimit",
       alreadyMembers: "Schon Mitglied",
       alreadyInvited: "Schon eingeladen",
-      skipped: "Zeilen ohne brauchbare Adresse",
+      skipped: "Zeilen ohne gültige Adresse",
       row: "Zeile {{row, number}}: {{text}}",
       more: "und {{count, number}} weitere",
       repeats_one: "{{count, number}} doppelte Adresse zählt nur einmal.",

@@ -50,7 +50,7 @@ export const poolSettings: typeof en = {
   },
   handOver: {
     action: "Übergeben",
-    hint: "Ein Mitglied, das bezahlt hat, übernimmt deine Rolle",
+    hint: "Ein anderes Mitglied übernimmt deine Rolle",
     title: "Wer übernimmt den Pool?",
     joined: "Beigetreten am {{when, moment}}",
     nobody: "Außer dir hat noch niemand bezahlt. Die Rolle kann nur übernehmen, wer bezahlt hat.",
@@ -61,7 +61,7 @@ export const poolSettings: typeof en = {
     opensOn: "Du kannst ab dem {{when, day}} verlängern.",
     open: "Nächste Laufzeit öffnen",
     premium: "Beitrag für {{coverCap, money}}",
-    previousPremium: "In dieser Laufzeit",
+    previousPremium: "Bisheriger Beitrag",
     minimum: "Nötige Mitglieder",
     target: "Ziel",
     start: "Start",
@@ -78,5 +78,5 @@ export const poolSettings: typeof en = {
     done: "Die nächste Laufzeit ist eröffnet",
   },
   leavingClosed:
-    "Der Pool ist gestartet, deshalb bleibt dein Beitrag im Topf. Deine Mitgliedschaft endet von selbst, und du bekommst deinen Anteil am Rest.",
+    "Der Pool ist gestartet, deshalb bleiben die Beiträge im Topf. Deine Mitgliedschaft endet von selbst, und der Rest geht an alle zurück, die bezahlt haben.",
 };

@@ -47,7 +47,7 @@ export const poolSettings = {
   },
   handOver: {
     action: "Hand over",
-    hint: "Make a member who has paid the organizer",
+    hint: "Pass your role on to another member",
     title: "Choose the new organizer",
     joined: "Joined {{when, moment}}",
     nobody: "Nobody else has paid yet. The role can go only to a member who has.",
@@ -58,7 +58,7 @@ export const poolSettings = {
     opensOn: "You can renew from {{when, day}}.",
     open: "Open the next period",
     premium: "Premium for {{coverCap, money}}",
-    previousPremium: "In this period",
+    previousPremium: "Premium until now",
     minimum: "Members needed",
     target: "Target",
     start: "Starts",
@@ -74,5 +74,5 @@ export const poolSettings = {
     done: "The next period is open",
   },
   leavingClosed:
-    "The pool has started, so your premium stays in the fund. Your membership ends by itself, and you get your share of what is left.",
+    "The pool has started, so premiums stay in the fund. Your membership ends by itself, and what is left goes back to those who paid.",
 };

@@ -8,12 +8,15 @@ import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
 
 /**
  * Changes whenever anything that the projections of `pools p` rest on does, in whichever process.
- * An item's cover changes only with a ledger entry, and a claim that ends frees its reserve.
+ * After the start, cover changes only with a ledger entry or a claim; before it, an edit too small
+ * to move the premium leaves no entry.
  */
 export const REVISION = `
   concat_ws(' ', p.id, p.status, p.end_at, p.target_members, p.paid_members, p.reserved,
     (SELECT max(position) FROM ledger_entries WHERE pool_id = p.id),
-    (SELECT max(position) FROM claims WHERE pool_id = p.id)) AS revision`;
+    (SELECT max(position) FROM claims WHERE pool_id = p.id),
+    (SELECT sum(hashint8(declared_value)) FROM items
+     WHERE p.status = 'forming' AND pool_id = p.id AND paid_at IS NOT NULL)) AS revision`;
 
 export interface PoolRevision {
   poolId: string;

@@ -1,6 +1,7 @@
 import type { Outlook } from "@rainpot/contract";
-import { fromPpm, projectRefund, type PeriodMonths } from "@rainpot/rules";
+import { fromPpm, forPayerOf, type PeriodMonths } from "@rainpot/rules";
 import type { Context } from "../../shared/context";
+import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
 import { readAsMember } from "../poolAccess/read";
 import { projectionsOf, REVISION, type PoolRevision } from "./projections";
 
@@ -17,20 +18,18 @@ const COLUMNS = `
 
 const FOR_MEMBER = `
   SELECT ${COLUMNS}, m.premium_paid
-  FROM pools p JOIN memberships m ON m.pool_id = p.id
-  WHERE p.id = $1 AND m.user_id = $2`;
+  FROM ${POOL_OF_MEMBER}`;
 
 const FOR_JOINER = `SELECT ${COLUMNS}, 0 AS premium_paid FROM pools p WHERE p.id = $1`;
 
 async function toOutlook(context: Context, row: OutlookRow): Promise<Outlook> {
   const { standing, atStart } = await projectionsOf(context, row);
   return {
-    ...standing,
+    ...forPayerOf(row.premiumPaid, standing),
     currency: row.currency,
     periodMonths: row.periodMonths,
     lossRate: fromPpm(row.lossRatePpm),
-    refund: projectRefund(standing, row.premiumPaid),
-    atStart: atStart && { ...atStart, refund: projectRefund(atStart, row.premiumPaid) },
+    atStart: atStart && forPayerOf(row.premiumPaid, atStart),
   };
 }
 

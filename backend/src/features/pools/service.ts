@@ -5,7 +5,7 @@ import {
   type newPool,
   type poolChanges,
 } from "@rainpot/contract";
-import { formingDeadlineFrom, LOADING_PPM, minMembersFor, toPpm } from "@rainpot/rules";
+import { formingDeadlineFrom } from "@rainpot/rules";
 import { isEqual } from "es-toolkit";
 import type { z } from "zod";
 import type { Transaction } from "../../shared/context";
@@ -13,7 +13,7 @@ import type { Queryable } from "../../shared/database/queries";
 import { Refusal } from "../../shared/refusal";
 import { recordActivity } from "../activity/record";
 import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
-import { lossRateOf } from "../quotes/lossRates";
+import { todaysQuote } from "../quotes/lossRates";
 import { publish } from "../realtime/publish";
 import { scheduleNextStep } from "./activation";
 import { addMembers } from "./membership";
@@ -27,15 +27,6 @@ interface PoolPlan extends NewPool, Quote {
   terms: CoverTerms;
   renewalOf?: string;
   earliestStartAt?: Date | null;
-}
-
-export async function todaysQuote(
-  db: Queryable,
-  { category, periodMonths }: Pick<PoolRow, "category" | "periodMonths">,
-): Promise<Quote> {
-  const lossRatePpm = toPpm(await lossRateOf(db, category));
-  const minMembers = minMembersFor({ lossRatePpm, periodMonths });
-  return { lossRatePpm, loadingPpm: LOADING_PPM, minMembers };
 }
 
 export const loadPoolTexts = (db: Queryable, poolId: string) =>

@@ -1,4 +1,11 @@
-import { fromPpm, toPpm, type Category } from "@rainpot/rules";
+import {
+  fromPpm,
+  LOADING_PPM,
+  minMembersFor,
+  toPpm,
+  type Category,
+  type PeriodMonths,
+} from "@rainpot/rules";
 import type { Queryable } from "../../shared/database/queries";
 
 interface LossRateRow {
@@ -13,12 +20,17 @@ export async function listLossRates(db: Queryable) {
   return rows.map((row) => ({ category: row.category, lossRate: fromPpm(row.lossRatePpm) }));
 }
 
-export async function lossRateOf(db: Queryable, category: Category) {
-  const row = await db.one<LossRateRow>(
-    "SELECT category, loss_rate_ppm FROM loss_rates WHERE category = $1",
+/** The rates and the minimum that a pool would get if it were created now. */
+export async function todaysQuote(
+  db: Queryable,
+  { category, periodMonths }: { category: Category; periodMonths: PeriodMonths },
+) {
+  const { lossRatePpm } = await db.one<Pick<LossRateRow, "lossRatePpm">>(
+    "SELECT loss_rate_ppm FROM loss_rates WHERE category = $1",
     [category],
   );
-  return fromPpm(row.lossRatePpm);
+  const minMembers = minMembersFor({ lossRatePpm, periodMonths });
+  return { lossRatePpm, loadingPpm: LOADING_PPM, minMembers };
 }
 
 /** Applies to new quotes. A pool keeps the rate that it was created with. */

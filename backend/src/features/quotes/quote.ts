@@ -1,37 +1,26 @@
 import type { Api, Parsed, Quote } from "@rainpot/contract";
-import {
-  fromPpm,
-  LOADING_PPM,
-  lossChance,
-  minMembersFor,
-  premiumFor,
-  projectRefund,
-  projectStart,
-  toPpm,
-} from "@rainpot/rules";
+import { forPayerOf, fromPpm, lossChance, premiumFor, projectStart, toPpm } from "@rainpot/rules";
 import type { Queryable } from "../../shared/database/queries";
-import { lossRateOf } from "./lossRates";
+import { todaysQuote } from "./lossRates";
 
 export async function getQuote(
   db: Queryable,
   request: Parsed<Api["getQuote"], "body">,
 ): Promise<Quote> {
-  const { category, coverCap, periodMonths, currency, declaredValue = coverCap } = request;
-  const lossRate = await lossRateOf(db, category);
-  const loading = fromPpm(LOADING_PPM);
-  const tariff = { lossRatePpm: toPpm(lossRate), loadingPpm: LOADING_PPM, periodMonths, currency };
-  const minMembers = minMembersFor(tariff);
+  const { coverCap, periodMonths, currency, declaredValue = coverCap } = request;
+  const { minMembers, ...rates } = await todaysQuote(db, request);
+  const tariff = { ...rates, periodMonths, currency };
+  const loading = fromPpm(tariff.loadingPpm);
   const premium = premiumFor(declaredValue, tariff);
 
   const emptyPool = { ...tariff, minMembers, paidMembers: 0, paidValues: [], fundBalance: 0 };
   const projection = projectStart(emptyPool, request.members ?? minMembers, declaredValue);
   return {
-    ...projection,
-    refund: projectRefund(projection, premium),
+    ...forPayerOf(premium, projection),
     premiumRate: fromPpm(toPpm(lossChance(tariff) * (1 + loading))),
     currency,
     periodMonths,
-    lossRate,
+    lossRate: fromPpm(tariff.lossRatePpm),
     loading,
     minMembers,
     declaredValue,

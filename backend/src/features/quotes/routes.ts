@@ -1,5 +1,7 @@
 import { api } from "@rainpot/contract";
-import { respond } from "../../shared/http/route";
+import { respond, type Route } from "../../shared/http/route";
 import { getQuote } from "./quote";
 
-export const quoteRoutes = [respond(api.getQuote, ({ db }, { body }) => getQuote(db, body))];
+export const quoteRoutes: Route[] = [
+  respond(api.getQuote, ({ db }, { body }) => getQuote(db, body)),
+];

@@ -7,7 +7,8 @@ import type { PoolRow } from "../poolAccess/poolRow";
 import { addMembers } from "../pools/membership";
 import { lockPoolTo, readSituation, requirePower } from "../pools/powers";
 import { getChangedPool } from "../pools/queries";
-import { loadPoolTexts, openPool, todaysQuote } from "../pools/service";
+import { loadPoolTexts, openPool } from "../pools/service";
+import { todaysQuote } from "../quotes/lossRates";
 import { publish } from "../realtime/publish";
 
 /** The same settings at today's quote. A target that the new minimum has overtaken is dropped. */

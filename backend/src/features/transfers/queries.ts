@@ -24,6 +24,9 @@ export async function listTransfers(db: Queryable, userId: string, cursor?: stri
   return toPage(rows, (row) => [row.createdAt, row.id]);
 }
 
+export const listFailedTransfers = (db: Queryable, userId: string) =>
+  db.rows<Transfer>(`${OWN_TRANSFERS} AND t.status = 'failed' ORDER BY t.created_at`, [userId]);
+
 export async function getTransfer(db: Queryable, userId: string, transferId: string) {
   const found = await db.first<Transfer>(`${OWN_TRANSFERS} AND t.id = $2`, [userId, transferId]);
   if (!found) throw new Refusal("access_denied");

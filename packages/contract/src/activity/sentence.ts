@@ -1,7 +1,7 @@
 import type { Language, Message, MessageParams } from "../core";
 import type { ActivityEntry } from "./schemas";
 
-const DELETED_PERSON: Message = { en: "Former member", de: "Ehemaliges Mitglied" };
+export const formerMember: Message = { en: "Former member", de: "Ehemaliges Mitglied" };
 const DELETED_ITEM: Message = { en: "Removed item", de: "Entfernter Gegenstand" };
 
 export type SentenceParts = Pick<
@@ -14,7 +14,7 @@ export const sentenceValues = (entry: SentenceParts, language: Language): Messag
   ...entry.params,
   pool: entry.poolName,
   currency: entry.currency,
-  actor: entry.actorName ?? DELETED_PERSON[language],
-  member: entry.memberName ?? DELETED_PERSON[language],
+  actor: entry.actorName ?? formerMember[language],
+  member: entry.memberName ?? formerMember[language],
   item: entry.itemName || DELETED_ITEM[language],
 });

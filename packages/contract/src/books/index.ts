@@ -1,3 +1,3 @@
-import { defineEndpoints } from "../core";
-
-export const booksEndpoints = defineEndpoints({});
+export * from "./endpoints";
+export * from "./schemas";
+export * from "./wording";

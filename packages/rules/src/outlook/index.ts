@@ -1,5 +1,5 @@
 export { convolve } from "./convolution";
-export { projectRefund } from "./projection";
+export { forPayerOf } from "./projection";
 export { lossChance } from "./risks";
 export * from "./standing";
 export * from "./start";

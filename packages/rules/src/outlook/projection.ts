@@ -11,7 +11,7 @@ export interface Funding {
   premiums: number;
 }
 
-export type PoolProjection = ReturnType<typeof project>;
+type PoolProjection = ReturnType<typeof project>;
 
 /** How a fund fares against the losses that may still come. */
 export function project(losses: Distribution, { fundBalance, committed, premiums }: Funding) {
@@ -29,15 +29,17 @@ export function project(losses: Distribution, { fundBalance, committed, premiums
   };
 }
 
-/** A member's share of the projected surplus, or null if they have paid nothing. */
-export function projectRefund({ surplus, premiums }: PoolProjection, premiumPaid: number) {
-  if (premiumPaid === 0) return null;
+/** Turns the pool's range of surplus into one member's range of refund. */
+export function forPayerOf<Projection extends PoolProjection>(
+  premiumPaid: number,
+  { surplus, premiums, ...figures }: Projection,
+) {
   const shareOf = (amount: number) => Math.round((amount * premiumPaid) / premiums);
-  return {
-    low: shareOf(surplus.low),
-    likely: shareOf(surplus.likely),
-    high: shareOf(surplus.high),
-  };
+  const refund =
+    premiumPaid > 0
+      ? { low: shareOf(surplus.low), likely: shareOf(surplus.likely), high: shareOf(surplus.high) }
+      : null;
+  return { ...figures, refund };
 }
 
 /** The chance that coming payouts end in each quarter of the fund, and last, beyond it. */

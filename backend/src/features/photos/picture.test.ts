@@ -59,6 +59,13 @@ test.each([
   await expect(preparePicture(await file())).rejects.toMatchObject({ code });
 });
 
+test("a file branded as HEIC is answered with advice, not as damaged", async () => {
+  // sharp cannot write HEIC, but AVIF has the same container under another brand.
+  const avif = await sharp(PHONE).avif({ effort: 0 }).toBuffer();
+  const file = Buffer.from(avif.toString("latin1").replaceAll("avif", "heic"), "latin1");
+  await expect(preparePicture(file)).rejects.toMatchObject({ code: "picture_is_heic" });
+});
+
 test("a small file that claims to hold 400 megapixels is refused unopened", async () => {
   const file = await sharp(PHONE).jpeg().toBuffer();
   const frameHeader = file.indexOf("ffc0", "hex");

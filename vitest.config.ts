@@ -3,7 +3,7 @@ import { defineConfig } from "vitest/config";
 
 const onPostgres = { testTimeout: 120_000, hookTimeout: 120_000 };
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   test: {
     // Each worker runs a server, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 4),
@@ -16,7 +16,8 @@ export default defineConfig({
         },
       },
       { test: { name: "api", include: ["test/api/**/*.test.ts"], ...onPostgres } },
-      { test: { name: "proofs", include: ["test/proofs/**/*.test.ts"], ...onPostgres } },
+      // A project does not inherit the mode, which tells the proofs to run at their full counts.
+      { mode, test: { name: "proofs", include: ["test/proofs/**/*.test.ts"], ...onPostgres } },
     ],
   },
-});
+}));

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { activityScreens } from "../../screens/activity";
+import { ResetPasswordScreen } from "../../screens/auth/ResetPasswordScreen";
 import { bookScreens } from "../../screens/books";
 import { claimScreens } from "../../screens/claims";
 import { itemScreens } from "../../screens/items";
@@ -9,7 +10,7 @@ import { profileScreens } from "../../screens/profile";
 import type { Routes, ScreenList, TextKey } from "../../shared/routes/navigation";
 import { NotFoundScreen } from "./NotFoundScreen";
 
-const screens: ScreenList<Routes> = {
+const screens: ScreenList<Omit<Routes, "Pool">> = {
   ...poolScreens,
   ...itemScreens,
   ...memberScreens,
@@ -17,6 +18,11 @@ const screens: ScreenList<Routes> = {
   ...activityScreens,
   ...bookScreens,
   ...profileScreens,
+  ResetPassword: {
+    path: "reset-password",
+    title: "auth:reset.title",
+    component: ResetPasswordScreen,
+  },
   NotFound: { path: "*", title: "notFound.title", component: NotFoundScreen },
 };
 

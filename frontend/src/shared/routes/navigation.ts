@@ -8,6 +8,7 @@ import type { FlatNamespace, ParseKeys } from "i18next";
 import type { ComponentType } from "react";
 import { APP_PATH } from "../config";
 import type { ActivityRoutes } from "./activity";
+import type { AuthRoutes } from "./auth";
 import type { BookRoutes } from "./books";
 import type { ClaimRoutes } from "./claims";
 import type { ItemRoutes } from "./items";
@@ -21,6 +22,7 @@ export type PoolTabRoutes = Record<(typeof POOL_TABS)[number], { poolId: string 
 
 /** Every screen of the signed-in app. They share one stack, so any of them can open any other. */
 export type Routes = ActivityRoutes &
+  Pick<AuthRoutes, "ResetPassword"> &
   BookRoutes &
   ClaimRoutes &
   ItemRoutes &
@@ -38,7 +40,7 @@ export type PoolTabProps = CompositeScreenProps<
 export type TextKey = ParseKeys<["shell", ...FlatNamespace[]]>;
 
 export type ScreenList<Area> = {
-  [Name in keyof Area & keyof Routes]?: {
+  [Name in keyof Area & keyof Routes]: {
     path: string;
     title: TextKey;
     component: ComponentType<ScreenProps<Name>>;

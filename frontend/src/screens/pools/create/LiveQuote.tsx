@@ -1,9 +1,10 @@
-import { quoteRequest, type Quote } from "@rainpot/contract/outlook";
+import { quoteRequest, type Quote, type QuoteRequest } from "@rainpot/contract/outlook";
+import { MAX_TARGET_MEMBERS } from "@rainpot/rules/lifecycle";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StartOutlook } from "../../../features/outlook/StartOutlook";
 import { useGetQuoteQuery } from "../../../features/pools/api";
-import { Card } from "../../../shared/ui/Card";
 import { NumberField } from "../../../shared/forms/NumberField";
 import { useSettled } from "../../../shared/forms/useSettled";
 import { useFormat } from "../../../shared/i18n/useFormat";
@@ -33,6 +34,29 @@ function Price({ quote }: { quote: Quote }) {
   );
 }
 
+interface TargetProps {
+  control: PoolControl;
+  cover: QuoteRequest;
+  quote: Quote;
+}
+
+function Target({ control, cover, quote }: TargetProps) {
+  const { t } = useTranslation("pools");
+  const members = useSettled(useWatch({ control, name: "targetMembers" })) ?? 0;
+  const aimsHigher = members > quote.minMembers && members <= MAX_TARGET_MEMBERS;
+  const atTarget = useGetQuoteQuery(aimsHigher ? { body: { ...cover, members } } : skipToken).data;
+  return (
+    <StartOutlook start={aimsHigher && atTarget ? atTarget : quote} basis={quote}>
+      <NumberField
+        control={control}
+        name="targetMembers"
+        label={t("fields.target")}
+        hint={t("fields.targetHint", { minMembers: quote.minMembers })}
+      />
+    </StartOutlook>
+  );
+}
+
 export function LiveQuote({ control }: { control: PoolControl }) {
   const { t } = useTranslation("pools");
   const [category, periodMonths, currency, coverCap] = useWatch({
@@ -54,14 +78,7 @@ export function LiveQuote({ control }: { control: PoolControl }) {
       {(quote) => (
         <>
           <Price quote={quote} />
-          <Card>
-            <NumberField
-              control={control}
-              name="targetMembers"
-              label={t("fields.target")}
-              hint={t("fields.targetHint", { minMembers: quote.minMembers })}
-            />
-          </Card>
+          <Target control={control} cover={cover} quote={quote} />
         </>
       )}
     </QueryView>

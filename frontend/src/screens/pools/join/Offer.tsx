@@ -1,6 +1,7 @@
 import type { Invitation } from "@rainpot/contract/invites";
 import { useTranslation } from "react-i18next";
 import { Bargain } from "../../../features/invitation/Bargain";
+import { PoolOutlook } from "../../../features/outlook/PoolOutlook";
 import { useJoinPoolMutation } from "../../../features/pools/api";
 import { PoolStatusBadge } from "../../../features/pools/PoolStatusBadge";
 import { TermsCard } from "../../../features/terms/TermsCard";
@@ -46,6 +47,7 @@ export function Offer({ invitation }: { invitation: Invitation }) {
       <Muted small centered>
         {t("auth:invitation.noCharge")}
       </Muted>
+      <PoolOutlook outlook={invitation.outlook} />
       <PeriodCard pool={invitation} />
       <AboutCard pool={invitation} />
       <TermsCard terms={invitation.terms} folded />

@@ -4,6 +4,7 @@ import type { Pool } from "@rainpot/contract/pools";
 import { isFinished } from "@rainpot/rules/lifecycle";
 import { useTranslation } from "react-i18next";
 import { useListItemsQuery } from "../../../features/items/api";
+import { PoolOutlook } from "../../../features/outlook/PoolOutlook";
 import { useGetOutlookQuery, useGetPoolQuery } from "../../../features/pools/api";
 import { TermsCard } from "../../../features/terms/TermsCard";
 import { together } from "../../../shared/api/together";
@@ -49,6 +50,7 @@ function Overview({ pool, items, outlook }: Props) {
       </PeriodCard>
       <FundCard pool={pool} outlook={outlook} />
       <PoolMenu pool={pool} items={items} nextStep={standing.step} />
+      {outlook && <PoolOutlook outlook={outlook} />}
       <AboutCard pool={pool} />
       <TermsCard terms={pool.terms} folded />
     </>

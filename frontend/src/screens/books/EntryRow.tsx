@@ -1,0 +1,53 @@
+import {
+  entryNameOf,
+  entryNames,
+  entryStatusNames,
+  type LedgerEntry,
+  type StatementEntry,
+} from "@rainpot/contract/books";
+import { useFormat } from "../../shared/i18n/useFormat";
+import { Inline } from "../../shared/ui/Inline";
+import { MoneyText } from "../../shared/ui/MoneyText";
+import { Muted } from "../../shared/ui/Muted";
+import { Row } from "../../shared/ui/Row";
+import { StatusBadge } from "../../shared/ui/StatusBadge";
+
+const STATUS_TONES = { pending: "neutral", failed: "negative" } as const;
+
+interface Props {
+  entry: LedgerEntry | StatementEntry;
+  /** Whom the money came from, or went to. */
+  party: string;
+  currency: string;
+  timeZone?: string;
+  note?: string;
+  onPress?: () => void;
+}
+
+export function EntryRow({ entry, party, currency, timeZone, note, onPress }: Props) {
+  const { language, day } = useFormat();
+  const { amount, itemName, status } = entry;
+  const name = entryNames[entryNameOf(entry)][language];
+  return (
+    <Row
+      title={party}
+      subtitle={itemName ? `${name} · ${itemName}` : name}
+      trailing={
+        <MoneyText amount={amount} currency={currency} direction={amount < 0 ? "out" : "in"} />
+      }
+      onPress={onPress}
+    >
+      <Inline spread>
+        <Muted small>{day(entry.createdAt, timeZone)}</Muted>
+        {note ? <Muted small>{note}</Muted> : null}
+      </Inline>
+      {status !== "paid" && (
+        <StatusBadge
+          icon={status}
+          tone={STATUS_TONES[status]}
+          label={entryStatusNames[status][language]}
+        />
+      )}
+    </Row>
+  );
+}

@@ -3,6 +3,7 @@ import { authJobs } from "./features/auth/jobs";
 import { accountJobs } from "./features/accounts/jobs";
 import { photoJobs } from "./features/photos/jobs";
 import { rosterJobs } from "./features/roster/jobs";
+import { mandateJobs } from "./features/mandates/jobs";
 import { paymentJobs } from "./features/payments/jobs";
 import { transferJobs } from "./features/transfers/jobs";
 import { lifecycleJobs } from "./features/lifecycle/jobs";
@@ -15,6 +16,7 @@ export const allJobs: Job[] = [
   ...accountJobs,
   ...photoJobs,
   ...rosterJobs,
+  ...mandateJobs,
   ...paymentJobs,
   ...transferJobs,
   ...lifecycleJobs,

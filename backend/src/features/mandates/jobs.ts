@@ -8,3 +8,5 @@ export const mandateRecheck: Job<{ userId: string }> = {
   name: "recheck_mandate",
   run: (context, { userId }) => recheckMandate(context, userId),
 };
+
+export const mandateJobs: Job[] = [mandateFollowUp, mandateRecheck];

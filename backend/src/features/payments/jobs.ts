@@ -1,8 +1,7 @@
 import type { Job } from "../../shared/jobs/job";
-import { mandateFollowUp, mandateRecheck } from "../mandates/jobs";
 import { followUpJob } from "../paymentProvider/followUp";
 import { followCharge } from "./follow";
 
 export const chargeFollowUp = followUpJob("follow_charge", followCharge);
 
-export const paymentJobs: Job[] = [chargeFollowUp, mandateFollowUp, mandateRecheck];
+export const paymentJobs: Job[] = [chargeFollowUp];

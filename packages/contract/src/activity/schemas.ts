@@ -49,4 +49,3 @@ export const attention = z.object({
   votesWaiting: z.int(),
   tasks: z.array(task),
 });
-export type Attention = z.input<typeof attention>;

@@ -10,7 +10,6 @@ export const MAX_TERMS_PART_LENGTH = 2_000;
 export const poolStatus = z.enum(POOL_STATUSES);
 
 export const paymentStatus = z.enum(["pending", "paid", "failed", "refunded"]);
-export type PaymentStatus = z.input<typeof paymentStatus>;
 
 export const memberRole = z.enum(["organizer", "member"]);
 

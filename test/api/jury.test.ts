@@ -223,6 +223,19 @@ describe("withdrawing", () => {
     expect(await jurorsOf(await fileClaim(claimant, pool), members)).toEqual(jurors);
   });
 
+  test("whoever stood aside stays away, however often the claim is filed again", async () => {
+    const { pool, members, claimant, claim, jurors } = await claimBefore(5);
+    const [first, second, ...staying] = jurors;
+    await first.standAside({ id: claim.id, reason });
+    await claimant.withdrawClaim({ id: claim.id, reason });
+    await claimant.withdrawClaim({ id: (await fileClaim(claimant, pool)).id, reason });
+
+    const latest = await fileClaim(claimant, pool);
+    await second.standAside({ id: latest.id, reason });
+
+    expect(await jurorsOf(latest, members)).toEqual(staying);
+  });
+
   test("filing and withdrawing ends at 20 claims on an item, and long lists come in pages", async () => {
     const { pool, organizer, members } = await activePool(server);
     const [, ana, ben] = members;

@@ -1,7 +1,8 @@
-import type { ErrorCode, MessageParams } from "@rainpot/contract";
+import type { ErrorCode, MessageParams, NewClaim } from "@rainpot/contract";
 import type { ClaimRoom } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
+import { lockUser } from "../accounts/lock";
 
 export async function ownCoveredItem(
   tx: Transaction,
@@ -55,11 +56,13 @@ const CLAIMED_IN_OTHER_PERIOD = `
 /** A renewal starts on the day its predecessor ends, so both cover that day. Only one pays. */
 export async function checkSharedDay(
   tx: Transaction,
-  itemId: string,
-  date: string,
+  userId: string,
+  { itemId, incidentDate: date }: NewClaim,
   room: ClaimRoom,
 ) {
   if (date !== room.firstCoveredDate && date !== room.lastCoveredDate) return;
+  // The other period has a lock of its own, so it is on the claimant that the two claims take turns.
+  await lockUser(tx, userId);
   if (await tx.first(CLAIMED_IN_OTHER_PERIOD, [itemId, date])) {
     throw new Refusal("claimed_in_other_period", { field: "incidentDate" });
   }

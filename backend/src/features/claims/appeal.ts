@@ -4,9 +4,9 @@ import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { attachPhotos } from "../photos/attach";
 import { ownCoveredItem } from "./admission";
+import { benchAfter } from "./bench";
 import { claimsOfItem, lockOwnClaim } from "./claimRow";
 import { openHearing, type Submission } from "./hearing";
-import { holdersOf, seatsOf } from "./seats";
 import { FILED_PHOTO_IDS } from "./view";
 
 const FIRST_SUBMISSION = `
@@ -40,6 +40,5 @@ export async function appealClaim(
     appealOf: claimId,
     appealReason: input.reason,
   };
-  const firstJury = holdersOf(await seatsOf(tx, claimId));
-  return openHearing(tx, pool, appeal, { keptIds: [], excludedIds: firstJury });
+  return openHearing(tx, pool, appeal, await benchAfter(tx, history, claimId));
 }

@@ -1,22 +1,13 @@
 import type { NewClaim } from "@rainpot/contract";
 import { claimRoom, MAX_CLAIMS_PER_ITEM, takesClaims, whyNoClaims } from "@rainpot/rules";
-import { partition } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { attachPhotos } from "../photos/attach";
 import { lockPoolAsMember } from "../poolAccess/lock";
 import { checkIncidentDate, checkSharedDay, ownCoveredItem } from "./admission";
-import { claimsOfItem, type ClaimRow } from "./claimRow";
+import { benchAfter } from "./bench";
+import { claimsOfItem } from "./claimRow";
 import { openHearing } from "./hearing";
-import { holdersOf, seatsOf } from "./seats";
-
-/** A claim filed again after a withdrawal meets the same jury, so withdrawing buys no new draw. */
-async function benchAfter(tx: Transaction, previous?: ClaimRow) {
-  const filedAgain = previous?.status === "withdrawn" && !previous.barsRefiling;
-  const seats = filedAgain ? await seatsOf(tx, previous.id) : [];
-  const [recused, sitting] = partition(seats, (seat) => seat.recused);
-  return { keptIds: holdersOf(sitting), excludedIds: holdersOf(recused) };
-}
 
 export async function fileClaim(tx: Transaction, poolId: string, userId: string, input: NewClaim) {
   const pool = await lockPoolAsMember(tx, poolId, userId);
@@ -30,13 +21,13 @@ export async function fileClaim(tx: Transaction, poolId: string, userId: string,
     throw new Refusal("too_many_claims", { field: "itemId", params: { max: MAX_CLAIMS_PER_ITEM } });
   }
   checkIncidentDate(input.incidentDate, room);
-  await checkSharedDay(tx, input.itemId, input.incidentDate, room);
+  await checkSharedDay(tx, userId, input, room);
   if (input.amountRequested > room.coverLeft) {
     const params = { coverLeft: room.coverLeft, currency: pool.currency };
     throw new Refusal("amount_above_cover", { field: "amountRequested", params });
   }
 
   const photoIds = await attachPhotos(tx, userId, input.photoUrls);
-  const bench = await benchAfter(tx, history.at(-1));
+  const bench = await benchAfter(tx, history, null);
   return openHearing(tx, pool, { ...input, claimantId: userId, photoIds }, bench);
 }

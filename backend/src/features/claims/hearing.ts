@@ -5,6 +5,7 @@ import { recordActivity } from "../activity/record";
 import { changeReserve } from "../ledger/reserve";
 import { wakePoolAt } from "../poolAccess/due";
 import type { PoolRow } from "../poolAccess/poolRow";
+import type { Bench } from "./bench";
 import { CLAIM_COLUMNS, type ClaimRow } from "./claimRow";
 import { addEvidence } from "./evidence";
 import { aboutClaim, publishClaimChange } from "./news";
@@ -55,7 +56,7 @@ export async function openHearing(
   tx: Transaction,
   pool: PoolRow,
   submission: Submission,
-  bench: { keptIds: string[]; excludedIds: string[] },
+  bench: Bench,
 ) {
   const { claimantId } = submission;
   const draw = { ...bench, claimantId, paidMemberIds: await paidMemberIds(tx, pool.id) };

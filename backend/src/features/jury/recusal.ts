@@ -2,10 +2,11 @@ import { deadlineForReplacement, drawLots } from "@rainpot/rules";
 import { difference } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { CLAIM_COLUMNS, type ClaimRow } from "../claims/claimRow";
+import { benchAfter } from "../claims/bench";
+import { CLAIM_COLUMNS, claimsOfItem, type ClaimRow } from "../claims/claimRow";
 import { publishClaimChange } from "../claims/news";
 import { viewClaim } from "../claims/queries";
-import { appoint, holdersOf, paidMemberIds, seatsOf } from "../claims/seats";
+import { appoint, holdersOf, paidMemberIds } from "../claims/seats";
 import { countVotes } from "../claims/verdict";
 import { lockClaimAsJuror } from "./seat";
 
@@ -22,8 +23,9 @@ export async function standAside(tx: Transaction, claimId: string, userId: strin
   const { pool, claim, seats, hasVoted } = await lockClaimAsJuror(tx, claimId, userId);
   if (hasVoted) throw new Refusal("already_voted");
 
-  const firstHearing = claim.appealOf ? await seatsOf(tx, claim.appealOf) : [];
-  const unavailable = [claim.claimantId, ...holdersOf(seats), ...holdersOf(firstHearing)];
+  const earlier = (await claimsOfItem(tx, claim.itemId)).filter(({ id }) => id !== claimId);
+  const { excludedIds } = await benchAfter(tx, earlier, claim.appealOf);
+  const unavailable = [claim.claimantId, ...holdersOf(seats), ...excludedIds];
   const candidates = difference(await paidMemberIds(tx, pool.id), unavailable);
   const [replacement] = drawLots(candidates, 1, tx.context.randomBelow);
   const changed = await tx.one<ClaimRow>(RECORD_RECUSAL, [

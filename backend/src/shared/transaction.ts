@@ -1,13 +1,25 @@
+import { retry } from "es-toolkit";
+import pg from "pg";
 import type { BatchWriter, Context, Transaction } from "./context";
 import { queriesOn } from "./database/queries";
 
 // A machine that vanishes in mid-transaction would otherwise keep its pool locked for hours.
 const BEGIN = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '30s'";
 
-export async function inTransaction<Result>(
-  context: Context,
-  work: (tx: Transaction) => Promise<Result>,
-): Promise<Result> {
+const DEADLOCK_RETRIES = 3;
+
+type Work<Result> = (tx: Transaction) => Promise<Result>;
+
+const isDeadlock = (error: unknown) => error instanceof pg.DatabaseError && error.code === "40P01";
+
+/** The loser of a deadlock starts over, so `work` leaves outside effects to `onCommit` or a job. */
+export const inTransaction = <Result>(context: Context, work: Work<Result>) =>
+  retry(() => tryTransaction(context, work), {
+    retries: DEADLOCK_RETRIES,
+    shouldRetry: isDeadlock,
+  });
+
+async function tryTransaction<Result>(context: Context, work: Work<Result>) {
   const connection = await context.db.connections.connect();
   const queries = queriesOn(connection);
   const batches = new Map<BatchWriter<never>, unknown[]>();

@@ -19,18 +19,14 @@ export async function cancelByHand(tx: Transaction, poolId: string, userId: stri
   return getChangedPool(tx, poolId, userId);
 }
 
-/** A cancelled renewal passes its wait on to its own renewal, so the whole line is moved. */
-async function bringRenewalForward(tx: Transaction, poolId: string, endAt: Date) {
-  const renewals = await tx.rows<PoolRow>(
-    `WITH RECURSIVE renewals AS (
-       SELECT id FROM pools WHERE renewal_of = $1
-       UNION ALL SELECT later.id FROM pools later JOIN renewals ON later.renewal_of = renewals.id)
-     UPDATE pools p SET earliest_start_at = $2
-     WHERE p.id IN (TABLE renewals) RETURNING ${POOL_COLUMNS}`,
+/** A cancelled renewal passes its wait on. Going one by one locks the line oldest first. */
+async function bringRenewalForward(tx: Transaction, poolId: string, endAt: Date): Promise<void> {
+  const renewal = await tx.first<PoolRow>(
+    `UPDATE pools p SET earliest_start_at = $2 WHERE renewal_of = $1 RETURNING ${POOL_COLUMNS}`,
     [poolId, endAt],
   );
-  const renewal = renewals.find(({ status }) => status === "forming");
   if (!renewal) return;
+  if (renewal.status === "cancelled") return bringRenewalForward(tx, renewal.id, endAt);
   await scheduleNextStep(tx, renewal);
   publish(tx, { type: "pool.changed", poolId: renewal.id });
 }

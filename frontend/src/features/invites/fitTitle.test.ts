@@ -16,6 +16,6 @@ test("a long name breaks between the words nearest to its middle", () => {
 
 test("wide characters with no space between them are kept whole, and shrink to fit", () => {
   const { lines, fontSize } = fitTitle("🎺".repeat(59), ROOM);
-  expect(lines).toEqual(["🎺".repeat(29), "🎺".repeat(30)]);
+  expect(lines).toEqual(["🎺".repeat(30), "🎺".repeat(29)]);
   expect(30 * fontSize).toBeLessThan(ROOM);
 });

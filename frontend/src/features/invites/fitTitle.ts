@@ -16,7 +16,7 @@ const sizeToFit = (line: string, room: number) =>
 /** Breaks after the space or hyphen nearest to the middle, or in the middle where there is none. */
 function inTwoLines(title: string) {
   const characters = Array.from(title);
-  const middle = Math.floor(characters.length / 2);
+  const middle = Math.ceil(characters.length / 2);
   const [breakAt = middle] = characters
     .flatMap((character, place) => (" -".includes(character) ? [place + 1] : []))
     .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));

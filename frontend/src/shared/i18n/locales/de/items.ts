@@ -99,7 +99,7 @@ export const items: typeof en = {
     retry: "{{amountDue, money}} erneut zahlen",
     failedAgain: "Die Zahlung ist wieder fehlgeschlagen. Versuch es mit einem anderen Konto.",
     paid: "Beitrag bezahlt",
-    addAnother: "Weiteren Gegenstand eintragen",
+    addAnother: "Weiterer Gegenstand",
     decline: "Nicht verlängern",
   },
 };

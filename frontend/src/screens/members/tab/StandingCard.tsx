@@ -12,7 +12,6 @@ import { Card } from "../../../shared/ui/Card";
 import { useFeedback } from "../../../shared/ui/feedback";
 import { Heading } from "../../../shared/ui/Heading";
 import { Muted } from "../../../shared/ui/Muted";
-import { Progress } from "../../../shared/ui/Progress";
 import { Stack } from "../../../shared/ui/Stack";
 import { standingOf } from "./headcount";
 

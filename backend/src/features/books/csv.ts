@@ -39,9 +39,8 @@ function formatOf(currency: string, { decimal }: CsvOptions): Options {
     quoted_match: /[,;]/,
     cast: {
       number: (amount) => plainAmount(amount, currency).replace(".", decimalMark),
-      // For text only, or a negative amount would be escaped too.
-      string: (value) => ({ value, escape_formulas: true }),
     },
+    escape_formulas: true,
   };
 }
 

@@ -1,4 +1,4 @@
-import { DistributionBuilder, type Distribution } from "./distribution";
+import type { Distribution, DistributionBuilder } from "./distribution";
 
 // In minor units squared. Totals that lie closer together than this count as one.
 const NEGLIGIBLE_VARIANCE = 1e-6;
@@ -8,11 +8,11 @@ const NEGLIGIBLE_VARIANCE = 1e-6;
  * grid would move the likely totals, and one cent can decide whether the fund covers such a total.
  * Here a likely total stays exactly as it is, and only runs of unlikely neighbours are replaced.
  */
-export function condense(distribution: Distribution, size: number): Distribution {
+export function condense(distribution: Distribution, size: number, condensed: DistributionBuilder) {
   const { totals, chances } = distribution;
   if (totals.length <= size) return distribution;
 
-  const condensed = new DistributionBuilder(totals.length);
+  condensed.restart(totals.length);
   let chanceBelow = 0;
   for (let start = 0, end = 0; start < totals.length; start = end) {
     const limit = runLimit(chanceBelow, size);

@@ -27,12 +27,19 @@ export function convolve(risks: readonly Risk[]) {
   return distribution;
 }
 
-/** The distribution for none of the risks, for the first, for the first two, and so on. */
+/**
+ * The distribution for none of the risks, for the first, for the first two, and so on. Each lasts
+ * only until the next is asked for.
+ */
 export function* convolveStepwise(risks: readonly Risk[]) {
+  let [merged, spare] = [new DistributionBuilder(), new DistributionBuilder()];
+  const condensed = new DistributionBuilder();
   let distribution = NO_LOSS;
   yield distribution;
   for (const [added, risk] of risks.entries()) {
-    distribution = condense(addRisk(distribution, risk), resolution(added, risks.length));
+    const size = resolution(added, risks.length);
+    distribution = condense(addRisk(distribution, risk, merged), size, condensed);
+    [merged, spare] = [spare, merged];
     yield distribution;
   }
 }
@@ -44,8 +51,8 @@ function resolution(added: number, count: number) {
 }
 
 /** Each total either stays or grows by the risk's amount: a merge of two sorted lists. */
-function addRisk({ totals, chances }: Distribution, risk: Risk) {
-  const merged = new DistributionBuilder(2 * totals.length);
+function addRisk({ totals, chances }: Distribution, risk: Risk, merged: DistributionBuilder) {
+  merged.restart(2 * totals.length);
   let spared = 0;
   let struck = 0;
   while (struck < totals.length) {

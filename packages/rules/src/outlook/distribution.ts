@@ -6,13 +6,16 @@ export interface Distribution {
 
 /** Collects a distribution's totals in rising order. */
 export class DistributionBuilder {
-  private readonly totals;
-  private readonly chances;
+  private totals = new Float64Array();
+  private chances = new Float64Array();
   private size = 0;
 
-  constructor(capacity: number) {
-    this.totals = new Float64Array(capacity);
-    this.chances = new Float64Array(capacity);
+  /** Overwrites what was built before, because fresh arrays would cost more than the arithmetic. */
+  restart(capacity: number) {
+    this.size = 0;
+    if (capacity <= this.totals.length) return;
+    this.totals = new Float64Array(2 * capacity);
+    this.chances = new Float64Array(2 * capacity);
   }
 
   add(total: number, chance: number) {

@@ -1,0 +1,84 @@
+import { chunk, range } from "es-toolkit";
+import { describe, expect, test } from "vitest";
+import { auditBooks } from "../../backend/src/features/ledger/audit";
+import { useServer } from "../support/server";
+import { startTestServer } from "../support/testServer";
+import { counts } from "./counts";
+import { liveThrough } from "./simulation/lifetime";
+import { EVERYTHING, tallyOf, USUAL } from "./simulation/outcomes";
+import { PLANTED_FAULTS } from "./simulation/plantedFaults";
+import { HOUR } from "./simulation/terms";
+
+const LIFETIMES_PER_DATABASE = 50;
+const ENOUGH_FOR_RARE_OUTCOMES = 500;
+
+/** A seed that reaches a payout within a few steps. */
+const SHORT_LIFETIME = 6;
+const SEEDS_TO_CATCH_A_FAULT = [SHORT_LIFETIME, ...range(1, 21)];
+
+const replayed = process.env.SEEDS?.split(",").map(Number);
+const seeds = replayed ?? range(1, counts.lifetimes + 1);
+
+describe("random pool lifetimes", () => {
+  const lifetimes = [];
+
+  const batches = chunk(seeds, LIFETIMES_PER_DATABASE).map((batch) => [
+    batch[0],
+    batch.at(-1),
+    batch,
+  ]);
+  test.concurrent.for(batches)(
+    "keep every rule at every step, and end with all money back out (seeds %i to %i)",
+    { timeout: HOUR },
+    async ([, , batch], { onTestFinished }) => {
+      const server = await startTestServer({ env: { DATABASE_POOL_SIZE: "3" } });
+      onTestFinished(server.stop);
+      const failedSeeds = [];
+      for (const seed of batch) {
+        try {
+          lifetimes.push(await liveThrough(server, seed));
+        } catch (error) {
+          console.error(error);
+          failedSeeds.push(seed);
+        }
+      }
+      expect(failedSeeds).toEqual([]);
+      expect(await auditBooks(server.db, server.context.clock.now())).toEqual([]);
+    },
+  );
+
+  test.skipIf(replayed)(
+    "really take the steps and reach the outcomes that they are meant to",
+    () => {
+      const tally = tallyOf(lifetimes);
+      const isFullRun = seeds.length >= ENOUGH_FOR_RARE_OUTCOMES;
+      if (isFullRun) console.table(tally);
+      expect((isFullRun ? EVERYTHING : USUAL).filter((name) => !tally[name])).toEqual([]);
+    },
+  );
+});
+
+describe.skipIf(replayed)("the simulation", () => {
+  const server = useServer();
+
+  test("replays a lifetime exactly from its seed", async () => {
+    const storyOf = ({ trail, pools }) => ({
+      trail,
+      transfers: pools.flatMap((pool) => pool.transfers.map((transfer) => transfer.amount)),
+    });
+    const first = await liveThrough(server, SHORT_LIFETIME);
+    expect(first.trail.map(({ event }) => event)).toContain("vote");
+    expect(storyOf(await liveThrough(server, SHORT_LIFETIME))).toEqual(storyOf(first));
+  });
+
+  test.for(PLANTED_FAULTS.map((planted) => [planted.fault, planted]))(
+    "catches %s",
+    async ([, { plant, caughtBy }]) => {
+      await plant(server);
+      const simulate = async () => {
+        for (const seed of SEEDS_TO_CATCH_A_FAULT) await liveThrough(server, seed);
+      };
+      await expect(simulate()).rejects.toThrow(caughtBy);
+    },
+  );
+});

@@ -12,6 +12,7 @@ import { poolDetails } from "../support/pools";
 import { startProgram } from "../support/program";
 
 const BACKEND = join(import.meta.dirname, "../../backend");
+const APP_LINK_FILES = ["assetlinks.json", "apple-app-site-association"];
 const METRICS_TOKEN = "m".repeat(32);
 const PASSWORD = "two umbrellas";
 const POOL = poolDetails({ name: "Choir", category: "eyewear" });
@@ -51,6 +52,9 @@ beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), "rainpot-operator-"));
   await mkdir(join(folder, "legal"));
   await writeFile(join(folder, "legal/Privacy.html"), "We keep little.");
+  await mkdir(join(folder, ".well-known"));
+  for (const name of APP_LINK_FILES)
+    await writeFile(join(folder, ".well-known", name), `"${name}"`);
   await writeFile(join(folder, "payments.mjs"), FORGETFUL_PROVIDER);
   await writeFile(join(folder, "unfinished.mjs"), "export default { charge() {}, status() {} };");
   env = {
@@ -65,7 +69,7 @@ beforeAll(async () => {
     PAYMENT_MODULE: "payments.mjs",
   };
   [first, second] = await Promise.all([
-    startServer({ METRICS_TOKEN, LEGAL_DIR: "legal" }),
+    startServer({ METRICS_TOKEN, LEGAL_DIR: "legal", WELL_KNOWN_DIR: ".well-known" }),
     startServer({ PAYMENT_MODULE: "" }),
   ]);
   return async () => {
@@ -104,6 +108,13 @@ describe("starting", () => {
 });
 
 describe("a running server", () => {
+  test.each(APP_LINK_FILES)("serves the operator's %s as JSON", async (name) => {
+    const response = await first.anonymous.fetch(`/.well-known/${name}`, { redirect: "error" });
+
+    expect(response.headers.get("Content-Type")).toContain("application/json");
+    expect(await response.json()).toBe(name);
+  });
+
   test("tells the app about its payments and legal pages", async () => {
     expect(await first.anonymous.getServerInfo()).toMatchObject({
       paymentsEnabled: true,

@@ -15,6 +15,7 @@ const wholeNumber = (min: number, max: number) => {
 
 const secret = z.string().min(32, "must have at least 32 characters; try `openssl rand -hex 32`");
 const path = z.string().overwrite((relative) => resolve(relative));
+const existingFolder = path.refine(existsSync, "must be a folder that exists");
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 
 export const portNumber = wholeNumber(0, 65_535);
@@ -41,7 +42,8 @@ const variables = databaseVariables.extend({
   PROXY_HOPS: wholeNumber(0, 10).default(0),
   DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
   RATE_LIMIT_FACTOR: wholeNumber(1, 100_000).default(1),
-  LEGAL_DIR: path.refine(existsSync, "must be a folder that exists").optional(),
+  LEGAL_DIR: existingFolder.optional(),
+  WELL_KNOWN_DIR: existingFolder.optional(),
   METRICS_TOKEN: secret.optional(),
   SENTRY_DSN: webAddress.optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
@@ -87,6 +89,7 @@ export function readSettings(environment: Environment) {
     paymentModule: env.PAYMENT_MODULE,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     legalDir: env.LEGAL_DIR,
+    wellKnownDir: env.WELL_KNOWN_DIR,
     metricsToken: env.METRICS_TOKEN,
     sentryDsn: env.SENTRY_DSN,
     logLevel: env.LOG_LEVEL,

@@ -9,6 +9,7 @@ import { createMonitoring } from "./monitoring";
 import { mountRoutes } from "./mountRoutes";
 import type { Route } from "./route";
 import { webApp } from "./webApp";
+import { wellKnownFiles } from "./wellKnown";
 
 // Anything smaller arrives in one flight of packets anyway.
 const COMPRESS_FROM = "14kb";
@@ -27,6 +28,7 @@ export function createApp(context: Context, routes: Route[], webAppDir: string) 
   app.get("/", (_request, response) => response.redirect(`${settings.appUrl}/`));
   app.use("/app", webApp(webAppDir));
   if (settings.legalDir) app.use("/legal", express.static(settings.legalDir));
+  if (settings.wellKnownDir) app.use("/.well-known", wellKnownFiles(settings.wellKnownDir));
 
   app.use((_request, _response, next) => next(new Refusal("unknown_route")));
   app.use(answerFailures(context.log));

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
+import { RULE_FIGURES } from "../../shared/i18n/ruleFigures";
 import { Card } from "../../shared/ui/Card";
 import { EmptyState } from "../../shared/ui/EmptyState";
 import { Notice } from "../../shared/ui/Notice";
@@ -18,7 +19,7 @@ export function HowItWorks() {
       <EmptyState picture="pot" title={t("how.intro")} />
       {STEPS.map(({ step, icon }) => (
         <Card key={step} icon={icon} title={t(`how.${step}.title`)}>
-          <Text variant="bodyLarge">{t(`how.${step}.text`)}</Text>
+          <Text variant="bodyLarge">{t(`how.${step}.text`, RULE_FIGURES)}</Text>
         </Card>
       ))}
       <Notice

@@ -2,6 +2,7 @@ import type { inviteEndpoints } from "@rainpot/contract/invites";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import type { Reply } from "../../shared/api/request";
+import { RULE_FIGURES } from "../../shared/i18n/ruleFigures";
 import { space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { Card } from "../../shared/ui/Card";
@@ -28,7 +29,9 @@ export function Bargain({ pool }: { pool: Reply<typeof inviteEndpoints.previewIn
             <Icon name={icon} color={tones[tone].main} />
             <Heading level={3}>{t(`invitation.${point}Title`)}</Heading>
           </Inline>
-          <Text variant="bodyMedium">{t(`invitation.${point}`, { replace: pool })}</Text>
+          <Text variant="bodyMedium">
+            {t(`invitation.${point}`, { replace: { ...pool, ...RULE_FIGURES } })}
+          </Text>
         </Stack>
       ))}
     </Card>

@@ -17,3 +17,8 @@ test("each German sentence shows the same values as its English one", () => {
     valuesNamedIn({ ...enSignedOut, ...enSignedIn }),
   );
 });
+
+test("the sentences that explain the rules write out none of their figures", () => {
+  const text = JSON.stringify([enSignedOut.auth, deSignedOut.auth]);
+  expect(text).not.toMatch(/\d|five|fünf/);
+});

@@ -46,7 +46,7 @@ export const auth: typeof en = {
     payTitle: "Was du zahlst",
     pay: "Einen Beitrag für {{periodMonths}} Monate: {{premiumAtCap, money}} für einen Gegenstand im Wert von {{coverCap, money}}, für einen günstigeren weniger.",
     getTitle: "Was du bekommst",
-    get: "Geht dein Gegenstand verloren, wird er gestohlen oder beschädigt und stimmt eine Jury aus Mitgliedern zu, zahlt der Pool 90 % des Schadens. Was am Ende übrig ist, bekommt ihr zurück.",
+    get: "Geht dein Gegenstand verloren, wird er gestohlen oder beschädigt und stimmt eine Jury aus Mitgliedern zu, zahlt der Pool {{payoutPercent}} % des Schadens. Was am Ende übrig ist, bekommt ihr zurück.",
     riskTitle: "Was du riskierst",
     risk: "Deinen Beitrag, nie mehr. Das ist keine Versicherung: Reicht der Topf nicht, wird ein Schaden nur zum Teil oder gar nicht bezahlt.",
     signUp: "Registrieren und beitreten",
@@ -62,11 +62,11 @@ export const auth: typeof en = {
     },
     pay: {
       title: "Eintragen und einmal zahlen",
-      text: "Der Schutz beginnt, sobald genug Mitglieder gezahlt haben. Dauert das länger als 30 Tage, bekommen alle ihren Beitrag ganz zurück.",
+      text: "Der Schutz beginnt, sobald genug Mitglieder gezahlt haben. Dauert das länger als {{formingDays}} Tage, bekommen alle ihren Beitrag ganz zurück.",
     },
     claim: {
       title: "Mitglieder entscheiden",
-      text: "Nach Verlust, Diebstahl oder Beschädigung stimmen fünf ausgeloste Mitglieder geheim ab. Stimmen sie zu, werden 90 % des Schadens ausgezahlt.",
+      text: "Nach Verlust, Diebstahl oder Beschädigung stimmen {{jurySize}} ausgeloste Mitglieder geheim ab. Stimmen sie zu, werden {{payoutPercent}} % des Schadens ausgezahlt.",
     },
     refund: {
       title: "Der Rest kommt zurück",

@@ -43,7 +43,7 @@ export const auth = {
     payTitle: "What you pay",
     pay: "One premium for {{periodMonths}} months: {{premiumAtCap, money}} for an item worth {{coverCap, money}}, and less for a cheaper one.",
     getTitle: "What you get",
-    get: "If your item is lost, stolen or damaged and a jury of members agrees, the pool pays 90% of the loss. What is left at the end comes back to you all.",
+    get: "If your item is lost, stolen or damaged and a jury of members agrees, the pool pays {{payoutPercent}}% of the loss. What is left at the end comes back to you all.",
     riskTitle: "What you risk",
     risk: "Your premium, and never more. This is not insurance: if the fund runs out, a claim is paid only in part or not at all.",
     signUp: "Sign up to join",
@@ -58,11 +58,11 @@ export const auth = {
     },
     pay: {
       title: "Add an item and pay once",
-      text: "Cover starts when enough members have paid. If that takes more than 30 days, everyone gets their premium back in full.",
+      text: "Cover starts when enough members have paid. If that takes more than {{formingDays}} days, everyone gets their premium back in full.",
     },
     claim: {
       title: "Members decide each claim",
-      text: "After a loss, theft or damage, five members drawn at random vote in secret. An approved claim is paid 90% of the loss.",
+      text: "After a loss, theft or damage, {{jurySize}} members drawn at random vote in secret. An approved claim is paid {{payoutPercent}}% of the loss.",
     },
     refund: {
       title: "What is left comes back",

@@ -1,10 +1,10 @@
+import { ACCESS_TOKEN_MINUTES } from "@rainpot/contract";
 import { attempt } from "es-toolkit";
 import { createSigner, createVerifier } from "fast-jwt";
 import type { Queryable } from "./database/queries";
 import { keyedHash } from "./keys";
 import { Refusal } from "./refusal";
 
-const LIFETIME_MINUTES = 15;
 const RECHECK_AFTER_MS = 1000;
 
 export interface Caller {
@@ -22,7 +22,7 @@ interface Claims {
 async function recentlyEndedSessions(db: Queryable) {
   const sessions = await db.rows<{ id: string }>(
     "SELECT id FROM sessions WHERE ended_at > now() - make_interval(mins => $1)",
-    [2 * LIFETIME_MINUTES],
+    [2 * ACCESS_TOKEN_MINUTES],
   );
   return new Set(sessions.map((session) => session.id));
 }
@@ -33,7 +33,7 @@ async function recentlyEndedSessions(db: Queryable) {
  */
 export function createAccessTokens(db: Queryable, secret: string) {
   const key = keyedHash(secret, "access token", "").toString("hex");
-  const sign = createSigner({ key, algorithm: "HS256", expiresIn: LIFETIME_MINUTES * 60_000 });
+  const sign = createSigner({ key, algorithm: "HS256", expiresIn: ACCESS_TOKEN_MINUTES * 60_000 });
   const readClaims = createVerifier({ key, algorithms: ["HS256"] });
   let ended = Promise.resolve(new Set<string>());
   let checkedAt = -Infinity;

@@ -3,10 +3,12 @@ import { getItemAsync } from "expo-secure-store";
 import { NO_REPLY, refusal, replyWith } from "../../test/replies";
 import "../features/activity/api";
 import "../features/pools/api";
+import "../features/posts/api";
 import { baseApi } from "../shared/api/baseApi";
 import { request } from "../shared/api/request";
 import { MAX_SAVED_CHARACTERS } from "../shared/api/savedReplies";
 import { signedIn, signedOut } from "../shared/api/session";
+import { tags } from "../shared/api/tags";
 import { keepTokens } from "../shared/api/tokens";
 import { createStore } from "./store";
 
@@ -80,6 +82,21 @@ test("a write keeps its key until it is answered, whatever is sent meanwhile", a
   const [lost, , retried, later] = requests.map(({ headers }) => headers["Idempotency-Key"]);
   expect(retried).toBe(lost);
   expect(later).not.toBe(lost);
+});
+
+test("a long thread is read again with one request", async () => {
+  const readPosts = (options) =>
+    store.dispatch(baseApi.endpoints.listPosts.initiate({ id: "p1" }, options));
+  const requests = replyWith({ "GET /pools/p1/posts": { items: [], nextCursor: "older" } });
+  await readPosts();
+  await readPosts({ direction: "forward" });
+  await readPosts({ direction: "forward" });
+  expect(requests).toHaveLength(3);
+
+  store.dispatch(baseApi.util.invalidateTags([tags.posts("p1")]));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(requests).toHaveLength(4);
 });
 
 describe("saved replies", () => {

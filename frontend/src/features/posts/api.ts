@@ -7,7 +7,10 @@ import { addPost, removePost, type Thread } from "./thread";
 
 const postsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listPosts: pagedQuery(build, postEndpoints.listPosts, ({ id }) => [tags.posts(id)]),
+    // A thread that has to be read again starts over from its newest page.
+    listPosts: pagedQuery(build, postEndpoints.listPosts, ({ id }) => [tags.posts(id)], {
+      refetchCachedPages: false,
+    }),
     createPost: mutation(build, postEndpoints.createPost),
     deletePost: mutation(build, postEndpoints.deletePost),
   }),
@@ -22,8 +25,8 @@ export type CacheDispatch = ThunkDispatch<
 >;
 
 /**
- * Edits the cached thread, since reading a long one again would take a request for every page. A
- * read that is under way may not know of the edit, so it is made once more after that.
+ * Edits the cached thread, so that the reader keeps their place. A read that is under way may not
+ * know of the edit, so it is made once more after that.
  */
 const editThread =
   (poolId: string, edit: (thread: Thread) => void) => (dispatch: CacheDispatch) => {

@@ -1,3 +1,4 @@
+import { ACCESS_TOKEN_MINUTES } from "@rainpot/contract/accounts";
 import { CLOSE_TOKEN_ENDED } from "@rainpot/contract/realtime";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { stayConnected } from "./socket";
@@ -14,21 +15,32 @@ async function connect() {
       constructor(url) {
         sockets.push(Object.assign(this, { url, startedAt: Date.now() }));
       }
+      send() {}
       close = () => this.onclose({ code: 1000 });
     },
   );
   let renewals = 0;
   const getToken = vi.fn(async (refused) => `token-${refused ? ++renewals : renewals}`);
-  const onOpen = vi.fn();
-  const stop = stayConnected({ serverUrl: "https://club.test", getToken, onOpen, onEvent() {} });
+  const onListening = vi.fn();
+  const stop = stayConnected({
+    serverUrl: "https://club.test",
+    getToken,
+    onListening,
+    onEvent() {},
+  });
   onTestFinished(stop);
   await vi.advanceTimersByTimeAsync(0);
 
   async function closeAndWait(closing) {
     sockets.at(-1).onclose(closing);
-    await vi.advanceTimersToNextTimerAsync();
+    await nextTry();
   }
-  return { sockets, getToken, onOpen, stop, closeAndWait };
+
+  async function nextTry() {
+    getToken.mockClear();
+    while (getToken.mock.calls.length === 0) await vi.advanceTimersToNextTimerAsync();
+  }
+  return { sockets, getToken, onListening, stop, closeAndWait, nextTry };
 }
 
 test.each([
@@ -44,7 +56,7 @@ test.each([
 });
 
 test("keeps its token after a drop, and renews one that has ended or was refused", async () => {
-  const { sockets, onOpen, closeAndWait } = await connect();
+  const { sockets, onListening, closeAndWait } = await connect();
   sockets[0].onopen();
   await closeAndWait(DROPPED);
   sockets[1].onopen();
@@ -54,7 +66,30 @@ test("keeps its token after a drop, and renews one that has ended or was refused
   expect(sockets.map(({ url }) => url)).toEqual(
     [0, 0, 1, 2].map((renewal) => `wss://club.test/ws?token=token-${renewal}`),
   );
-  expect(onOpen).toHaveBeenCalledTimes(2);
+  expect(onListening.mock.calls).toEqual([["at once"], ["after a gap"]]);
+});
+
+test.each([
+  ["ends with its token", { code: CLOSE_TOKEN_ENDED }, ["at once"]],
+  ["turns out to be dead", DROPPED, ["at once", "after a gap"]],
+])("opens the next socket in time, beside one that %s", async (_, closing, reports) => {
+  const { sockets, onListening, nextTry } = await connect();
+  sockets[0].onopen();
+  await nextTry();
+  expect(sockets[1].startedAt - sockets[0].startedAt).toBeLessThan(ACCESS_TOKEN_MINUTES * 60_000);
+  sockets[1].onopen();
+  sockets[0].onclose(closing);
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(sockets.map(({ url }) => url.split("=")[1])).toEqual(["token-0", "token-1"]);
+  expect(onListening.mock.calls.flat()).toEqual(reports);
+});
+
+test("takes a slow first handshake for a gap", async () => {
+  const { sockets, onListening } = await connect();
+  await vi.advanceTimersByTimeAsync(5000);
+  sockets[0].onopen();
+  expect(onListening.mock.calls).toEqual([["after a gap"]]);
 });
 
 test("tries again when no token can be had, and not once it is stopped", async () => {

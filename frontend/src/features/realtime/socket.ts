@@ -1,15 +1,20 @@
+import { ACCESS_TOKEN_MINUTES } from "@rainpot/contract/accounts";
 import { CLOSE_TOKEN_ENDED, SOCKET_PATH, type SocketEvent } from "@rainpot/contract/realtime";
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 const KEEP_ALIVE_MS = 30_000;
+const SLOW_HANDSHAKE_MS = 2000;
+// A socket ends with its token, so the next one opens a minute before that and nothing is missed.
+const HAND_OVER_MS = (ACCESS_TOKEN_MINUTES - 1) * 60_000;
 
 interface Subscriber {
   serverUrl: string;
-  /** Gives an access token other than the refused one. */
-  getToken: (refused?: string) => Promise<string>;
-  /** Whatever was sent before this moment has been missed. */
-  onOpen: () => void;
+  /** Gives an access token other than the spent one. */
+  getToken: (spent?: string) => Promise<string>;
+  /** Events arrive from now on: either at the first try, or after a time in which they were missed. */
+  onListening: (when: "at once" | "after a gap") => void;
+  /** An event may come twice. */
   onEvent: (event: SocketEvent) => void;
 }
 
@@ -18,45 +23,62 @@ const waitAfter = (failures: number) =>
   Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures) * (0.5 + Math.random() / 2);
 
 /** Keeps a socket open until the returned function is called. */
-export function stayConnected({ serverUrl, getToken, onOpen, onEvent }: Subscriber) {
-  let socket: WebSocket | undefined;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+export function stayConnected({ serverUrl, getToken, onListening, onEvent }: Subscriber) {
+  const listening = new Set<WebSocket>();
+  let newest: WebSocket | undefined;
+  let nextConnection: ReturnType<typeof setTimeout> | undefined;
+  let startedAt: number | undefined;
   let failures = 0;
   let stopped = false;
 
-  function connect(refused?: string) {
-    getToken(refused)
+  function connect(spent?: string) {
+    newest = undefined;
+    getToken(spent)
       .then(open)
-      .catch(() => connectLater(refused));
+      .catch(() => connectAfter(waitAfter(failures++), spent));
   }
 
-  function connectLater(refused?: string) {
-    if (!stopped) retry = setTimeout(() => connect(refused), waitAfter(failures++));
+  function connectAfter(wait: number, spent?: string) {
+    clearTimeout(nextConnection);
+    if (!stopped) nextConnection = setTimeout(() => connect(spent), wait);
   }
 
   function open(token: string) {
     if (stopped) return;
-    let keepAlive: ReturnType<typeof setInterval> | undefined;
-    socket = new WebSocket(`${serverUrl.replace(/^http/, "ws")}${SOCKET_PATH}?token=${token}`);
+    const socket = new WebSocket(
+      `${serverUrl.replace(/^http/, "ws")}${SOCKET_PATH}?token=${token}`,
+    );
+    const firstTryAt = (startedAt ??= Date.now());
+    newest = socket;
     socket.onopen = () => {
+      const isPrompt = failures === 0 && Date.now() - firstTryAt < SLOW_HANDSHAKE_MS;
+      if (listening.size === 0) onListening(isPrompt ? "at once" : "after a gap");
+      listening.add(socket);
       failures = 0;
-      // Scripts cannot see the server's pings, so only sending reveals a connection that is dead.
-      keepAlive = setInterval(() => socket?.send(""), KEEP_ALIVE_MS);
-      onOpen();
+      connectAfter(HAND_OVER_MS, token);
     };
     socket.onmessage = ({ data }) => onEvent(JSON.parse(String(data)) as SocketEvent);
     socket.onclose = ({ code }) => {
-      clearInterval(keepAlive);
+      const hadOpened = listening.delete(socket);
       // A refused handshake does not say why, so that may be the token too.
-      const neverOpened = keepAlive === undefined;
-      connectLater(neverOpened || code === CLOSE_TOKEN_ENDED ? token : undefined);
+      const spent = !hadOpened || code === CLOSE_TOKEN_ENDED ? token : undefined;
+      if (socket === newest) connectAfter(waitAfter(failures++), spent);
+      // The socket that handed over may have been dead by then, as after a laptop's sleep.
+      else if (!spent && !stopped && listening.size > 0) onListening("after a gap");
     };
   }
 
+  // Scripts cannot see the server's pings, so only sending reveals a connection that is dead.
+  const keepAlive = setInterval(
+    () => listening.forEach((socket) => socket.send("")),
+    KEEP_ALIVE_MS,
+  );
   connect();
+
   return () => {
     stopped = true;
-    clearTimeout(retry);
-    socket?.close();
+    clearInterval(keepAlive);
+    clearTimeout(nextConnection);
+    new Set([...listening, newest]).forEach((socket) => socket?.close());
   };
 }

@@ -25,9 +25,11 @@ export const pagedQuery = <E extends Endpoint>(
   build: Build,
   endpoint: E,
   tagsOf: (args: Args<E>) => readonly Tag[],
+  options?: { refetchCachedPages: boolean },
 ) =>
   build.infiniteQuery<Reply<E>, Args<E>, string>({
     infiniteQueryOptions: {
+      ...options,
       initialPageParam: "",
       getNextPageParam: (page) => (page as unknown as Page<unknown>).nextCursor,
     },

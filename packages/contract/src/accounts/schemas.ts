@@ -10,6 +10,7 @@ import {
   timestamp,
 } from "../core";
 
+export const ACCESS_TOKEN_MINUTES = 15;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_DISPLAY_NAME_LENGTH = 60;

@@ -12,7 +12,7 @@ const NO_LOSS: Distribution = { totals: Float64Array.of(0), chances: Float64Arra
 // Far out in the tails, totals are many and change no figure.
 const NEGLIGIBLE_CHANCE = 1e-12;
 
-const FEWEST_TOTALS = 600;
+const FEWEST_TOTALS = 350;
 const MOST_TOTALS = 4_000;
 // A pool of up to this many risks is quick to work out at full resolution throughout.
 const SMALL_POOL = 100;

@@ -124,6 +124,18 @@ describe("after the start", () => {
     expect(await organizer.getPool(pool)).toMatchObject({ paidMembers: 6 });
   });
 
+  test("an unpaid organizer who later hands over is not dropped by another's payment", async () => {
+    const { pool, organizer, members } = await formingPool(server, { joined: 6 });
+    const [, ana] = members;
+    for (const member of members.slice(1)) await payForItem(member, pool);
+    server.clock.advance(15 * 24);
+    await organizer.handOverPool({ id: pool.id, userId: ana.id });
+
+    await payForItem(ana, pool, { name: "Spare" });
+
+    expect(await organizer.getPool(pool)).toMatchObject({ membership: { role: "member" } });
+  });
+
   test("a payment under way puts the lapse off until it fails", async () => {
     const { pool, members } = await activePool(server, { joined: 6 });
     const slow = members[5];

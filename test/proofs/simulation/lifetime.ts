@@ -69,6 +69,9 @@ function chooseStep(world) {
 const isRefusal = (error) =>
   error instanceof ApiFailure && error.status < 500 && error.code !== "invalid_input";
 
+// A payment that turns out to have failed may end the membership that its reply would have shown.
+const mayHaveLapsed = ({ route, code }) => route === "pay" && code === "access_denied";
+
 async function takeStep(world) {
   const { name, take, pool, subject } = chooseStep(world);
   const { pools: earlierPools, now: begunAt } = world;
@@ -84,7 +87,9 @@ async function takeStep(world) {
   }
 
   await world.check(name);
-  if (refusal) assert.deepEqual(world.pools, earlierPools, "A refused request changed something");
+  if (refusal && !mayHaveLapsed(refusal)) {
+    assert.deepEqual(world.pools, earlierPools, "A refused request changed something");
+  }
   // After a jump, the next step happens at the very instant that was jumped to.
   if (world.now === begunAt) world.moveClockTo(after(world.now, MINUTE));
 }

@@ -12,6 +12,7 @@ import type { OrderAnswer } from "../paymentProvider/order";
 import { lockPool } from "../poolAccess/lock";
 import type { PoolRow } from "../poolAccess/poolRow";
 import { recountPaidMembers } from "../pools/activation";
+import { lapseIfStillUnpaid } from "../pools/unpaid";
 import { publish } from "../realtime/publish";
 import { sendTransfers } from "../transfers/send";
 import type { Charge } from "./charge";
@@ -57,7 +58,7 @@ async function acceptPremium(tx: Transaction, pool: PoolRow, charge: Charge) {
   if (returned > 0) {
     recordActivity(tx, { ...news, type: "payment_returned", params: { amount: returned } });
   }
-  await updateMember(tx, charge);
+  await updateMember(tx, pool, charge);
   if (pool.status === "active") await payApprovedClaims(tx, poolId);
 }
 
@@ -79,11 +80,12 @@ async function leaveUnpaid(tx: Transaction, pool: PoolRow, charge: Charge) {
   if (unpaid > 0 && coverBought(pool, tx.now, charge)) {
     recordActivity(tx, { type: "payment_failed", poolId, to: [userId], params: { amount } });
   }
-  await updateMember(tx, charge);
+  await updateMember(tx, pool, charge);
 }
 
-async function updateMember(tx: Transaction, { poolId, userId }: Charge) {
+async function updateMember(tx: Transaction, pool: PoolRow, { poolId, userId }: Charge) {
   await refreshStanding(tx, poolId, [userId]);
   await recountPaidMembers(tx, poolId);
+  await lapseIfStillUnpaid(tx, pool, userId);
   publish(tx, { type: "payment.changed", poolId }, [userId]);
 }

@@ -5,7 +5,7 @@ import { startCover } from "../items/cover";
 import { wakePoolAt } from "../poolAccess/due";
 import { POOL_COLUMNS, type PoolRow } from "../poolAccess/poolRow";
 import { publish } from "../realtime/publish";
-import { lapseUnpaid, warnUnpaid } from "./unpaid";
+import { warnUnpaid } from "./unpaid";
 
 const PAID_COUNT = `(
   SELECT count(*) FROM memberships m WHERE m.pool_id = p.id AND m.payment_status = 'paid')`;
@@ -42,6 +42,4 @@ export async function recountPaidMembers(tx: Transaction, poolId: string) {
   if (!pool) return;
   publish(tx, { type: "pool.changed", poolId });
   if (startsByItself(pool, tx.now)) await activatePool(tx, pool);
-  // Whoever was spared because a payment was under way lapses if it fails.
-  if (pool.stepsDone.includes("lapse_unpaid")) await lapseUnpaid(tx, pool);
 }

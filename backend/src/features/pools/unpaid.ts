@@ -1,3 +1,4 @@
+import { isFinished } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { recordActivity } from "../activity/record";
 import type { PoolRow } from "../poolAccess/poolRow";
@@ -18,9 +19,18 @@ export async function warnUnpaid(tx: Transaction, pool: PoolRow, payBy: Date) {
   recordActivity(tx, { type: "payment_reminder", poolId: pool.id, params: { payBy }, to });
 }
 
-export async function lapseUnpaid(tx: Transaction, pool: PoolRow) {
-  const userIds = await membersAboutToLapse(tx, pool);
+async function lapse(tx: Transaction, pool: PoolRow, userIds: string[]) {
   if (userIds.length === 0) return;
   await endMemberships(tx, pool.id, userIds, "lapsed");
   recordActivity(tx, { type: "membership_lapsed", poolId: pool.id, to: userIds });
+}
+
+export async function lapseUnpaid(tx: Transaction, pool: PoolRow) {
+  await lapse(tx, pool, await membersAboutToLapse(tx, pool));
+}
+
+/** Whoever was spared because a payment was under way lapses if it ends without buying cover. */
+export async function lapseIfStillUnpaid(tx: Transaction, pool: PoolRow, userId: string) {
+  if (isFinished(pool.status) || !pool.stepsDone.includes("lapse_unpaid")) return;
+  if ((await membersAboutToLapse(tx, pool)).includes(userId)) await lapse(tx, pool, [userId]);
 }

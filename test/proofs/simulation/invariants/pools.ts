@@ -12,6 +12,9 @@ const MAY_BECOME = {
 
 const goalOf = (pool) => pool.targetMembers ?? pool.minMembers;
 
+const isPaying = (pool, { userId }) =>
+  where(pool.charges, { userId, status: "pending" }).length > 0;
+
 const closingTime = (pool) =>
   maxBy([after(pool.endAt, 14 * DAY), ...pool.claims.map((claim) => claim.decidedAt)], Number);
 
@@ -125,12 +128,13 @@ export const poolInvariants = {
     if (wasReady && hasWaited) assert.deepEqual(pool.startAt, waitedFor);
   },
 
-  "whoever has not paid 14 days after the start has lapsed"({ pool, now, isCaughtUp }) {
+  "whoever has not paid 14 days after the start, or fails to later, has lapsed"(moment) {
+    const { pool, before, now, isCaughtUp } = moment;
     if (!isCaughtUp || !isLive(pool) || !pool.startAt) return;
     if (now < after(pool.startAt, 14 * DAY)) return;
-    for (const { userId } of where(pool.members, { premiumPaid: 0 })) {
-      const isPaying = where(pool.charges, { userId, status: "pending" }).length > 0;
-      assert.ok(isPaying || userId === pool.organizerId);
+    for (const member of where(pool.members, { premiumPaid: 0 })) {
+      const wasAtRisk = !before.stepsDone.includes("lapse_unpaid") || isPaying(before, member);
+      if (wasAtRisk) assert.ok(isPaying(pool, member) || member.userId === before.organizerId);
     }
   },
 };

@@ -130,22 +130,22 @@ describe("a pool with failed payments, a partial payout and refunds", () => {
       entry    member          amount      fund  status
       premium  Hana             28.09     28.09  paid
       refund   Hana            -28.09      0.00  paid
-      premium  Zoë Müller; Jr.  650.00    650.00  paid
-      premium  Αλέξανδρος Νίκου   21.67    671.67  paid
+      premium  Zoë Groß; Jr.   650.00    650.00  paid
+      premium  Ελένη Νίκου      21.67    671.67  paid
       premium  Дарья Ёлкина      8.03    679.70  paid
       premium  =1+1             18.06    697.76  paid
-      premium  Eli "Tuba", sen.   13.01    710.77  paid
+      premium  Al "Tuba", Sr.   13.01    710.77  paid
       premium  Eli               6.50    717.27  paid
       premium  Finn              9.75    727.02  paid
       premium  Gus               6.83    733.85  paid
-      payout   Zoë Müller; Jr. -733.85      0.00  paid
-      premium  Αλέξανδρος Νίκου  216.67    216.67  paid
-      payout   Zoë Müller; Jr. -166.15     50.52  paid
-      surplus  Zoë Müller; Jr.  -34.55     15.97  paid
-      surplus  Αλέξανδρος Νίκου  -12.67      3.30  paid
+      payout   Zoë Groß; Jr.  -733.85      0.00  paid
+      premium  Ελένη Νίκου     216.67    216.67  paid
+      payout   Zoë Groß; Jr.  -166.15     50.52  paid
+      surplus  Zoë Groß; Jr.   -34.55     15.97  paid
+      surplus  Ελένη Νίκου     -12.67      3.30  paid
       surplus  Дарья Ёлкина     -0.43      2.87  paid
       surplus  =1+1             -0.96      1.91  paid
-      surplus  Eli "Tuba", sen.   -0.69      1.22  paid
+      surplus  Al "Tuba", Sr.   -0.69      1.22  paid
       surplus  Eli              -0.34      0.88  paid
       surplus  Finn             -0.52      0.36  paid
       surplus  Gus              -0.36      0.00  paid

@@ -37,8 +37,10 @@ test("check 2: electronics, a cap of 1,000 and 12 months need 34 members at 156.
   await expect(figure(page, "Minimum members")).toContainText("34");
   await expect(figure(page, "Premium for an item worth £1,000.00")).toContainText("£156.00");
   await expect(figure(page, "Premium rate")).toContainText("15.6%");
+  await expect(shown(page, /^In about 78 of 100 years/)).toBeVisible();
 
   await field(page, "Target number of members (optional)").fill("60");
+  await expect(shown(page, /^In about 90 of 100 years/)).toBeVisible();
   await expectAccessible(page);
   await button(page, "Create pool").dblclick();
 

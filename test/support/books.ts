@@ -3,11 +3,11 @@ import { decideByJury, fileClaim } from "./claims";
 import { formingPool, payForItem } from "./pools";
 
 export const AWKWARD_NAMES = [
-  "Zoë Müller; Jr.",
-  "Αλέξανδρος Νίκου",
+  "Zoë Groß; Jr.",
+  "Ελένη Νίκου",
   "Дарья Ёлкина",
   "=1+1",
-  'Eli "Tuba", sen.',
+  'Al "Tuba", Sr.',
 ];
 
 const VALUES = [100_000, 3_333, 1_235, 2_777, 2_001, 999, 1_500, 1_050];

@@ -1,5 +1,4 @@
 import type { ledgerEntry } from "@rainpot/contract";
-import { omit } from "es-toolkit";
 import { z } from "zod";
 import type { Context } from "../../shared/context";
 import { PAGE_SIZE, readCursor, toPage } from "../../shared/database/paging";
@@ -16,16 +15,18 @@ const AFTER_ALL_POSITIONS = 2 ** 31 - 1;
 const ENTRIES = `
   SELECT ${ENTRY_COLUMNS}, u.display_name, e.fund_change AS amount, e.fund_balance AS balance
   FROM ledger_entries e JOIN users u ON u.id = e.user_id ${ENTRY_JOINS}
-  WHERE e.pool_id = $1 AND e.kind <> 'arrival'`;
+  WHERE e.kind <> 'arrival'`;
 
+// The page takes its pool from the membership. With $1, a big pool's is planned anew on every call.
 const PAGE_FOR_MEMBER = `
   SELECT m.pool_id, p.next_due_at, page.*
-  FROM ${POOL_OF_MEMBER},
-       (${ENTRIES} AND e.position < $3 ORDER BY e.position DESC LIMIT ${PAGE_SIZE + 1}) page
+  FROM ${POOL_OF_MEMBER}, LATERAL (
+    ${ENTRIES} AND e.pool_id = m.pool_id AND e.position < $3
+    ORDER BY e.position DESC LIMIT ${PAGE_SIZE + 1}) page
   ORDER BY page.position DESC`;
 
 const EXPORT_BATCH = `
-  ${ENTRIES} AND e.position > $2 AND e.position <= $3
+  ${ENTRIES} AND e.pool_id = $1 AND e.position > $2 AND e.position <= $3
   ORDER BY e.position LIMIT ${EXPORT_BATCH_SIZE}`;
 
 const sortKey = z.int32();
@@ -42,7 +43,7 @@ export async function listLedger(
   );
   // No rows means either an empty ledger or an outsider.
   if (rows.length === 0) await readPoolAsMember(context, poolId, userId);
-  const entries = rows.map((row) => omit(row, ["poolId", "nextDueAt"]));
+  const entries = rows.map(({ poolId, nextDueAt, ...entry }) => entry);
   return toPage(entries, (entry) => entry.position);
 }
 

@@ -8,13 +8,14 @@ import { inHundred } from "./odds";
 
 export function PayoutBands({ bands }: { bands: PayoutBand[] }) {
   const { t } = useTranslation("outlook");
+  const percentPerBand = 100 / (bands.length - 1);
   const bars = bands.map(({ upTo, chance }, place) => {
     const { nearness, cases } = inHundred(chance);
-    const share = (place + 1) / (bands.length - 1);
+    const range = `${place * percentPerBand}–${(place + 1) * percentPerBand}`;
     return {
       value: chance,
       tone: upTo === null ? "accent" : "primary",
-      label: upTo === null ? t("bands.beyond") : t("bands.upTo", { share }),
+      label: upTo === null ? t("bands.beyond") : range,
       cases: t(`bands.cases.${nearness}`, { cases }),
       odds: t(`odds.${nearness}`, { cases }),
     } as const;
@@ -33,6 +34,9 @@ export function PayoutBands({ bands }: { bands: PayoutBand[] }) {
             </View>
           ))}
         </View>
+        <Muted small centered>
+          {t("bands.axis")}
+        </Muted>
       </Chart>
       <Muted small>{t("bands.caption")}</Muted>
     </>

@@ -1,8 +1,7 @@
-import { formerMember } from "@rainpot/contract/activity";
 import type { Books, LedgerEntry } from "@rainpot/contract/books";
 import { useTranslation } from "react-i18next";
 import { useGetBooksQuery, useListLedgerInfiniteQuery } from "../../features/books/api";
-import { useFormat } from "../../shared/i18n/useFormat";
+import { useMemberName } from "../../shared/i18n/useMemberName";
 import { useAppNavigation, type ScreenProps } from "../../shared/routes/navigation";
 import { EmptyState } from "../../shared/ui/EmptyState";
 import { Heading } from "../../shared/ui/Heading";
@@ -15,13 +14,13 @@ import { TotalsCard } from "./TotalsCard";
 
 function LedgerRow({ entry, books: { currency, timeZone } }: { entry: LedgerEntry; books: Books }) {
   const { t } = useTranslation("books");
-  const { language } = useFormat();
+  const nameOf = useMemberName();
   const navigation = useAppNavigation();
   const { balance, claimId } = entry;
   return (
     <EntryRow
       entry={entry}
-      party={entry.displayName ?? formerMember[language]}
+      party={nameOf(entry.displayName)}
       currency={currency}
       timeZone={timeZone}
       note={t("balance", { balance, currency })}

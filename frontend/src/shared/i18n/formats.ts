@@ -22,8 +22,6 @@ function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
 export function createFormats(locale: string) {
   const number = new Intl.NumberFormat(locale);
   const percent = new Intl.NumberFormat(locale, { style: "percent", maximumFractionDigits: 2 });
-  const month = dateFormat(locale, { month: "short" });
-  const dayOfMonth = dateFormat(locale, { day: "numeric" });
   return {
     locale,
     money: (minorUnits: number, currency: string) => formatMoney(minorUnits, currency, locale),
@@ -31,9 +29,5 @@ export function createFormats(locale: string) {
     percent: (rate: number) => percent.format(rate),
     day: dateFormat(locale, DAY),
     moment: dateFormat(locale, MOMENT),
-    monthAndDay: (when: When, zone?: string) => ({
-      month: month(when, zone),
-      day: dayOfMonth(when, zone),
-    }),
   };
 }

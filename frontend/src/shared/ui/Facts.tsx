@@ -38,5 +38,5 @@ export function Facts({ facts }: { facts: readonly (Fact | false | null | undefi
 
 const styles = StyleSheet.create({
   leader: { flexGrow: 1, marginTop: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
-  value: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+  value: { flexShrink: 1, maxWidth: "100%", marginLeft: "auto", fontVariant: ["tabular-nums"] },
 });

@@ -101,7 +101,7 @@ async function* drawEntries(
   sheet.pdf.on("pageAdded", drawTitles);
   for await (const entry of entries) {
     sheet.row(ENTRY_COLUMNS, cellsOf(entry, books, language));
-    const written = sheet.pdf.read();
+    const written: unknown = sheet.pdf.read();
     if (written) yield written;
   }
   sheet.pdf.off("pageAdded", drawTitles);

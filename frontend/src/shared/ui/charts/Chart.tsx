@@ -1,9 +1,18 @@
 import { lazy, Suspense, useState, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/metrics";
+import { Loading } from "../Loading";
+import { Notice } from "../Notice";
 import type { Bars, Steps } from "./Plot";
 
-const Plot = lazy(() => import("./Plot"));
+function MissingPlot() {
+  const { t } = useTranslation("ui");
+  return <Notice tone="neutral" icon="offline" message={t("chartMissing")} />;
+}
+
+// A saved pool can be opened offline before the plot's script was ever fetched.
+const Plot = lazy(() => import("./Plot").catch(() => ({ default: MissingPlot })));
 
 const PLOT_HEIGHT = 140;
 
@@ -24,7 +33,9 @@ export function Chart({ plot, description, children }: PropsWithChildren<Props>)
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View aria-hidden style={styles.plot}>
-        <Suspense>{width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}</Suspense>
+        <Suspense fallback={<Loading />}>
+          {width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}
+        </Suspense>
       </View>
       {children}
     </View>

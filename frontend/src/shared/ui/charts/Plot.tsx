@@ -7,7 +7,7 @@ export interface Steps {
   /** The place of one value to pick out with a dot. */
   marked?: number;
   /** The scale always runs from zero to `max`, with its labels evenly spread. */
-  scale: { max: number; labels: string[] };
+  scale: { max: number; labels: string[]; width: number };
 }
 
 export interface Bars {
@@ -20,20 +20,19 @@ interface Size {
 }
 
 const LABEL_SIZE = 11;
-const LETTER_WIDTH = 7;
 const BAR_SHARE = 0.7;
 
 function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
   const { colors, tones, fonts } = useAppTheme();
-  const longestLabel = Math.max(...scale.labels.map((label) => label.length));
-  const labelWidth = longestLabel * LETTER_WIDTH + space.xs;
-  const plotWidth = width - labelWidth - space.sm;
+  const plotWidth = width - scale.width - space.sm;
   // The last value is given twice, so that its step is as wide as the others.
   const points = [...values, ...values.slice(-1)];
   return (
     <LineChart
       stepChart
       areaChart
+      // Even a still chart runs its animations, on timers that outlast it.
+      animationDuration={0}
       disableScroll
       data={points.map((value, place) => ({ value, hideDataPoint: place !== marked }))}
       width={plotWidth}
@@ -56,7 +55,7 @@ function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
       xAxisLabelsHeight={0}
       yAxisThickness={0}
       yAxisLabelTexts={scale.labels}
-      yAxisLabelWidth={labelWidth}
+      yAxisLabelWidth={scale.width}
       yAxisTextStyle={{ ...fonts.bodySmall, fontSize: LABEL_SIZE, color: colors.onSurfaceVariant }}
     />
   );
@@ -68,24 +67,25 @@ function BarPlot({ bars, width, height }: Bars & Size) {
   const gap = slot * (1 - BAR_SHARE);
   return (
     <BarChart
+      animationDuration={0}
       disablePress
       disableScroll
       hideRules
       hideYAxisText
       data={bars.map(({ value, tone }) => ({ value, frontColor: tones[tone].main }))}
-      width={width}
+      width={width - gap}
       height={height}
       maxValue={Math.max(...bars.map(({ value }) => value))}
       barWidth={slot * BAR_SHARE}
       barBorderTopLeftRadius={radius.card}
       barBorderTopRightRadius={radius.card}
-      initialSpacing={gap / 2}
+      initialSpacing={0}
       endSpacing={0}
       spacing={gap}
       xAxisColor={colors.outline}
       xAxisLabelsHeight={0}
       yAxisThickness={0}
-      yAxisLabelWidth={0}
+      yAxisLabelWidth={gap / 2}
     />
   );
 }

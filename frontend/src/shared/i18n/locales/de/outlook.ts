@@ -20,17 +20,18 @@ export const outlook: typeof en = {
       "Diese Chance je nach Größe des Pools; der Punkt steht für {{size, number}} Mitglieder. Sie springt, sobald der Topf für einen Verlust mehr reicht, und sinkt dazwischen etwas.",
   },
   bands: {
-    upTo: "≤\u00A0{{share, percent}}",
+    axis: "% des heutigen Topfs",
     beyond: "Mehr",
     cases: { about: "{{cases}}", above: ">{{cases}}", below: "<{{cases}}" },
-    description: "Diagramm, wie viel vom Topf Schadenfälle noch brauchen könnten. {{figures}}.",
+    description:
+      "Diagramm, wie viel Prozent des Topfs Schadenfälle noch brauchen könnten. {{figures}}.",
     caption:
-      "Wie viel vom heutigen Topf Schadenfälle noch brauchen könnten, und wie oft von 100 Malen. In der letzten Säule reicht der Topf nicht.",
+      "In so vielen von 100 Verläufen kosten Schadenfälle noch diesen Anteil. In der letzten Säule reicht der Topf nicht.",
   },
-  surplus: "Erwarteter Überschuss",
+  surplus: "Überschuss bei dieser Größe",
   refund: {
-    likely: "Deine voraussichtliche Rückzahlung",
-    mostly: "In 8 von 10 Fällen",
+    likely: "Deine Rückzahlung, etwa",
+    mostly: "Übliche Spanne",
     range: "{{low, money}} bis {{high, money}}",
   },
   assumptions: {
@@ -38,13 +39,13 @@ export const outlook: typeof en = {
     lossRate:
       "{{lossRate, percent}} solcher Gegenstände gehen im Jahr verloren. Das ist geschätzt und kann bei euch anders sein.",
     totalLoss:
-      "Jeder Schaden zählt als Totalverlust und kostet 90 % des restlichen Schutzes. Reparaturen kosten weniger, was euch zugutekommt.",
+      "Jeder Schaden zählt als Totalverlust und kostet {{payoutPercent}} % des restlichen Schutzes. Reparaturen kosten weniger, was euch zugutekommt.",
     atStart:
       "Wer noch nicht bezahlt hat, bringt einen Gegenstand mit: im Durchschnittswert der bisher bezahlten oder, solange es keine gibt, im Höchstwert.",
     running:
       "Es zählt nur die restliche Laufzeit. Offene Schadenfälle gelten als anerkannt; noch nicht gemeldete zählen nicht.",
     surplus:
-      "Der erwartete Überschuss ist der Durchschnitt aller Verläufe. Die voraussichtliche Rückzahlung ist die des mittleren.",
+      "Der Überschuss ist der Durchschnitt aller Verläufe. Die Rückzahlung ist die des mittleren, und 8 von 10 liegen in der üblichen Spanne.",
     independence:
       "Schäden gelten als voneinander unabhängig. Ein Ereignis, das viele trifft, etwa ein Einbruch im Vereinsheim, steckt nicht in diesen Zahlen und könnte den Topf leeren.",
   },

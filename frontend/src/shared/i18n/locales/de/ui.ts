@@ -2,6 +2,8 @@ import type { ui as en } from "../en/ui";
 
 export const ui: typeof en = {
   cancel: "Abbrechen",
+  checkFields_one: "Prüfe das oben markierte Feld.",
+  checkFields_other: "Prüfe die {{count}} oben markierten Felder.",
   choose: "Auswählen",
   clear: "Leeren",
   close: "Schließen",
@@ -11,12 +13,13 @@ export const ui: typeof en = {
   readAs: "Gelesen als {{amount, money}}",
   retry: "Erneut versuchen",
   search: "Suchen",
+  chartMissing: "Das Diagramm wurde nicht geladen. Lade die Seite neu, sobald du online bist.",
   showMore: "Mehr anzeigen",
   useDay: "{{day, day}} übernehmen",
   denied: {
     title: "Zugriff verweigert",
     message:
-      "Dein Konto hat hier keinen Zugang. Bitte um eine Einladung, wenn du einem Pool beitreten möchtest.",
+      "Auf diese Seite hast du keinen Zugriff. Um einem Pool beizutreten, brauchst du eine Einladung.",
   },
   notSaved: {
     title: "Keine Verbindung",

@@ -18,17 +18,17 @@ export const outlook = {
       "That chance for each size of pool; the dot is {{size, number}} members. It jumps whenever the fund can pay for one more loss, and slips a little in between.",
   },
   bands: {
-    upTo: "≤\u00A0{{share, percent}}",
+    axis: "% of today's fund",
     beyond: "More",
     cases: { about: "{{cases}}", above: ">{{cases}}", below: "<{{cases}}" },
-    description: "Chart of how much of the fund claims may still take. {{figures}}.",
+    description: "Chart of the percentage of the fund that claims may still take. {{figures}}.",
     caption:
-      "How much of today's fund claims may still take, and how often out of 100. In the last column, the fund runs short.",
+      "Each column counts the times in 100 that coming payouts take this much. In the last one, the fund runs short.",
   },
-  surplus: "Projected surplus",
+  surplus: "Surplus at this size",
   refund: {
     likely: "Your likely refund",
-    mostly: "8 times in 10",
+    mostly: "Usual range",
     range: "{{low, money}} to {{high, money}}",
   },
   assumptions: {
@@ -36,13 +36,13 @@ export const outlook = {
     lossRate:
       "{{lossRate, percent}} of such items are lost in a year. That is an estimate, and your club may differ.",
     totalLoss:
-      "Every loss is counted as total, and costs 90% of the item's remaining cover. Repairs cost less, which works in your favour.",
+      "Every loss is counted as total, and costs {{payoutPercent}}% of the item's remaining cover. Repairs cost less, which works in your favour.",
     atStart:
       "Each member still to pay brings one item, worth the average of those paid for so far, or the cover cap if there are none.",
     running:
       "Only the time still to run counts. Undecided claims count as approved; losses that nobody has reported yet do not count.",
     surplus:
-      "The projected surplus is an average of all outcomes. The likely refund is the middle one.",
+      "The surplus is an average of all outcomes. The likely refund is the middle one, and 8 in 10 fall within the usual range.",
     independence:
       "Losses are taken to strike one at a time. One event that hits many members, such as a break-in at the clubhouse, is not in these figures and could empty the fund.",
   },

@@ -1,5 +1,7 @@
 export const ui = {
   cancel: "Cancel",
+  checkFields_one: "Check the field marked above.",
+  checkFields_other: "Check the {{count}} fields marked above.",
   choose: "Choose",
   clear: "Clear",
   close: "Close",
@@ -9,11 +11,13 @@ export const ui = {
   readAs: "Read as {{amount, money}}",
   retry: "Try again",
   search: "Search",
+  chartMissing: "The chart could not be loaded. Reload the page once you are online.",
   showMore: "Show more",
   useDay: "Use {{day, day}}",
   denied: {
     title: "Access denied",
-    message: "This is not open to your account. To join a pool, ask its organizer for an invite.",
+    message:
+      "You do not have access to this page. To join a pool, ask its organizer for an invite.",
   },
   notSaved: {
     title: "No connection",

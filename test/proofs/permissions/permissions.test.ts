@@ -80,6 +80,8 @@ async function tryEveryRole(route) {
       });
     }
     statuses[role] = (await outcomeOf(club.people[role], route, input)).status;
+    // A 409 is the rules' objection: an organizer cannot leave, and all here have business pending.
+    expect.soft(statuses[role], `${route} by ${role}`).toBeOneOf(["yes", 409]);
   }
   return ROLES.map((role) => statuses[role]);
 }

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 import { baseApi } from "./baseApi";
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
@@ -25,6 +26,8 @@ export const savedReplies = createSlice({
   initialState: { newestFirst: [] as SavedReply[] },
   reducers: {
     replySaved(state, { payload }: PayloadAction<SavedReply>) {
+      // Every further page of a list offers its first again, and any change rewrites them all.
+      if (shallowEqual(state.newestFirst[0], payload)) return;
       const others = state.newestFirst.filter((reply) => reply.key !== payload.key);
       state.newestFirst = withinBudget([payload, ...others]);
     },

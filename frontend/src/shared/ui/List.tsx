@@ -19,6 +19,9 @@ export interface ListProps<Item> {
 
 // Lists are newest first: holding the top row in place would hide a new one above it.
 const SHOW_NEW_ROWS = { disabled: true };
+// As on phones. The web's default is twice that, and makes each frame of a fast scroll too long.
+const DRAWN_BEYOND_SCREEN = 250;
+const SCREENS_READ_AHEAD = 3;
 
 export function List<Item>({
   items,
@@ -41,7 +44,8 @@ export function List<Item>({
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       ListEmptyComponent={<Column>{empty}</Column>}
       onEndReached={onEndReached}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={SCREENS_READ_AHEAD}
+      drawDistance={DRAWN_BEYOND_SCREEN}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       refreshControl={refreshControl}
       tabIndex={0}

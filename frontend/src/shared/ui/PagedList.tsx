@@ -1,5 +1,5 @@
 import type { Page } from "@rainpot/contract/core";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { List, type ListProps } from "./List";
@@ -16,7 +16,9 @@ interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onE
 
 export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
   const { t } = useTranslation("ui");
-  const items = useMemo(() => pagedItems(query.data), [query.data]);
+  // A page that arrives in mid-scroll is drawn between frames. The first one does not wait.
+  const pages = useDeferredValue(query.data) ?? query.data;
+  const items = useMemo(() => pagedItems(pages), [pages]);
 
   // Scrolling asks for the next page by itself. The button is for when that request failed.
   const more = (

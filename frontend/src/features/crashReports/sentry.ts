@@ -40,6 +40,9 @@ export function startSentry(
 ) {
   Sentry.init({
     ...options,
+    // The native SDK sends its own reports, with the device's details, past `beforeSend`.
+    enableNative: false,
+    enableNativeNagger: false,
     sendDefaultPii: false,
     // Breadcrumbs record addresses and console lines, which hold invite codes and tokens.
     maxBreadcrumbs: 0,

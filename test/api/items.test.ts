@@ -105,6 +105,19 @@ describe("while the pool is forming", () => {
     `);
   });
 
+  test("a raise that costs more than was confirmed is refused, and changes nothing", async () => {
+    const { olga } = await club(server);
+    const { id } = await olga.cover(10_000);
+    await expect(olga.updateItem({ id, declaredValue: 15_000, amount: 0 })).rejects.toMatchObject({
+      code: "amount_changed",
+      params: { amount: 5_200 },
+    });
+    expect(await olga.getItem({ id })).toMatchObject({ declaredValue: 10_000, raisedValue: null });
+
+    await olga.updateItem({ id, declaredValue: 15_000, amount: 5_200 });
+    expect(await olga.standing()).toMatchObject({ premiumPaid: 15_600 });
+  });
+
   test("a raised value waits for its difference", async () => {
     const { olga, ledger } = await club(server);
     const { id } = await olga.cover(10_000);

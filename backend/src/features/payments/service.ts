@@ -15,15 +15,12 @@ import { getMembership } from "../pools/membership";
 import { chargeFollowUp } from "./jobs";
 
 /** Records a charge for what is due. With nothing due, it is a repeat and changes nothing. */
-export async function pay(tx: Transaction, userId: string, poolId: string, confirmed = Infinity) {
+export async function pay(tx: Transaction, userId: string, poolId: string, confirmed?: number) {
   const pool = await lockPoolAsMember(tx, poolId, userId);
   const items = await itemsToCharge(tx, poolId, userId);
-  const amount = totalDue(items);
-  if (amount > 0) {
+  if (totalDue(items) > 0) {
     if (!coverBought(pool, tx.now)) throw new Refusal("no_cover_left");
-    if (amount > confirmed) {
-      throw new Refusal("amount_changed", { params: { amount, currency: pool.currency } });
-    }
+    requireConfirmed(totalDue(items), pool.currency, confirmed);
     await openCharge(tx, userId, poolId, items);
   }
   const membership = await getMembership(tx, poolId, userId);
@@ -41,6 +38,7 @@ export async function updateItem(
   const { pool, item } = await lockItem(tx, userId, itemId);
   const edited = await editItem(tx, pool, item, changes);
   if (edited.raisedValue === changes.declaredValue && edited.paymentStatus !== "pending") {
+    requireConfirmed(edited.amountDue, pool.currency, changes.amount);
     await openCharge(tx, userId, pool.id, [edited]);
   }
   await recountPaidMembers(tx, pool.id);
@@ -51,6 +49,10 @@ export async function deleteItem(tx: Transaction, userId: string, itemId: string
   const { pool, item } = await lockItem(tx, userId, itemId);
   await removeItem(tx, item);
   await recountPaidMembers(tx, pool.id);
+}
+
+function requireConfirmed(amount: number, currency: string, confirmed = Infinity) {
+  if (amount > confirmed) throw new Refusal("amount_changed", { params: { amount, currency } });
 }
 
 async function openCharge(tx: Transaction, userId: string, poolId: string, items: DueItem[]) {

@@ -28,9 +28,10 @@ export function EditItemForm({ item, pool }: { item: Item; pool: Pool }) {
   const saving = savingOf(item, value, quote.data);
   const replace = { amount: saving?.amount, currency: pool.currency };
 
-  async function save(body: ItemInput) {
+  async function save(changes: ItemInput) {
     if (!saving) return;
-    const saved = await updateItem({ id: item.id, body }).unwrap();
+    const amount = saving.effect === "andPayMore" ? saving.amount : 0;
+    const saved = await updateItem({ id: item.id, body: { ...changes, amount } }).unwrap();
     if (saved.amountDue > 0) return goToCheckout();
     toast(t(saving.effect === "andRefund" ? "save.refunded" : "save.done", { replace }));
     navigation.goBack();

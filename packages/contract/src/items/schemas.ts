@@ -15,7 +15,9 @@ export const itemInput = z.object({
 });
 export type ItemInput = z.input<typeof itemInput>;
 
-export const itemChanges = itemInput.partial();
+export const itemChanges = itemInput.partial().extend({
+  amount: money.optional().describe("The extra premium that was shown. More is never charged."),
+});
 export type ItemChanges = z.input<typeof itemChanges>;
 
 export const item = z.object({

@@ -7,7 +7,7 @@ import { counts } from "./counts";
 import { liveThrough } from "./simulation/lifetime";
 import { EVERYTHING, tallyOf, USUAL } from "./simulation/outcomes";
 import { PLANTED_FAULTS } from "./simulation/plantedFaults";
-import { HOUR } from "./simulation/terms";
+import { MINUTE } from "./simulation/terms";
 
 const LIFETIMES_PER_DATABASE = 50;
 const ENOUGH_FOR_RARE_OUTCOMES = 500;
@@ -29,7 +29,7 @@ describe("random pool lifetimes", () => {
   ]);
   test.concurrent.for(batches)(
     "keep every rule at every step, and end with all money back out (seeds %i to %i)",
-    { timeout: HOUR },
+    { timeout: seeds.length * MINUTE },
     async ([, , batch], { onTestFinished }) => {
       const server = await startTestServer({ env: { DATABASE_POOL_SIZE: "3" } });
       onTestFinished(server.stop);

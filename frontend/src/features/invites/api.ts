@@ -1,9 +1,7 @@
 import { inviteEndpoints } from "@rainpot/contract/invites";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery } from "../../shared/api/endpoints";
-import { tags } from "../../shared/api/tags";
-
-const ofPool = ({ id }: { id: string }) => [tags.pool(id)];
+import { ofPool } from "../../shared/api/tags";
 
 export const {
   useListInvitesInfiniteQuery,

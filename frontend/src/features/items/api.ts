@@ -2,7 +2,7 @@ import { itemEndpoints } from "@rainpot/contract/items";
 import { paymentEndpoints } from "@rainpot/contract/payments";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, query } from "../../shared/api/endpoints";
-import { tags } from "../../shared/api/tags";
+import { ofPool, tags } from "../../shared/api/tags";
 
 const poolAndMandate = ({ id }: { id: string }) => [tags.pool(id), tags.account];
 
@@ -16,9 +16,9 @@ export const {
   usePayMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listItems: query(build, itemEndpoints.listItems, ({ id }) => [tags.pool(id)]),
+    listItems: query(build, itemEndpoints.listItems, ofPool),
     quoteItem: query(build, itemEndpoints.quoteItem),
-    addItem: mutation(build, itemEndpoints.addItem, ({ id }) => [tags.pool(id)]),
+    addItem: mutation(build, itemEndpoints.addItem, ofPool),
     updateItem: mutation(build, itemEndpoints.updateItem, (_, item) => [tags.pool(item?.poolId)]),
     deleteItem: mutation(build, itemEndpoints.deleteItem, () => [tags.pool(undefined)]),
     getCheckout: query(build, paymentEndpoints.getCheckout, poolAndMandate),

@@ -3,9 +3,7 @@ import { poolEndpoints } from "@rainpot/contract/pools";
 import { renewalEndpoints } from "@rainpot/contract/renewals";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
-import { tags } from "../../shared/api/tags";
-
-const ofPool = ({ id }: { id: string }) => [tags.pool(id)];
+import { ofPool } from "../../shared/api/tags";
 
 export const {
   useListMembersInfiniteQuery,

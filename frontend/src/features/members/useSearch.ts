@@ -1,11 +1,8 @@
 import { useState } from "react";
-import { useDebounce } from "use-debounce";
-
-const PAUSE_MS = 250;
+import { useSettled } from "../../shared/forms/useSettled";
 
 /** The text of a search box, and what to ask the server for once the typing pauses. */
 export function useSearch() {
   const [typed, setTyped] = useState("");
-  const [search] = useDebounce(typed.trim(), PAUSE_MS);
-  return { typed, setTyped, search };
+  return { typed, setTyped, search: useSettled(typed.trim()) };
 }

@@ -3,7 +3,7 @@ import { outlookEndpoints } from "@rainpot/contract/outlook";
 import { poolEndpoints } from "@rainpot/contract/pools";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
-import { tags } from "../../shared/api/tags";
+import { ofPool, tags } from "../../shared/api/tags";
 
 export const {
   useListPoolsInfiniteQuery,
@@ -18,9 +18,9 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPools: pagedQuery(build, poolEndpoints.listPools, () => [tags.mine]),
-    getPool: query(build, poolEndpoints.getPool, ({ id }) => [tags.pool(id)]),
-    getPoolSummary: query(build, poolEndpoints.getPoolSummary, ({ id }) => [tags.pool(id)]),
-    getOutlook: query(build, outlookEndpoints.getOutlook, ({ id }) => [tags.pool(id)]),
+    getPool: query(build, poolEndpoints.getPool, ofPool),
+    getPoolSummary: query(build, poolEndpoints.getPoolSummary, ofPool),
+    getOutlook: query(build, outlookEndpoints.getOutlook, ofPool),
     getQuote: query(build, outlookEndpoints.getQuote),
     createPool: mutation(build, poolEndpoints.createPool, () => [tags.mine]),
     getInvitation: query(build, inviteEndpoints.getInvitation),

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { useListItemsQuery } from "../../features/items/api";
 import { amountDueOn, isPayable, takesItems } from "../../features/items/itemState";
 import { useGetPoolQuery } from "../../features/pools/api";
+import { BackToPool } from "../../features/pools/BackToPool";
 import { together } from "../../shared/api/together";
 import { useAppNavigation, type ScreenProps } from "../../shared/routes/navigation";
 import { Button } from "../../shared/ui/Button";
 import { EmptyState } from "../../shared/ui/EmptyState";
 import { QueryPage } from "../../shared/ui/QueryPage";
 import { Stack } from "../../shared/ui/Stack";
-import { BackToPool } from "./BackToPool";
 import { ItemRow } from "./ItemRow";
 
 function MyItems({ pool, items }: { pool: Pool; items: Item[] }) {

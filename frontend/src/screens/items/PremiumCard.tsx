@@ -1,4 +1,5 @@
 import type { Pool } from "@rainpot/contract/pools";
+import { fullPayout } from "@rainpot/rules/claims";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../shared/i18n/useFormat";
 import { Figures } from "../../shared/ui/Figures";
@@ -25,7 +26,13 @@ export function PremiumCard({ pool, value, quote }: Omit<ItemForm, "form"> & { p
                 value: money(quoted.premium, quoted.currency),
                 note: t("quote.paidOnce", { replace: quoted }),
               }}
-              figures={coverFacts(quoted)}
+              figures={[
+                {
+                  label: t("quote.payout"),
+                  value: money(fullPayout(quoted.declaredValue), quoted.currency),
+                },
+                ...coverFacts(quoted),
+              ]}
             />
           )
         }

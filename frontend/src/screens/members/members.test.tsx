@@ -132,7 +132,7 @@ test("a picked file is uploaded by its address, and mailed up to the daily limit
 
   pick("band.csv", 900);
   await press("Choose a CSV file");
-  expect(await screen.findByText("Over today's limit (1)")).toBeOnTheScreen();
+  expect(await screen.findByText("Over today’s limit (1)")).toBeOnTheScreen();
   expect(append).toHaveBeenLastCalledWith(
     "file",
     expect.objectContaining({ uri: "file:///band.csv" }),

@@ -1,6 +1,6 @@
 import type { ListedPool } from "@rainpot/contract/pools";
 import { isFinished } from "@rainpot/rules/lifecycle";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import { useTranslation } from "react-i18next";
 import { NeedsYouCard } from "../../features/activity/NeedsYouCard";
 import { useListPoolsInfiniteQuery } from "../../features/pools/api";

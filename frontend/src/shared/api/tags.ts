@@ -14,3 +14,6 @@ export const tags = {
   pool: (id: string | undefined): Tag => ({ type: "Pool", id }),
   posts: (poolId: string): Tag => ({ type: "Posts", id: poolId }),
 } as const;
+
+/** The tags of an endpoint under `/pools/:id`. */
+export const ofPool = ({ id }: { id: string }) => [tags.pool(id)];

@@ -3,12 +3,12 @@ import { takesItems } from "../../../features/items/itemState";
 import { AwaitedApproval } from "../../../features/mandate/AwaitedApproval";
 import { MandateCard } from "../../../features/mandate/MandateCard";
 import { TermsCard } from "../../../features/terms/TermsCard";
+import { BackToPool } from "../../../features/pools/BackToPool";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { ActionButton } from "../../../shared/ui/ActionButton";
 import { Button } from "../../../shared/ui/Button";
 import { EmptyState } from "../../../shared/ui/EmptyState";
 import { PositionCard } from "../../../shared/ui/PositionCard";
-import { BackToPool } from "../BackToPool";
 import { Basket, type StageProps } from "./Basket";
 import { hasMandate } from "./stage";
 

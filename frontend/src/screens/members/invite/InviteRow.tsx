@@ -4,13 +4,15 @@ import { useTranslation } from "react-i18next";
 import { useInviteSharing } from "../../../features/invites/useInviteSharing";
 import { useRevokeInvite } from "../../../features/invites/useRevokeInvite";
 import { useUserId } from "../../../shared/api/session";
+import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { ActionButton } from "../../../shared/ui/ActionButton";
 import { ButtonRow } from "../../../shared/ui/ButtonRow";
 import { Row } from "../../../shared/ui/Row";
 import { StatusBadge } from "../../../shared/ui/StatusBadge";
 
 export function InviteRow({ invite, timeZone }: { invite: Invite; timeZone: string }) {
-  const { t } = useTranslation(["invites", "members"]);
+  const { t } = useTranslation("invites");
+  const nameOf = useMemberName();
   const { copyLink } = useInviteSharing(invite);
   const revoke = useRevokeInvite(invite.poolId);
   const isOwn = useUserId() === invite.createdBy;
@@ -19,7 +21,7 @@ export function InviteRow({ invite, timeZone }: { invite: Invite; timeZone: stri
   const facts = [
     t("list.uses", { used: uses - usesLeft, uses }),
     (state === "open" || state === "expired") && t("list.until", { expiresAt, timeZone }),
-    !isOwn && t("list.by", { name: invite.createdByName ?? t("members:former") }),
+    !isOwn && t("list.by", { name: nameOf(invite.createdByName) }),
   ];
   return (
     <Row

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useListMembersInfiniteQuery } from "../../../features/members/api";
 import { useHandOver } from "../../../features/members/useHandOver";
 import { useSearch } from "../../../features/members/useSearch";
+import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { Button } from "../../../shared/ui/Button";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { Muted } from "../../../shared/ui/Muted";
@@ -16,6 +17,7 @@ import { BlockedRow } from "./BlockedRow";
 
 function SuccessorSheet({ pool, onClose }: { pool: Pool; onClose: () => void }) {
   const { t } = useTranslation(["poolSettings", "members", "ui"]);
+  const nameOf = useMemberName();
   const handOver = useHandOver(pool);
   const { typed, setTyped, search } = useSearch();
   const paid = useListMembersInfiniteQuery({ id: pool.id, query: { stage: "paid", search } });
@@ -25,7 +27,7 @@ function SuccessorSheet({ pool, onClose }: { pool: Pool; onClose: () => void }) 
     <MenuRow
       key={member.userId}
       icon="person"
-      title={member.displayName ?? t("members:former")}
+      title={nameOf(member.displayName)}
       subtitle={t("handOver.joined", { when: member.joinedAt })}
       onPress={() => {
         onClose();

@@ -9,7 +9,7 @@ import { Card } from "../../../shared/ui/Card";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { QueryPage } from "../../../shared/ui/QueryPage";
 import { QueryView } from "../../../shared/ui/QueryView";
-import { AboutCard } from "./AboutCard";
+import { BasicsCard } from "./BasicsCard";
 import { BlockedRow } from "./BlockedRow";
 import { HandOverRow } from "./HandOverRow";
 import { CancelRow, EndEarlyRow, StartRow } from "./periodActs";
@@ -70,7 +70,7 @@ export function PoolSettingsScreen({ route }: ScreenProps<"PoolSettings">) {
     <QueryPage query={useGetPoolQuery({ id: route.params.poolId })}>
       {(pool) => (
         <>
-          <AboutCard pool={pool} />
+          <BasicsCard pool={pool} />
           {pool.membership.role === "organizer" && <OrganizerCard pool={pool} />}
           <MembershipCard pool={pool} />
         </>

@@ -2,10 +2,10 @@ import type { Pool } from "@rainpot/contract/pools";
 import { renewalOpensAt } from "@rainpot/rules/lifecycle";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { RenewalSheet } from "../../../features/members/RenewalSheet";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { BlockedRow } from "./BlockedRow";
-import { RenewalSheet } from "./RenewalSheet";
 
 export function RenewalRow({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "errors"]);

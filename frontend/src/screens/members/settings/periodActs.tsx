@@ -8,7 +8,7 @@ import {
 } from "../../../features/members/api";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { useFeedback } from "../../../shared/ui/feedback";
-import { MenuRow } from "../../../shared/ui/MenuRow";
+import { ActRow } from "./ActRow";
 import { BlockedRow } from "./BlockedRow";
 
 interface Props<Act extends keyof PoolConsequences> {
@@ -18,7 +18,7 @@ interface Props<Act extends keyof PoolConsequences> {
 
 export function StartRow({ pool: { id, currency, timeZone }, effect }: Props<"start">) {
   const { t } = useTranslation(["poolSettings", "errors"]);
-  const { confirm, celebrate } = useFeedback();
+  const { celebrate } = useFeedback();
   const navigation = useAppNavigation();
   const [startPool] = useStartPoolMutation();
   const title = t("start.action");
@@ -26,71 +26,68 @@ export function StartRow({ pool: { id, currency, timeZone }, effect }: Props<"st
 
   const { unpaidMembers: count, payBy } = effect;
   const cover = t("start.consequence", { ...effect, currency, timeZone });
-  const ask = () =>
-    confirm({
-      title: t("start.title"),
-      message: count > 0 ? `${cover}\n\n${t("start.unpaid", { count, payBy, timeZone })}` : cover,
-      confirmLabel: t("start.confirm"),
-      async onConfirm() {
-        await startPool({ id }).unwrap();
-        celebrate(t("start.done"));
-        navigation.popTo("Pool", { poolId: id });
-      },
-    });
-  return <MenuRow icon="start" title={title} subtitle={t("start.hint")} onPress={ask} />;
+  const question = {
+    title: t("start.title"),
+    message: count > 0 ? `${cover}\n\n${t("start.unpaid", { count, payBy, timeZone })}` : cover,
+    confirmLabel: t("start.confirm"),
+    async onConfirm() {
+      await startPool({ id }).unwrap();
+      celebrate(t("start.done"));
+      navigation.popTo("Pool", { poolId: id });
+    },
+  };
+  return <ActRow icon="start" title={title} subtitle={t("start.hint")} question={question} />;
 }
 
 export function CancelRow({ pool: { id, currency }, effect }: Props<"cancel">) {
   const { t } = useTranslation(["poolSettings", "errors"]);
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const navigation = useAppNavigation();
   const [cancelPool] = useCancelPoolMutation();
   const title = t("cancel.action");
   if (effect.obstacle) return <BlockedRow title={title} reason={t(`errors:${effect.obstacle}`)} />;
 
   const refunds = t("cancel.refunds", { ...effect, count: effect.refundedMembers, currency });
-  const ask = () =>
-    confirm({
-      title: t("cancel.title"),
-      message: `${refunds}\n\n${t("cancel.consequence")}`,
-      confirmLabel: t("cancel.confirm"),
-      cancelLabel: t("cancel.keep"),
-      destructive: true,
-      async onConfirm() {
-        await cancelPool({ id }).unwrap();
-        toast(t("cancel.done"));
-        navigation.popTo("Pool", { poolId: id });
-      },
-    });
+  const question = {
+    title: t("cancel.title"),
+    message: `${refunds}\n\n${t("cancel.consequence")}`,
+    confirmLabel: t("cancel.confirm"),
+    cancelLabel: t("cancel.keep"),
+    destructive: true,
+    async onConfirm() {
+      await cancelPool({ id }).unwrap();
+      toast(t("cancel.done"));
+      navigation.popTo("Pool", { poolId: id });
+    },
+  };
   return (
-    <MenuRow
+    <ActRow
       icon="cancel"
-      tone="negative"
+
       title={title}
       subtitle={t("cancel.hint")}
-      onPress={ask}
+      question={question}
     />
   );
 }
 
 export function EndEarlyRow({ pool: { id, currency, timeZone }, effect }: Props<"endEarly">) {
   const { t } = useTranslation(["poolSettings", "errors"]);
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const [endPoolEarly] = useEndPoolEarlyMutation();
   const title = t("endEarly.action");
   if (effect.obstacle) return <BlockedRow title={title} reason={t(`errors:${effect.obstacle}`)} />;
 
   const hint = t("endEarly.hint", { days: EARLY_END_NOTICE_DAYS });
-  const ask = () =>
-    confirm({
-      title: t("endEarly.title"),
-      message: t("endEarly.consequence", { ...effect, currency, timeZone }),
-      confirmLabel: t("endEarly.confirm"),
-      destructive: true,
-      async onConfirm() {
-        const { endAt } = await endPoolEarly({ id }).unwrap();
-        toast(t("endEarly.done", { endAt, timeZone }));
-      },
-    });
-  return <MenuRow icon="finish" tone="negative" title={title} subtitle={hint} onPress={ask} />;
+  const question = {
+    title: t("endEarly.title"),
+    message: t("endEarly.consequence", { ...effect, currency, timeZone }),
+    confirmLabel: t("endEarly.confirm"),
+    destructive: true,
+    async onConfirm() {
+      const { endAt } = await endPoolEarly({ id }).unwrap();
+      toast(t("endEarly.done", { endAt, timeZone }));
+    },
+  };
+  return <ActRow icon="finish" title={title} subtitle={hint} question={question} />;
 }

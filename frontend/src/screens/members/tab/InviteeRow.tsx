@@ -1,17 +1,18 @@
 import type { Invitee } from "@rainpot/contract/invites";
+import type { Pool } from "@rainpot/contract/pools";
 import { useTranslation } from "react-i18next";
 import { useRevokeInvite } from "../../../features/invites/useRevokeInvite";
 import { IconButton } from "../../../shared/ui/IconButton";
 import { Row } from "../../../shared/ui/Row";
 
-export function InviteeRow({ poolId, invitee }: { poolId: string; invitee: Invitee }) {
+export function InviteeRow({ pool, invitee }: { pool: Pool; invitee: Invitee }) {
   const { t } = useTranslation("members");
-  const revoke = useRevokeInvite(poolId);
+  const revoke = useRevokeInvite(pool.id);
   const { inviteId, email, invitedAt } = invitee;
   return (
     <Row
       title={email}
-      subtitle={t("invitee.invitedOn", { when: invitedAt })}
+      subtitle={t("invitee.invitedOn", { when: invitedAt, timeZone: pool.timeZone })}
       trailing={
         <IconButton
           icon="cancel"

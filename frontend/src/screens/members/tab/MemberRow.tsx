@@ -2,6 +2,7 @@ import type { Member } from "@rainpot/contract/members";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
+import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { Avatar } from "../../../shared/ui/Avatar";
 import { Inline } from "../../../shared/ui/Inline";
 import { Row } from "../../../shared/ui/Row";
@@ -17,9 +18,10 @@ interface Props {
 
 export const MemberRow = memo(function MemberRow({ member, isReader, currency, onOpen }: Props) {
   const { t } = useTranslation("members");
+  const nameOf = useMemberName();
   const { details } = member;
   const role = t(`role.${member.role}`);
-  const name = member.displayName ?? t("former");
+  const name = nameOf(member.displayName);
   const person = {
     leading: <Avatar name={member.displayName} />,
     title: isReader ? t("you", { name }) : name,

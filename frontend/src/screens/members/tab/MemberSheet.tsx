@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useHandOver } from "../../../features/members/useHandOver";
 import { useRemoveMember } from "../../../features/members/useRemoveMember";
 import { useFormat } from "../../../shared/i18n/useFormat";
+import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { Facts } from "../../../shared/ui/Facts";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { Sheet } from "../../../shared/ui/Sheet";
@@ -18,13 +19,11 @@ interface Props {
 
 function MemberFacts({
   member: { details, joinedAt },
-  currency,
-}: {
-  member: Member;
-  currency: string;
-}) {
+  pool: { currency, timeZone },
+}: Omit<Props, "onClose">) {
   const { t } = useTranslation("members");
   const { day, money } = useFormat();
+  const nameOf = useMemberName();
   if (!details) return null;
   return (
     <>
@@ -33,11 +32,11 @@ function MemberFacts({
         facts={[
           { label: t("details.declaredTotal"), value: money(details.declaredTotal, currency) },
           { label: t("details.premiumPaid"), value: money(details.premiumPaid, currency) },
-          { label: t("details.joined"), value: day(joinedAt) },
+          { label: t("details.joined"), value: day(joinedAt, timeZone) },
           { label: t("details.invite"), value: inviteUsed(details, t) },
           details.invite && {
             label: t("details.invitedBy"),
-            value: details.invite.createdByName ?? t("former"),
+            value: nameOf(details.invite.createdByName),
           },
           {
             label: t("details.email"),
@@ -51,6 +50,7 @@ function MemberFacts({
 
 export function MemberSheet({ pool, member, onClose }: Props) {
   const { t } = useTranslation("members");
+  const nameOf = useMemberName();
   const handOver = useHandOver(pool);
   const remove = useRemoveMember(pool);
   const isOther = member.role !== "organizer";
@@ -61,8 +61,8 @@ export function MemberSheet({ pool, member, onClose }: Props) {
   };
 
   return (
-    <Sheet title={member.displayName ?? t("former")} onClose={onClose}>
-      <MemberFacts member={member} currency={pool.currency} />
+    <Sheet title={nameOf(member.displayName)} onClose={onClose}>
+      <MemberFacts member={member} pool={pool} />
       {isOther && pool.can.handOver && member.paymentStatus === "paid" && (
         <MenuRow icon="organizer" title={t("handOver.action")} onPress={closeAnd(handOver)} />
       )}

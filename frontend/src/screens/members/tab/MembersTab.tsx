@@ -14,11 +14,11 @@ import { QueryView } from "../../../shared/ui/QueryView";
 import { SearchBox } from "../../../shared/ui/SearchBox";
 import { FillingCard } from "./FillingCard";
 import type { Filter } from "./headcount";
+import { HeadcountCard } from "./HeadcountCard";
 import { InviteeRow } from "./InviteeRow";
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
 import { StageChips } from "./StageChips";
-import { StandingCard } from "./StandingCard";
 import { isMember, usePeople, type Person } from "./usePeople";
 
 function NobodyFound({ searched, onReset }: { searched: boolean; onReset: () => void }) {
@@ -53,7 +53,7 @@ function MemberList({ pool }: { pool: Pool }) {
 
   const header = (
     <>
-      {progress && <StandingCard pool={pool} progress={progress} />}
+      {progress && <HeadcountCard pool={pool} progress={progress} />}
       {!isOrganizer && pool.status === "forming" && <FillingCard pool={pool} />}
       <SearchBox
         label={t(filter === "invited" ? "search.address" : "search.name")}
@@ -73,7 +73,7 @@ function MemberList({ pool }: { pool: Pool }) {
         onOpen={setOpenedId}
       />
     ) : (
-      <InviteeRow poolId={pool.id} invitee={person} />
+      <InviteeRow pool={pool} invitee={person} />
     );
 
   return (

@@ -1,5 +1,6 @@
 import type { MemberStage, PoolProgress } from "@rainpot/contract/members";
 import type { PoolStatus } from "@rainpot/rules/lifecycle";
+import { total } from "@rainpot/rules/money";
 
 export type Filter = "all" | "invited" | MemberStage;
 
@@ -8,7 +9,7 @@ const STAGES = ["invited", "joined", "pending", "failed", "paid", "refunded"] as
 /** The stages that somebody is at, with their counts. The chosen one stays when it empties. */
 export function filtersFor({ counts }: PoolProgress, chosen: Filter) {
   const { invited, ...members } = counts;
-  const all = Object.values(members).reduce((sum, count) => sum + count);
+  const all = total(Object.values(members));
   const stages = STAGES.filter((stage) => counts[stage] > 0 || stage === chosen);
   return [
     { filter: "all" as Filter, count: all },

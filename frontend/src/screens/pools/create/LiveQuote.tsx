@@ -44,9 +44,10 @@ function Target({ control, cover, quote }: TargetProps) {
   const { t } = useTranslation("pools");
   const members = useSettled(useWatch({ control, name: "targetMembers" })) ?? 0;
   const aimsHigher = members > quote.minMembers && members <= MAX_TARGET_MEMBERS;
-  const atTarget = useGetQuoteQuery(aimsHigher ? { body: { ...cover, members } } : skipToken).data;
+  const atTarget = useGetQuoteQuery(aimsHigher ? { body: { ...cover, members } } : skipToken);
+  const start = aimsHigher && atTarget.isSuccess ? atTarget.data : quote;
   return (
-    <StartOutlook start={aimsHigher && atTarget ? atTarget : quote} basis={quote}>
+    <StartOutlook start={start} basis={start}>
       <NumberField
         control={control}
         name="targetMembers"

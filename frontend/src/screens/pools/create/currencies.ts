@@ -1,6 +1,8 @@
 import { CURRENCIES, isCurrency } from "@rainpot/rules/money";
 import countryToCurrency from "country-to-currency";
-import { compact, union, upperFirst } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { union } from "es-toolkit/array/union";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import type { Locale } from "expo-localization";
 
 // Hermes has no Intl.DisplayNames, but it can spell out the currency of an amount.

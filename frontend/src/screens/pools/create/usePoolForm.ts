@@ -1,7 +1,7 @@
 import { newPool, suggestedTerms } from "@rainpot/contract/pools";
 import { CATEGORIES } from "@rainpot/rules/actuary";
 import { minorUnitsPerWhole } from "@rainpot/rules/money";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { getCalendars, getLocales } from "expo-localization";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";

@@ -40,14 +40,15 @@ export function Offer({ invitation }: { invitation: Invitation }) {
       <PositionCard
         icon={invitation.category}
         title={t("auth:invitation.invitedTo", { name })}
+        detail={t("join.start", { replace: invitation })}
         badge={<PoolStatusBadge status={invitation.status} />}
       />
       <Bargain pool={invitation} />
+      <PoolOutlook outlook={invitation.outlook} />
       <ActionButton icon="members" label={t("join.action")} onPress={join} />
       <Muted small centered>
         {t("auth:invitation.noCharge")}
       </Muted>
-      <PoolOutlook outlook={invitation.outlook} />
       <PeriodCard pool={invitation} />
       <AboutCard pool={invitation} />
       <TermsCard terms={invitation.terms} folded />

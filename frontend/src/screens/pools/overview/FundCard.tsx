@@ -1,5 +1,6 @@
 import type { Outlook } from "@rainpot/contract/outlook";
 import type { Pool } from "@rainpot/contract/pools";
+import { compact } from "es-toolkit/array/compact";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../shared/i18n/useFormat";
 import { Figures } from "../../../shared/ui/Figures";
@@ -11,14 +12,20 @@ export function FundCard({ pool, outlook }: { pool: Pool; outlook: Outlook | und
     label,
     value: money(amount, pool.currency),
   });
+  const surplus = outlook?.atStart
+    ? figure(
+        t("figures.surplusAtStart", { size: outlook.atStart.members }),
+        outlook.atStart.expectedSurplus,
+      )
+    : outlook && figure(t("figures.projectedSurplus"), outlook.expectedSurplus);
   return (
     <Figures
       headline={figure(t("figures.fund"), pool.fundBalance)}
-      figures={[
+      figures={compact([
         figure(t("figures.payouts"), pool.paidOut),
-        figure(t("figures.reserved"), pool.reserved),
-        ...(outlook ? [figure(t("figures.projectedSurplus"), outlook.expectedSurplus)] : []),
-      ]}
+        pool.reserved > 0 && figure(t("figures.reserved"), pool.reserved),
+        surplus,
+      ])}
     />
   );
 }

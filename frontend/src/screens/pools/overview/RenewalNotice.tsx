@@ -1,18 +1,23 @@
 import type { Pool } from "@rainpot/contract/pools";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { RenewalSheet } from "../../../features/members/RenewalSheet";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { Button } from "../../../shared/ui/Button";
 import { Notice } from "../../../shared/ui/Notice";
 
-export function RenewalNotice({ pool: { id, status, renewalId, can } }: { pool: Pool }) {
-  const { t } = useTranslation("pools");
+export function RenewalNotice({ pool }: { pool: Pool }) {
+  const { t } = useTranslation(["pools", "poolSettings"]);
   const navigation = useAppNavigation();
+  const [offering, setOffering] = useState(false);
+  const { status, renewalId, can } = pool;
+
   if (renewalId) {
     return (
       <Notice icon="renew" message={t("renewal.exists")}>
         <Button
           kind="outlined"
-          label={t("renewal.open")}
+          label={t("poolSettings:renewal.open")}
           onPress={() => navigation.push("Pool", { poolId: renewalId })}
         />
       </Notice>
@@ -26,9 +31,10 @@ export function RenewalNotice({ pool: { id, status, renewalId, can } }: { pool: 
     >
       <Button
         kind="outlined"
-        label={t("renewal.start")}
-        onPress={() => navigation.navigate("PoolSettings", { poolId: id })}
+        label={t("poolSettings:renewal.action")}
+        onPress={() => setOffering(true)}
       />
+      {offering && <RenewalSheet pool={pool} onClose={() => setOffering(false)} />}
     </Notice>
   );
 }

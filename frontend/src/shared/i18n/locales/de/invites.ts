@@ -31,7 +31,7 @@ export const invites: typeof en = {
     title: "Keine offene Einladung",
     message: "Erstelle einen Code, damit weitere Leute beitreten können.",
   },
-  closed: { title: "Einladen ist nicht möglich", back: "Zurück zum Pool" },
+  closed: "Einladen ist nicht möglich",
   list: {
     title: "Alle Codes",
     uses: "{{used, number}} von {{uses, number}} genutzt",

@@ -32,9 +32,9 @@ export const items: typeof en = {
     pay: "Prüfen und {{amount, money}} zahlen",
   },
   fields: {
-    name: "Bezeichnung",
+    name: "Gegenstand",
     value: "Wert",
-    valueHint: "Bis {{coverCap, money}}",
+    valueHint: "Was er heute wert ist, bis {{coverCap, money}}",
     photos: "Fotos",
     photosHint:
       "Zeig den ganzen Gegenstand, wie er heute aussieht. Im Schadenfall vergleicht die Jury damit.",
@@ -46,6 +46,7 @@ export const items: typeof en = {
     example:
       "Gib den Wert ein, dann siehst du deinen Beitrag. Bei {{declaredValue, money}} sind es {{premium, money}}.",
     premium: "Beitrag für diesen Gegenstand",
+    payout: "Auszahlung höchstens",
     paidOnce: "Einmalig, bei einem Wert von {{declaredValue, money}}",
   },
   cover: {
@@ -75,7 +76,6 @@ export const items: typeof en = {
   },
   gone: "Diesen Gegenstand gibt es nicht mehr",
   tooLate: "Dieser Pool nimmt keine Gegenstände mehr auf",
-  toPool: "Zurück zum Pool",
   checkout: {
     due: "Prüfen und {{amountDue, money}} zahlen",
     renewalDetail:

@@ -1,7 +1,6 @@
 import type { members as en } from "../en/members";
 
 export const members: typeof en = {
-  former: "Ehemaliges Mitglied",
   you: "{{name}} (du)",
   role: { organizer: "Organisator:in", member: "Mitglied" },
   stage: {
@@ -43,7 +42,7 @@ export const members: typeof en = {
   nobody: {
     title: "Niemand gefunden",
     searched: "Prüfe die Schreibweise oder versuche es mit weniger Buchstaben.",
-    filtered: "An diesem Punkt steht gerade niemand.",
+    filtered: "Auf diesen Filter passt gerade niemand.",
     reset: "Alle Mitglieder zeigen",
   },
   details: {
@@ -73,7 +72,7 @@ export const members: typeof en = {
     pendingRefund: "Eine Zahlung läuft noch. Geht sie durch, wird sie vollständig zurückgezahlt.",
     noRefund: "{{name}} hat nichts bezahlt, also wird nichts zurückgezahlt.",
     consequence:
-      "Die Gegenstände werden gelöscht, und für eine Rückkehr braucht es eine neue Einladung von dir. Alle Mitglieder sehen das in ihren Aktivitäten.",
+      "Die Gegenstände werden gelöscht, und ein erneuter Beitritt geht nur mit einer neuen Einladung von dir. Alle Mitglieder sehen das in ihren Aktivitäten.",
     confirm: "Entfernen",
     done: "{{name}} wurde entfernt",
   },

@@ -3,7 +3,7 @@ import type { poolSettings as en } from "../en/poolSettings";
 export const poolSettings: typeof en = {
   title: "Pool-Einstellungen",
   about: "Über den Pool",
-  running: "Den Pool führen",
+  running: "Pool verwalten",
   membership: "Deine Mitgliedschaft",
   save: "Speichern",
   saved: "Änderungen gespeichert",

@@ -29,8 +29,9 @@ export const pools: typeof en = {
     fund: "Topf",
     premiums: "Beiträge gesamt",
     payouts: "Auszahlungen",
-    reserved: "Reserviert",
+    reserved: "Für offene Fälle reserviert",
     projectedSurplus: "Erwarteter Überschuss",
+    surplusAtStart: "Erwarteter Überschuss bei {{size, number}} Mitgliedern",
     surplus: "Überschuss",
     refund: "Deine Rückzahlung",
   },
@@ -39,12 +40,12 @@ export const pools: typeof en = {
     description: "Beschreibung (optional)",
     category: "Kategorie",
     coverCap: "Höchstwert je Gegenstand",
-    coverCapHint: "Von {{min, money}} bis {{max, money}}",
+    coverCapHint: "Zwischen {{min, money}} und {{max, money}}",
     period: "Laufzeit",
     currency: "Währung",
-    target: "Zielzahl an Mitgliedern (optional)",
+    target: "Angestrebte Mitgliederzahl (optional)",
     targetHint:
-      "Sobald {{minMembers, number}} Mitglieder bezahlt haben, kann niemand mehr beitreten. Ein höheres Ziel schafft Platz für deinen ganzen Verein.",
+      "Ohne Ziel endet der Beitritt, sobald {{minMembers, number}} Mitglieder bezahlt haben. Ein höheres Ziel schafft Platz für deinen ganzen Verein.",
     membersMayInvite: "Mitglieder dürfen einladen",
     membersMayInviteHint: "Sonst kann das nur, wer den Pool organisiert.",
   },
@@ -66,7 +67,7 @@ export const pools: typeof en = {
     premiumFor: "Beitrag bei einem Wert von {{declaredValue, money}}",
     paidOnce: "Einmalig, für {{periodMonths}} Monate",
     rate: "Beitragssatz",
-    minMembers: "Mitglieder mindestens",
+    minMembers: "Nötige Mitglieder",
     more: "Bedingungen und Einladungen",
     termsIntro:
       "Wir schlagen dir Bedingungen für diese Kategorie vor. Du kannst sie ändern, bis jemand anderes bezahlt hat.",
@@ -81,6 +82,8 @@ export const pools: typeof en = {
     find: "Pool anzeigen",
     refused: "Diese Einladung gilt nicht",
     anotherCode: "Anderen Code eingeben",
+    start:
+      "Der Schutz läuft noch nicht. Er beginnt spätestens am {{formingDeadline, day}}, wenn mindestens {{minMembers, number}} Mitglieder zahlen. Sonst bekommst du deinen Beitrag voll zurück.",
     action: "Pool beitreten",
   },
   about: { title: "Über diesen Pool", organizer: "Organisator:in" },
@@ -102,7 +105,7 @@ export const pools: typeof en = {
     organizerNoItem: {
       title: "Dein Pool ist bereit für seine Mitglieder",
       detail:
-        "Lade deinen Verein ein und trag selbst einen Gegenstand ein, damit auch du mitzählst.",
+        "Trag selbst einen Gegenstand ein, damit auch du mitzählst, und lade dann deinen Verein ein.",
     },
     lateNoItem: {
       title: "Der Pool läuft, aber du hast noch keinen Schutz",
@@ -129,7 +132,8 @@ export const pools: typeof en = {
     },
     failed: {
       title: "Deine Zahlung über {{amount, money}} ist fehlgeschlagen",
-      detail: "Es wurde nichts abgebucht. Bis sie gelingt, zählst du nicht als zahlendes Mitglied.",
+      detail:
+        "Es wurde nichts abgebucht. Bis die Zahlung klappt, zählst du nicht als zahlendes Mitglied.",
     },
     gathering: {
       title: "Du hast alles bezahlt",
@@ -186,6 +190,7 @@ export const pools: typeof en = {
     },
   },
   payBy: "Zahle bis zum {{date, day}}, um im Pool zu bleiben.",
+  toPool: "Zurück zum Pool",
   go: {
     addItem: "Gegenstand eintragen",
     pay: "Prüfen und zahlen",
@@ -205,9 +210,7 @@ export const pools: typeof en = {
     offer:
       "Damit dein Verein geschützt bleibt: Richte die nächste Laufzeit mit denselben Mitgliedern und Einstellungen ein.",
     secondTry: "Du kannst es mit denselben Mitgliedern und Einstellungen noch einmal versuchen.",
-    start: "Pool verlängern",
     exists: "Dieser Pool wurde um eine weitere Laufzeit verlängert.",
-    open: "Nächste Laufzeit öffnen",
   },
   summary: {
     unfinished: "Dieser Pool ist noch nicht abgeschlossen",

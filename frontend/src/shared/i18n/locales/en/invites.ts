@@ -28,7 +28,7 @@ export const invites = {
     title: "No open invite",
     message: "Create a code to let more people join.",
   },
-  closed: { title: "Inviting is closed", back: "Back to the pool" },
+  closed: "Inviting is closed",
   list: {
     title: "Invite codes",
     uses: "Used {{used, number}} of {{uses, number}}",
@@ -94,7 +94,7 @@ export const invites = {
       change: "Use another list",
       group: "{{name}} ({{count, number}})",
       now: "To invite",
-      later: "Over today's limit",
+      later: "Over today’s limit",
       alreadyMembers: "Already members",
       alreadyInvited: "Already invited",
       skipped: "Rows without a usable address",

@@ -32,7 +32,7 @@ export const items = {
   fields: {
     name: "Item name",
     value: "Declared value",
-    valueHint: "Up to {{coverCap, money}}",
+    valueHint: "What it is worth today, up to {{coverCap, money}}",
     photos: "Photos",
     photosHint: "Show the whole item as it is today. After a loss, the jury compares these.",
     serialNumber: "Serial number",
@@ -43,6 +43,7 @@ export const items = {
     example:
       "Enter the value to see your premium. An item worth {{declaredValue, money}} costs {{premium, money}}.",
     premium: "Premium for this item",
+    payout: "Pays out at most",
     paidOnce: "Paid once, for a value of {{declaredValue, money}}",
   },
   cover: {
@@ -71,7 +72,6 @@ export const items = {
   },
   gone: "This item is no longer here",
   tooLate: "This pool takes no more items",
-  toPool: "Back to the pool",
   checkout: {
     due: "Review and pay {{amountDue, money}}",
     renewalDetail:

@@ -1,5 +1,4 @@
 export const members = {
-  former: "Former member",
   you: "{{name}} (you)",
   role: { organizer: "Organizer", member: "Member" },
   stage: {

@@ -38,10 +38,10 @@ export const poolSettings = {
   },
   endEarly: {
     action: "End early",
-    hint: "With {{days}} days' notice, while there are no claims",
+    hint: "With {{days}} days’ notice, while there are no claims",
     title: "End the pool early?",
     consequence:
-      "Everyone's cover ends on {{endAt, day}}. From {{refundsFrom, day}} the fund goes back to the members: {{surplus, money}}, unless a claim is paid first.\n\nAll members are told. This cannot be undone.",
+      "Everyone’s cover ends on {{endAt, day}}. From {{refundsFrom, day}} the fund goes back to the members: {{surplus, money}}, unless a claim is paid first.\n\nAll members are told. This cannot be undone.",
     confirm: "End the pool",
     done: "Cover ends on {{endAt, day}}",
   },
@@ -64,11 +64,11 @@ export const poolSettings = {
     start: "Starts",
     onceFull: "Once enough have paid",
     payBy: "Members pay by",
-    invited_zero: "You get a new pool with the same settings, at today's rates.",
+    invited_zero: "You get a new pool with the same settings, at today’s rates.",
     invited_one:
-      "You and {{count, number}} other member are offered a new pool with the same settings, at today's rates.",
+      "You and {{count, number}} other member are offered a new pool with the same settings, at today’s rates.",
     invited_other:
-      "You and {{count, number}} other members are offered a new pool with the same settings, at today's rates.",
+      "You and {{count, number}} other members are offered a new pool with the same settings, at today’s rates.",
     noCharge: "Items are carried over. Nobody is charged until they confirm.",
     confirm: "Renew and invite everyone",
     done: "The next period is open",

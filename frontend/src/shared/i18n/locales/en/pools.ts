@@ -1,5 +1,5 @@
 export const pools = {
-  titles: { create: "Create Pool", join: "Join Pool", summary: "Close Summary" },
+  titles: { create: "Create Pool", join: "Join Pool", summary: "Pool Close Summary" },
   status: {
     forming: "Forming",
     active: "Active",
@@ -26,8 +26,9 @@ export const pools = {
     fund: "Fund",
     premiums: "Total premiums",
     payouts: "Payouts",
-    reserved: "Reserved",
+    reserved: "Reserved for open claims",
     projectedSurplus: "Projected surplus",
+    surplusAtStart: "Projected surplus with {{size, number}} members",
     surplus: "Surplus",
     refund: "Your refund",
   },
@@ -36,12 +37,12 @@ export const pools = {
     description: "Description (optional)",
     category: "Category",
     coverCap: "Cover cap per item",
-    coverCapHint: "From {{min, money}} to {{max, money}}",
+    coverCapHint: "The highest value a member may declare, from {{min, money}} to {{max, money}}",
     period: "Period",
     currency: "Currency",
     target: "Target number of members (optional)",
     targetHint:
-      "Joining closes once {{minMembers, number}} members have paid. Set a higher target to make room for your whole club.",
+      "Without one, joining closes once {{minMembers, number}} members have paid. A higher target makes room for your whole club.",
     membersMayInvite: "Members may invite",
     membersMayInviteHint: "Otherwise only the organizer can.",
   },
@@ -75,6 +76,8 @@ export const pools = {
     find: "Show pool",
     refused: "This invite does not work",
     anotherCode: "Enter another code",
+    start:
+      "Cover has not begun yet. It starts by {{formingDeadline, day}} if at least {{minMembers, number}} members pay. Otherwise you get your premium back in full.",
     action: "Join pool",
   },
   about: { title: "About this pool", organizer: "Organizer" },
@@ -95,7 +98,7 @@ export const pools = {
     },
     organizerNoItem: {
       title: "Your pool is ready for its members",
-      detail: "Invite your club, and add an item of your own so that you count too.",
+      detail: "Add an item of your own so that you count too, then invite your club.",
     },
     lateNoItem: {
       title: "The pool has started, and you have no cover yet",
@@ -176,6 +179,7 @@ export const pools = {
     },
   },
   payBy: "Pay by {{date, day}} to stay in the pool.",
+  toPool: "Back to the pool",
   go: {
     addItem: "Add item",
     pay: "Review and pay",
@@ -194,9 +198,7 @@ export const pools = {
   renewal: {
     offer: "Keep your club covered: set up the next period with the same members and settings.",
     secondTry: "You can try again with the same members and settings.",
-    start: "Renew pool",
     exists: "This pool has been renewed for another period.",
-    open: "Open the next period",
   },
   summary: {
     unfinished: "This pool has not closed yet",

@@ -2,17 +2,17 @@ import type { Pool } from "@rainpot/contract/pools";
 import type { RenewalPreview } from "@rainpot/contract/renewals";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { usePreviewRenewalQuery, useRenewPoolMutation } from "../../../features/members/api";
-import { useOnline } from "../../../shared/api/connection";
-import { useFormat } from "../../../shared/i18n/useFormat";
-import { useAppNavigation } from "../../../shared/routes/navigation";
-import { Button } from "../../../shared/ui/Button";
-import { Facts } from "../../../shared/ui/Facts";
-import { useFeedback } from "../../../shared/ui/feedback";
-import { Notice } from "../../../shared/ui/Notice";
-import { QueryView } from "../../../shared/ui/QueryView";
-import { Sheet } from "../../../shared/ui/Sheet";
-import { useTask } from "../../../shared/ui/useTask";
+import { useOnline } from "../../shared/api/connection";
+import { useFormat } from "../../shared/i18n/useFormat";
+import { useAppNavigation } from "../../shared/routes/navigation";
+import { Button } from "../../shared/ui/Button";
+import { Facts } from "../../shared/ui/Facts";
+import { useFeedback } from "../../shared/ui/feedback";
+import { Notice } from "../../shared/ui/Notice";
+import { QueryView } from "../../shared/ui/QueryView";
+import { Sheet } from "../../shared/ui/Sheet";
+import { useTask } from "../../shared/ui/useTask";
+import { usePreviewRenewalQuery, useRenewPoolMutation } from "./api";
 
 function Offer({ pool, offer }: { pool: Pool; offer: RenewalPreview }) {
   const { t } = useTranslation("poolSettings", { keyPrefix: "renewal" });

@@ -57,7 +57,7 @@ function MembersMayInviteRow({ pool }: { pool: Pool }) {
   );
 }
 
-export function AboutCard({ pool }: { pool: Pool }) {
+export function BasicsCard({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "errors"]);
   const navigation = useAppNavigation();
   const [editing, setEditing] = useState(false);

@@ -42,7 +42,7 @@ function RemindButton({ pool, progress }: Props) {
   );
 }
 
-export function StandingCard({ pool, progress }: Props) {
+export function HeadcountCard({ pool, progress }: Props) {
   const { t } = useTranslation(["members", "invites"]);
   const navigation = useAppNavigation();
   const standing = standingOf(pool.status, progress);

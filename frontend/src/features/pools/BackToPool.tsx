@@ -3,7 +3,7 @@ import { useAppNavigation } from "../../shared/routes/navigation";
 import { Button } from "../../shared/ui/Button";
 
 export function BackToPool({ poolId }: { poolId: string }) {
-  const { t } = useTranslation("items");
+  const { t } = useTranslation("pools");
   const navigation = useAppNavigation();
   return (
     <Button

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { combineSlices, configureStore, type Middleware } from "@reduxjs/toolkit";
+import { combineSlices, configureStore, isAnyOf, type Middleware } from "@reduxjs/toolkit";
 import { persistReducer } from "redux-persist";
 import { preferences } from "../features/preferences/preferences";
 import { baseApi } from "../shared/api/baseApi";
@@ -17,15 +17,19 @@ const onDevice = (key: string, whitelist?: string[]) => ({
 });
 
 const reducer = combineSlices(baseApi, connection, {
-  session: persistReducer(onDevice(session.name, ["userId", "chosenServerUrl"]), session.reducer),
+  session: persistReducer(
+    onDevice(session.name, ["userId", "chosenServerUrl", "signOutUnsent"]),
+    session.reducer,
+  ),
   preferences: persistReducer(onDevice(preferences.name), preferences.reducer),
   savedReplies: persistReducer(onDevice(savedReplies.name), savedReplies.reducer),
 });
 
+const startsAfresh = isAnyOf(signedOut, restarted);
+
 const cacheReset: Middleware = (store) => (next) => (action) => {
   const result = next(action);
-  if (signedOut.match(action) || restarted.match(action))
-    store.dispatch(baseApi.util.resetApiState());
+  if (startsAfresh(action)) store.dispatch(baseApi.util.resetApiState());
   return result;
 };
 

@@ -1,6 +1,7 @@
 import { lazy, Suspense, useEffect } from "react";
+import { useSelector } from "react-redux";
 import { reportCrashesAs } from "../../features/crashReports/crashReports";
-import { useUserId } from "../../shared/api/session";
+import { selectSignInCount, useUserId } from "../../shared/api/session";
 import { navigationTheme } from "../../shared/theme/navigationTheme";
 import { useAppTheme } from "../../shared/theme/theme";
 import { Loading } from "../../shared/ui/Loading";
@@ -11,6 +12,7 @@ const SignedInNavigator = lazy(() => import("./SignedInNavigator"));
 
 export function RootNavigator() {
   const userId = useUserId();
+  const signInCount = useSelector(selectSignInCount);
   const theme = navigationTheme(useAppTheme().dark ? "dark" : "light");
 
   useEffect(() => reportCrashesAs(userId), [userId]);
@@ -18,7 +20,7 @@ export function RootNavigator() {
   if (!userId) return <SignedOutNavigator theme={theme} />;
   return (
     <Suspense fallback={<Loading />}>
-      <SignedInNavigator theme={theme} />
+      <SignedInNavigator key={signInCount} theme={theme} />
     </Suspense>
   );
 }

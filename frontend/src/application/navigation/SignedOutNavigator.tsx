@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { usePostponedSignOut } from "../../features/account/useSession";
 import { InvitationScreen } from "../../screens/auth/InvitationScreen";
 import { ResetPasswordScreen } from "../../screens/auth/ResetPasswordScreen";
 import { ServerAddressScreen } from "../../screens/auth/ServerAddressScreen";
@@ -34,6 +35,7 @@ export function SignedOutNavigator({ theme }: { theme: Theme }) {
   const reason = useSelector(selectSignOutReason);
   // Only someone whose sign-in ran out wants to return to the screen that was open.
   const startsAfresh = reason === "asked" || reason === "deleted";
+  usePostponedSignOut();
 
   return (
     <NavigationContainer

@@ -1,8 +1,12 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { accountEndpoints } from "@rainpot/contract/accounts";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { Linking } from "react-native";
 import { renderSignedIn, renderSignedOut } from "../../../test/render";
 import { NO_REPLY, replyWith } from "../../../test/replies";
+import { connectionRestored } from "../../shared/api/connection";
+import { request } from "../../shared/api/request";
+import { serverChosen } from "../../shared/api/session";
 import { navigationTheme } from "../../shared/theme/navigationTheme";
 import { SignedOutNavigator } from "./SignedOutNavigator";
 
@@ -64,17 +68,43 @@ test("another server can be chosen while the usual one is unreachable", async ()
   expect(await screen.findByText("Server: club.example.org")).toBeOnTheScreen();
 });
 
-test("signing out empties the secure store, even without a connection", async () => {
-  replyWith({
-    "GET /me": KIM,
-    "GET /me/mandate": { mandateStatus: "active" },
-    "POST /auth/logout": NO_REPLY,
+describe("signing out without a connection", () => {
+  async function signOutOffline() {
+    replyWith({
+      "GET /me": KIM,
+      "GET /me/mandate": { mandateStatus: "active" },
+      "POST /auth/logout": NO_REPLY,
+    });
+    const { store, rerender } = await renderSignedIn("profile");
+    expect(await screen.findByText("Active")).toBeOnTheScreen();
+    await press("Sign out");
+    await waitFor(() => expect(store.getState().session.userId).toBeNull());
+    rerender(<SignedOutNavigator theme={navigationTheme("light")} />);
+    await screen.findByRole("button", { name: "Sign in" });
+    return store;
+  }
+
+  test("keeps the token only to end the sign-in once the connection is back", async () => {
+    const store = await signOutOffline();
+    const requests = replyWith({ "POST /auth/logout": {} });
+    await expect(request(accountEndpoints.getMe)).rejects.toThrow();
+    expect(requests[0].headers.Authorization).toBeUndefined();
+
+    await act(async () => store.dispatch(connectionRestored()));
+
+    await waitFor(async () => expect(await getItemAsync("refreshToken")).toBeNull());
+    expect(requests.slice(1)).toMatchObject([
+      { route: "POST /auth/logout", body: { refreshToken: "refresh" } },
+    ]);
   });
-  const { store } = await renderSignedIn("profile");
-  expect(await screen.findByText("Active")).toBeOnTheScreen();
 
-  await press("Sign out");
+  test("does not hand the token to another server", async () => {
+    const store = await signOutOffline();
+    const requests = replyWith({ "GET /server": SERVER });
 
-  await waitFor(() => expect(store.getState().session.userId).toBeNull());
-  expect(await getItemAsync("refreshToken")).toBeNull();
+    await act(async () => store.dispatch(serverChosen("https://other.example.org")));
+    await act(async () => store.dispatch(connectionRestored()));
+
+    expect(requests.map(({ route }) => route)).toEqual(["GET /server"]);
+  });
 });

@@ -7,7 +7,7 @@ import { APP_PATH } from "../../shared/config";
 import { linkPrefixes } from "./linkPrefixes";
 import { stackScreens } from "./stackScreens";
 
-const SIGNED_OUT_PATHS = ["", "sign-in", "sign-up", "reset-password"];
+const SIGNED_OUT_PATHS = ["", "sign-in", "sign-up"];
 
 const config = {
   path: APP_PATH,

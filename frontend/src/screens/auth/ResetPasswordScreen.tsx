@@ -54,8 +54,14 @@ function ChoosePassword({ email, code, next }: { email: string; code: string; ne
   );
 }
 
+/** A mailed link must work whether or not someone is signed in, so both stacks hold this screen. */
+interface Props {
+  route: AuthScreenProps<"ResetPassword">["route"];
+  navigation: Pick<AuthScreenProps<"ResetPassword">["navigation"], "setParams" | "replaceParams">;
+}
+
 /** The step is kept in the address, since a phone may reload the page while the user reads the mail. */
-export function ResetPasswordScreen({ route, navigation }: AuthScreenProps<"ResetPassword">) {
+export function ResetPasswordScreen({ route, navigation }: Props) {
   const { t } = useTranslation("auth");
   const { code, ...withoutCode } = route.params ?? {};
   const { email = "", next } = withoutCode;

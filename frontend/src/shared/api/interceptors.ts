@@ -44,7 +44,9 @@ function keyWrites() {
 
 function authenticate(store: SessionStore) {
   http.interceptors.request.use(async (config) => {
-    if (!config.anonymous) config.headers.setAuthorization(BEARER + (await accessToken()));
+    // A refresh token outlives a sign-out that is still unsent, and must open nothing meanwhile.
+    if (config.anonymous || !selectUserId(store.getState())) return config;
+    config.headers.setAuthorization(BEARER + (await accessToken()));
     return config;
   });
   http.interceptors.response.use(null, async (error: AxiosError) => {

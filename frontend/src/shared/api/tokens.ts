@@ -5,6 +5,7 @@ import { request } from "./request";
 interface Credentials {
   accessToken?: string;
   renewal?: Promise<string>;
+  revocation?: Promise<void>;
 }
 
 // Replaced at each sign-in and sign-out, so that a late renewal cannot revive an ended sign-in.
@@ -33,3 +34,16 @@ export async function accessToken(refused?: string) {
   credentials.renewal ??= renew(credentials);
   return credentials.renewal;
 }
+
+async function revoke(held: Credentials) {
+  try {
+    const refreshToken = await refreshTokenStore.read();
+    await request(accountEndpoints.signOut, { body: { refreshToken } });
+    await keepTokens(null);
+  } finally {
+    held.revocation = undefined;
+  }
+}
+
+/** Ends the sign-in on the server. Callers share one request, as a late one would end the next too. */
+export const revokeTokens = () => (credentials.revocation ??= revoke(credentials));

@@ -14,6 +14,7 @@ test("a newcomer reads how it works, signs up and verifies their address", async
   await expectAccessible(page);
   await button(page, "How it works").click();
   await expect(shown(page, "This is not insurance")).toBeVisible();
+  await expect(shown(page, /up to 5 members .* you get 90%/)).toBeVisible();
   await button(page, "Create an account").click();
 
   await field(page, "Your name").fill("Noor");
@@ -64,6 +65,24 @@ test("a forgotten password is reset through the mailed link", async ({ server, o
   expect(user.displayName).toBe("Kim");
 });
 
+test("a reset link works while someone else is signed in, and shows nothing of theirs", async ({
+  server,
+  open,
+}) => {
+  const { organizer } = await formingPool(server);
+  const { email } = await server.signUp("Kim");
+  await server.anonymous.requestPasswordReset({ email });
+  const page = await open(organizer);
+  await expect(shown(page, "Brass band").first()).toBeVisible();
+
+  await page.goto(await mailedLink(server, email, "reset-password"));
+  await field(page, "New password").fill("a brand new one");
+  await page.keyboard.press("Enter");
+  await expect(shown(page, "No pools yet")).toBeVisible();
+  await expect(page).toHaveURL("pools");
+  await expect.poll(() => stored(page)).not.toContain("Brass band");
+});
+
 test("two tabs that refresh at once, and a refresh that meets a 503, stay signed in", async ({
   server,
   open,
@@ -99,6 +118,30 @@ test("signing out leaves nothing for the next person, in any tab", async ({ serv
 
   await signIn(page, await server.signUp("Kim"));
   await expect(shown(page, "No pools yet")).toBeVisible();
+});
+
+test("a sign-out made offline reaches the server when the app is next opened", async ({
+  server,
+  open,
+}) => {
+  const earlier = await open(await server.signUp("Kim"), "profile");
+  const browser = earlier.context();
+  await expect(field(earlier, "Your name")).toHaveValue("Kim");
+  const [{ value: refreshToken }] = await browser.cookies();
+  await browser.setOffline(true);
+  await button(earlier, "Sign out").click();
+  await expect(button(earlier, "Sign in")).toBeVisible();
+  await expect.poll(() => stored(earlier)).not.toContain("Kim");
+  await earlier.close();
+
+  await browser.setOffline(false);
+  const page = await browser.newPage();
+  await page.goto("profile");
+  await expect(shown(page, "Sign in to open your link.")).toBeVisible();
+  await expect.poll(() => browser.cookies()).toEqual([]);
+  await expect(server.anonymous.refreshSession({ refreshToken })).rejects.toMatchObject({
+    code: "not_signed_in",
+  });
 });
 
 test("a sign-in that was ended elsewhere resumes where it stopped", async ({ server, open }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { space } from "../../shared/theme/metrics";
+import { MODEST_TEXT_SCALE, space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { IconButton } from "../../shared/ui/IconButton";
 import { Inline } from "../../shared/ui/Inline";
@@ -28,6 +28,7 @@ export function Header({ title, left, right }: HeaderProps) {
             role="heading"
             variant="titleLarge"
             numberOfLines={1}
+            maxFontSizeMultiplier={MODEST_TEXT_SCALE}
             style={[styles.title, !left && styles.alone]}
           >
             {title}

@@ -49,6 +49,7 @@ export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarActiveTintColor: colors.onPrimaryContainer,
         tabBarActiveBackgroundColor: colors.primaryContainer,
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: fonts.labelMedium,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

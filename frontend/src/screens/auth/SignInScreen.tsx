@@ -19,7 +19,8 @@ import { Brand } from "./Brand";
 
 export function SignInScreen({ route, navigation }: AuthScreenProps<"SignIn">) {
   const { t } = useTranslation("auth");
-  const { signIn } = useSignIn(route.params?.next);
+  const next = route.params?.next;
+  const { signIn } = useSignIn(next);
   const form = useSchemaForm(signInInput, { email: "", password: "" });
   const reason = useSelector(selectSignOutReason);
   const host = useServerUrl().replace("https://", "");
@@ -32,6 +33,7 @@ export function SignInScreen({ route, navigation }: AuthScreenProps<"SignIn">) {
     <Page narrow>
       <Brand />
       {reason && reason !== "asked" && <Notice icon="info" message={t(`signIn.${reason}`)} />}
+      {!reason && next !== undefined && <Notice icon="info" message={t("signIn.forLink")} />}
       <Form form={form} onSubmit={signIn}>
         <Card>
           <EmailField control={form.control} name="email" />

@@ -4,7 +4,6 @@ import { useAppNavigation } from "../../shared/routes/navigation";
 import { ActionButton } from "../../shared/ui/ActionButton";
 import { Card } from "../../shared/ui/Card";
 import { MenuRow } from "../../shared/ui/MenuRow";
-import { Stack } from "../../shared/ui/Stack";
 import { useFeedback } from "../../shared/ui/feedback";
 
 export function AccountCard() {
@@ -23,20 +22,18 @@ export function AccountCard() {
 
   return (
     <Card icon="lock" title={t("account.title")}>
-      <Stack gap={0}>
-        <MenuRow
-          icon="key"
-          title={t("password.title")}
-          onPress={() => navigation.navigate("ChangePassword")}
-        />
-        <MenuRow icon="shield" title={t("account.everywhere")} onPress={confirmSignOutEverywhere} />
-        <MenuRow
-          icon="delete"
-          tone="negative"
-          title={t("deletion.title")}
-          onPress={() => navigation.navigate("DeleteAccount")}
-        />
-      </Stack>
+      <MenuRow
+        icon="key"
+        title={t("password.title")}
+        onPress={() => navigation.navigate("ChangePassword")}
+      />
+      <MenuRow icon="shield" title={t("account.everywhere")} onPress={confirmSignOutEverywhere} />
+      <MenuRow
+        icon="delete"
+        tone="negative"
+        title={t("deletion.title")}
+        onPress={() => navigation.navigate("DeleteAccount")}
+      />
       <ActionButton
         kind="outlined"
         icon="signOut"

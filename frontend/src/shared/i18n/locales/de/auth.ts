@@ -9,13 +9,14 @@ export const auth: typeof en = {
     newPassword: "Neues Passwort",
     passwordHint: "Mindestens {{min}} Zeichen.",
     name: "Dein Name",
-    nameHint: "Die anderen Mitglieder deiner Pools sehen ihn.",
+    nameHint: "So sehen dich die anderen in deinen Pools.",
     code: "Code",
   },
   signIn: {
     title: "Anmelden",
     forgot: "Passwort vergessen?",
     toSignUp: "Konto erstellen",
+    forLink: "Melde dich an, um deinen Link zu öffnen.",
     expired: "Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.",
     deleted: "Dein Konto und deine persönlichen Daten wurden gelöscht.",
   },
@@ -66,7 +67,7 @@ export const auth: typeof en = {
     },
     claim: {
       title: "Mitglieder entscheiden",
-      text: "Nach Verlust, Diebstahl oder Beschädigung stimmen {{jurySize}} ausgeloste Mitglieder geheim ab. Stimmen sie zu, werden {{payoutPercent}} % des Schadens ausgezahlt.",
+      text: "Nach Verlust, Diebstahl oder Beschädigung stimmen bis zu {{jurySize}} ausgeloste Mitglieder geheim ab. Stimmen sie zu, bekommst du {{payoutPercent}} % des beantragten Betrags, soweit der Topf reicht.",
     },
     refund: {
       title: "Der Rest kommt zurück",

@@ -13,6 +13,7 @@ export const auth = {
     title: "Sign in",
     forgot: "Forgot your password?",
     toSignUp: "Create an account",
+    forLink: "Sign in to open your link.",
     expired: "You have been signed out. Sign in again to carry on.",
     deleted: "Your account and your personal data have been deleted.",
   },
@@ -62,7 +63,7 @@ export const auth = {
     },
     claim: {
       title: "Members decide each claim",
-      text: "After a loss, theft or damage, {{jurySize}} members drawn at random vote in secret. An approved claim is paid {{payoutPercent}}% of the loss.",
+      text: "After a loss, theft or damage, up to {{jurySize}} members drawn by lot vote in secret. If they approve, you get {{payoutPercent}}% of what you claimed, as far as the fund allows.",
     },
     refund: {
       title: "What is left comes back",

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
-import type { PropsWithChildren, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../../shared/theme/metrics";
@@ -9,27 +9,28 @@ import { themes } from "../../shared/theme/theme";
 import { Heading } from "../../shared/ui/Heading";
 import { IconButton } from "../../shared/ui/IconButton";
 import { Inline } from "../../shared/ui/Inline";
-
-interface Props {
-  title: string;
-  controls: ReactNode;
-  onClose: () => void;
-}
+import { Overlay, type OverlayProps } from "../../shared/ui/Overlay";
 
 /** The whole screen, dark in either scheme, for taking a photo or looking at one. */
-export function Darkroom({ title, controls, onClose, children }: PropsWithChildren<Props>) {
+export function Darkroom({
+  title,
+  controls,
+  onClose,
+  children,
+}: OverlayProps & { controls: ReactNode }) {
   const { t } = useTranslation("ui");
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <ThemeProvider theme={themes.dark}>
         <StatusBar style="light" />
-        <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View style={[styles.room, clearance]}>
           <Inline style={styles.header}>
             <IconButton icon="close" label={t("close")} onPress={onClose} />
             <Heading level={3}>{title}</Heading>
@@ -40,7 +41,7 @@ export function Darkroom({ title, controls, onClose, children }: PropsWithChildr
           </Inline>
         </View>
       </ThemeProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -49,7 +49,7 @@ export function PhotoField<Values extends FieldValues, Output>({
             onDrop={() => drop(upload.id)}
           />
         ))}
-        {room > 0 && <PhotoSources room={room} onPhotos={(photos) => void add(photos)} />}
+        <PhotoSources room={room} onPhotos={(photos) => void add(photos)} />
       </Stack>
     </FieldFrame>
   );

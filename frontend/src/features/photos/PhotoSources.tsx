@@ -3,7 +3,6 @@ import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "../../shared/ui/ActionButton";
 import { ButtonRow } from "../../shared/ui/ButtonRow";
-import { useFeedback } from "../../shared/ui/feedback";
 import { Notice } from "../../shared/ui/Notice";
 import { Darkroom } from "./Darkroom";
 import type { LocalPhoto } from "./shrinkPhoto";
@@ -17,7 +16,7 @@ interface Props {
 
 export function PhotoSources({ room, onPhotos }: Props) {
   const { t } = useTranslation("photos");
-  const { toast } = useFeedback();
+  const [remark, setRemark] = useState<string>();
   const [camera, setCamera] = useState<"closed" | "open" | "unavailable">("closed");
 
   async function pickFromGallery() {
@@ -28,21 +27,25 @@ export function PhotoSources({ room, onPhotos }: Props) {
       });
       if (!assets) return;
       // Browsers ignore the limit.
-      if (assets.length > room) toast(t("tooMany", { count: room }));
+      setRemark(assets.length > room ? t("tooMany", { count: room }) : undefined);
       onPhotos(assets.slice(0, room));
       setCamera("closed");
     } catch {
-      toast(t("unreadable"));
+      setRemark(t("unreadable"));
     }
   }
 
   function keep(photo: LocalPhoto) {
     setCamera("closed");
+    setRemark(undefined);
     onPhotos([photo]);
   }
 
+  const notice = remark !== undefined && <Notice tone="accent" message={remark} />;
+  if (room <= 0) return notice;
   return (
     <>
+      {notice}
       {camera === "unavailable" && <Notice tone="accent" icon="camera" message={t("noCamera")} />}
       <ButtonRow>
         <ActionButton

@@ -9,7 +9,7 @@ import { PhotoViewer } from "./PhotoViewer";
 import { Thumbnail } from "./Thumbnail";
 
 interface Props {
-  urls: readonly string[];
+  urls: string[];
   label: string;
   size?: number;
   onRemove?: (url: string) => void;
@@ -43,8 +43,7 @@ export function PhotoStrip({ urls, label, size = 76, onRemove }: Props) {
         <PhotoViewer
           title={label}
           urls={urls}
-          index={viewed}
-          onTurn={setViewed}
+          initialIndex={viewed}
           onClose={() => setViewed(undefined)}
         />
       )}

@@ -1,45 +1,68 @@
+import { characterCount } from "@rainpot/contract/core";
 import { MAX_POST_LENGTH, newPost } from "@rainpot/contract/posts";
-import type { PropsWithChildren } from "react";
+import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
+import type { z } from "zod";
 import { postAdded, useCreatePostMutation, type CacheDispatch } from "../../features/posts/api";
+import { FieldFrame } from "../../shared/forms/FieldFrame";
 import { Form } from "../../shared/forms/Form";
 import { LeaveGuard } from "../../shared/forms/LeaveGuard";
 import { useSubmission } from "../../shared/forms/submission";
-import { TextField } from "../../shared/forms/TextField";
+import { useField } from "../../shared/forms/useField";
 import { useSchemaForm } from "../../shared/forms/useSchemaForm";
-import { space, TOUCH_TARGET } from "../../shared/theme/metrics";
+import { space } from "../../shared/theme/metrics";
 import { Button } from "../../shared/ui/Button";
 import { Column } from "../../shared/ui/Column";
-import { Notice } from "../../shared/ui/Notice";
+import { Inline } from "../../shared/ui/Inline";
+import { Input } from "../../shared/ui/Input";
 import { usePagePadding } from "../../shared/ui/usePagePadding";
 
-/** The button stands beside the field, which leaves room for posts above an open keyboard. */
-function WithPostButton({ children }: PropsWithChildren) {
+type Draft = z.output<typeof newPost>;
+
+const LINES = { min: 1, max: 4 };
+const COUNTED_FROM = 0.8 * MAX_POST_LENGTH;
+
+/** One line with the button beside it, which leaves room for posts above an open keyboard. */
+function DraftField({ control }: { control: Control<Draft> }) {
   const { t } = useTranslation("discussion");
   const { submit, available, busy, failure } = useSubmission();
+  const { value, onChange, setFocusTarget, error } = useField({ control, name: "body" });
+  const text = String(value);
+  const length = characterCount(text);
   return (
-    <>
-      <View style={styles.row}>
-        <View style={styles.field}>{children}</View>
-        <View style={styles.belowLabel}>
-          <Button label={t("post")} busy={busy} disabled={!available} onPress={submit} />
+    <FieldFrame
+      error={error ?? failure}
+      hint={length >= COUNTED_FROM ? t("length", { length, max: MAX_POST_LENGTH }) : undefined}
+    >
+      <Inline style={styles.row}>
+        <View style={styles.field}>
+          <Input
+            ref={setFocusTarget}
+            label={t("message")}
+            placeholder={t("message")}
+            value={text}
+            onChangeText={onChange}
+            invalid={error !== undefined}
+            readOnly={busy}
+            lines={LINES}
+            multiline
+          />
         </View>
-      </View>
-      {failure ? <Notice tone="negative" message={failure} /> : null}
-    </>
+        <Button label={t("post")} busy={busy} disabled={!available} onPress={submit} />
+      </Inline>
+    </FieldFrame>
   );
 }
 
 export function Composer({ poolId }: { poolId: string }) {
-  const { t } = useTranslation("discussion");
   const padding = usePagePadding();
   const dispatch = useDispatch<CacheDispatch>();
-  const [createPost, { isLoading: isSending }] = useCreatePostMutation();
+  const [createPost] = useCreatePostMutation();
   const form = useSchemaForm(newPost, { body: "" });
 
-  async function send(draft: { body: string }) {
+  async function send(draft: Draft) {
     const post = await createPost({ id: poolId, body: draft }).unwrap();
     dispatch(postAdded(post));
     form.reset();
@@ -50,19 +73,7 @@ export function Composer({ poolId }: { poolId: string }) {
       <Column>
         <Form form={form} onSubmit={send}>
           <LeaveGuard />
-          <WithPostButton>
-            <TextField
-              control={form.control}
-              name="body"
-              label={t("message")}
-              placeholder={t("prompt")}
-              multiline
-              numberOfLines={3}
-              maxCharacters={MAX_POST_LENGTH}
-              readOnly={isSending}
-              contentStyle={styles.draft}
-            />
-          </WithPostButton>
+          <DraftField control={form.control} />
         </Form>
       </Column>
     </View>
@@ -71,8 +82,6 @@ export function Composer({ poolId }: { poolId: string }) {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.md, paddingBottom: space.md },
-  row: { flexDirection: "row", gap: space.sm },
+  row: { alignItems: "flex-end" },
   field: { flex: 1 },
-  belowLabel: { paddingTop: space.page + space.xs },
-  draft: { maxHeight: 2 * TOUCH_TARGET, paddingTop: space.md, paddingBottom: space.md },
 });

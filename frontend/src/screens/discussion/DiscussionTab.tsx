@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 import { useListPostsInfiniteQuery } from "../../features/posts/api";
-import { toApiError } from "../../shared/api/apiError";
 import { useUserId } from "../../shared/api/session";
 import type { PoolTabProps } from "../../shared/routes/navigation";
 import { EmptyState } from "../../shared/ui/EmptyState";
 import { KeyboardArea } from "../../shared/ui/KeyboardArea";
 import { PagedList } from "../../shared/ui/PagedList";
+import { isDenied } from "../../shared/ui/QueryView";
 import { Composer } from "./Composer";
 import { PostCard } from "./PostCard";
 import { useDeletePost } from "./useDeletePost";
@@ -19,11 +19,10 @@ export function DiscussionTab({ route }: PoolTabProps) {
   // The socket keeps the thread fresh, and reading it again would lose the reader's place.
   const thread = useListPostsInfiniteQuery({ id: poolId }, { refetchOnFocus: false });
   const canModerate = thread.data?.pages[0]?.can.moderate;
-  const isDenied = thread.error && toApiError(thread.error).status === 403;
 
   return (
     <KeyboardArea>
-      {!isDenied && <Composer poolId={poolId} />}
+      {!isDenied(thread) && <Composer poolId={poolId} />}
       <Divider />
       <PagedList
         query={thread}

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useFormat } from "../../shared/i18n/useFormat";
-import { space, TOUCH_TARGET } from "../../shared/theme/metrics";
+import { space } from "../../shared/theme/metrics";
 import { Avatar } from "../../shared/ui/Avatar";
 import { Card } from "../../shared/ui/Card";
 import { IconButton } from "../../shared/ui/IconButton";
+import { Inline } from "../../shared/ui/Inline";
 import { Muted } from "../../shared/ui/Muted";
 
 interface Props {
@@ -21,7 +22,7 @@ export const PostCard = memo(function PostCard({ post, onDelete }: Props) {
   const { moment } = useFormat();
   return (
     <Card>
-      <View style={styles.byline}>
+      <Inline gap={space.md}>
         <Avatar name={post.authorName} />
         <View style={styles.author}>
           <Text variant="titleSmall">{post.authorName}</Text>
@@ -34,7 +35,7 @@ export const PostCard = memo(function PostCard({ post, onDelete }: Props) {
             onPress={() => onDelete(post)}
           />
         )}
-      </View>
+      </Inline>
       <Text variant="bodyLarge" selectable>
         {post.body}
       </Text>
@@ -42,7 +43,4 @@ export const PostCard = memo(function PostCard({ post, onDelete }: Props) {
   );
 });
 
-const styles = StyleSheet.create({
-  byline: { flexDirection: "row", alignItems: "center", gap: space.md, minHeight: TOUCH_TARGET },
-  author: { flex: 1 },
-});
+const styles = StyleSheet.create({ author: { flex: 1 } });

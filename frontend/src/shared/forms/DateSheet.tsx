@@ -5,7 +5,7 @@ import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../i18n/useFormat";
-import { space } from "../theme/metrics";
+import { space, TOUCH_TARGET } from "../theme/metrics";
 import { Button } from "../ui/Button";
 import { Loading } from "../ui/Loading";
 import { Sheet } from "../ui/Sheet";
@@ -36,23 +36,41 @@ export function DateSheet({ title, date, min, max, onPick, onClose }: Props) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.calendar}>
-        <Suspense fallback={<Loading />}>
-          <MonthCalendar
-            language={language}
-            locale={locale}
-            day={day}
-            range={range}
-            onChange={setDay}
-          />
-        </Suspense>
+      <View style={styles.frame}>
+        <View style={styles.calendar}>
+          <Suspense fallback={<Loading />}>
+            <MonthCalendar
+              language={language}
+              locale={locale}
+              day={day}
+              range={range}
+              onChange={setDay}
+            />
+          </Suspense>
+        </View>
       </View>
       <Button label={t("useDay", { day: picked })} onPress={pick} />
     </Sheet>
   );
 }
 
+/** A month of six weeks. */
+const CALENDAR_HEIGHT = 420;
+/** The calendar's buttons are 40 points high, and it has no setting for their size. */
+const ENLARGEMENT = TOUCH_TARGET / 40;
+
 const styles = StyleSheet.create({
-  // Tall enough for a month of six weeks, and as wide as the narrowest phone.
-  calendar: { height: 420, marginHorizontal: -space.page, overflow: "hidden" },
+  frame: {
+    height: CALENDAR_HEIGHT * ENLARGEMENT,
+    marginHorizontal: -space.page,
+    marginVertical: -space.sm,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  calendar: {
+    width: `${100 / ENLARGEMENT}%`,
+    height: CALENDAR_HEIGHT,
+    overflow: "hidden",
+    transform: [{ scale: ENLARGEMENT }],
+  },
 });

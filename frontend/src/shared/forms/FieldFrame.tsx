@@ -45,4 +45,4 @@ export function FieldFrame({ label, aside, hint, error, children }: PropsWithChi
   );
 }
 
-const styles = StyleSheet.create({ wrapping: { flexShrink: 1 } });
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1, maxWidth: "100%" } });

@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { space } from "../theme/metrics";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Dialog } from "../ui/Dialog";
 import { Stack } from "../ui/Stack";
 import { Form, type FormProps } from "./Form";
@@ -19,7 +21,23 @@ export interface FormDialogProps<Values extends FieldValues, Output> extends For
   onClose: () => void;
 }
 
-/** Closes once its form is sent. With text in it, a stray tap beside it does not close it. */
+/** Takes the form's place in its dialog, because iOS cannot close two modals at once. */
+function DiscardQuestion({ onStay, onDiscard }: { onStay: () => void; onDiscard: () => void }) {
+  const { t } = useTranslation("ui");
+  return (
+    <>
+      <Text role="alert" variant="bodyLarge">
+        {t("leave.message")}
+      </Text>
+      <ButtonRow>
+        <Button kind="outlined" label={t("leave.stay")} onPress={onStay} />
+        <Button kind="danger" label={t("leave.discard")} onPress={onDiscard} />
+      </ButtonRow>
+    </>
+  );
+}
+
+/** Closes once its form is sent, and asks before it closes over anything that was entered. */
 export function FormDialog<Values extends FieldValues, Output>({
   title,
   message,
@@ -33,6 +51,9 @@ export function FormDialog<Values extends FieldValues, Output>({
 }: FormDialogProps<Values, Output>) {
   const { t } = useTranslation("ui");
   const { isDirty } = useFormState({ control: form.control });
+  const [asking, setAsking] = useState(false);
+
+  const cancel = () => (isDirty ? setAsking(!asking) : onClose());
 
   async function send(values: Output) {
     await onSubmit(values);
@@ -40,15 +61,18 @@ export function FormDialog<Values extends FieldValues, Output>({
   }
 
   return (
-    <Dialog title={title} onClose={() => isDirty || onClose()}>
-      {message ? <Text variant="bodyMedium">{message}</Text> : null}
-      <Form form={form} onSubmit={send} worksOffline={worksOffline}>
-        {children}
-        <Stack gap={space.sm}>
-          <SubmitButton kind={destructive ? "danger" : "primary"} label={submitLabel} />
-          <Button kind="text" label={t("cancel")} onPress={onClose} />
-        </Stack>
-      </Form>
+    <Dialog title={asking ? t("leave.title") : title} onClose={cancel}>
+      {asking && <DiscardQuestion onStay={() => setAsking(false)} onDiscard={onClose} />}
+      <Stack gap={space.lg} style={asking && { display: "none" }}>
+        {message ? <Text variant="bodyMedium">{message}</Text> : null}
+        <Form form={form} onSubmit={send} worksOffline={worksOffline}>
+          {children}
+          <Stack gap={space.sm}>
+            <SubmitButton kind={destructive ? "danger" : "primary"} label={submitLabel} />
+            <Button kind="text" label={t("cancel")} onPress={cancel} />
+          </Stack>
+        </Form>
+      </Stack>
     </Dialog>
   );
 }

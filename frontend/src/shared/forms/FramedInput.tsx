@@ -2,7 +2,7 @@ import { Input, type InputProps } from "../ui/Input";
 import { FieldFrame } from "./FieldFrame";
 import { useSubmission } from "./submission";
 
-type Props = Omit<InputProps, "error"> & { aside?: string; hint?: string; error?: string };
+type Props = InputProps & { aside?: string; hint?: string; error?: string };
 
 /** An input under its label. Enter sends the form, except where it starts a new line. */
 export function FramedInput({ aside, hint, error, ...input }: Props) {
@@ -10,7 +10,7 @@ export function FramedInput({ aside, hint, error, ...input }: Props) {
   return (
     <FieldFrame label={input.label} aside={aside} hint={hint} error={error}>
       <Input
-        error={error !== undefined}
+        invalid={error !== undefined}
         onSubmitEditing={input.multiline ? undefined : submit}
         blurOnSubmit={false}
         {...input}

@@ -1,7 +1,20 @@
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 import { Stack } from "../ui/Stack";
 import { useSubmission } from "./submission";
+
+const MOST_FIELDS_IN_SIGHT = 3;
+
+/** In a long form the marked field may be out of sight, and the button would seem to do nothing. */
+function MarkedFields() {
+  const { t } = useTranslation("ui");
+  const { shownFields } = useSubmission();
+  const count = Object.keys(useFormState().errors).length;
+  if (count === 0 || shownFields.size <= MOST_FIELDS_IN_SIGHT) return null;
+  return <Notice tone="accent" message={t("checkFields", { count })} />;
+}
 
 export function SubmitButton({
   disabled = false,
@@ -10,7 +23,7 @@ export function SubmitButton({
   const { submit, available, busy, failure } = useSubmission();
   return (
     <Stack>
-      {failure ? <Notice tone="negative" message={failure} /> : null}
+      {failure ? <Notice tone="negative" message={failure} /> : <MarkedFields />}
       <Button {...button} busy={busy} disabled={disabled || !available} onPress={submit} />
     </Stack>
   );

@@ -5,7 +5,7 @@ import type { InputProps } from "../ui/Input";
 import { FramedInput } from "./FramedInput";
 import { useField, type FieldProps } from "./useField";
 
-type Extras = Omit<InputProps, "error"> & { maxCharacters?: number };
+type Extras = InputProps & { maxCharacters?: number };
 
 export function TextField<Values extends FieldValues, Output>({
   control,

@@ -5,3 +5,8 @@ export const radius = { card: 6, control: 10, sheet: 20, round: 999 } as const;
 export const columnWidth = { wide: 960, narrow: 520 } as const;
 
 export const TOUCH_TARGET = 44;
+
+export const CONTROL_HEIGHT = 48;
+
+/** How far the system's text size enlarges what is large already, or would cover an icon. */
+export const MODEST_TEXT_SCALE = 1.3;

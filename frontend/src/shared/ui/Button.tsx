@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { radius, space, TOUCH_TARGET } from "../theme/metrics";
+import { CONTROL_HEIGHT, radius, space } from "../theme/metrics";
 import { useAppTheme, type AppTheme } from "../theme/theme";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
@@ -61,10 +61,12 @@ export function Button({
   );
 }
 
+const BORDER = 1;
+
 const styles = StyleSheet.create({
-  button: { maxWidth: "100%", borderRadius: radius.control, borderWidth: 1 },
+  button: { maxWidth: "100%", borderRadius: radius.control, borderWidth: BORDER },
   content: {
-    minHeight: TOUCH_TARGET,
+    minHeight: CONTROL_HEIGHT - 2 * BORDER,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     gap: space.sm,

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { radius, space } from "../theme/metrics";
+import { MODEST_TEXT_SCALE, radius, space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 
 const HIGHEST_SHOWN = 99;
@@ -11,6 +11,7 @@ export function CountBadge({ count }: { count: number }) {
   return (
     <Text
       variant="labelMedium"
+      maxFontSizeMultiplier={MODEST_TEXT_SCALE}
       style={[styles.badge, { backgroundColor: colors.tertiary, color: colors.onTertiary }]}
     >
       {count > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : count}

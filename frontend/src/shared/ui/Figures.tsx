@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
-import { space } from "../theme/metrics";
+import { MODEST_TEXT_SCALE, space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Card } from "./Card";
 import { Muted } from "./Muted";
@@ -22,7 +22,11 @@ export function Figures({ headline, figures, children }: PropsWithChildren<Props
     <Card>
       <View accessible>
         <Muted>{headline.label}</Muted>
-        <Text variant="headlineLarge" style={{ color: colors.primary }}>
+        <Text
+          variant="headlineLarge"
+          maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+          style={{ color: colors.primary }}
+        >
           {headline.value}
         </Text>
         {headline.note ? <Muted>{headline.note}</Muted> : null}

@@ -1,48 +1,103 @@
-import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { TextInput } from "react-native-paper";
-import { radius, space, TOUCH_TARGET } from "../theme/metrics";
+import { useState, type ReactNode, type Ref } from "react";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from "react-native";
+import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 
-export type InputProps = Omit<ComponentProps<typeof TextInput>, "label" | "style"> & {
+export interface InputProps extends Omit<TextInputProps, "style" | "onFocus"> {
+  ref?: Ref<TextInput>;
   label: string;
+  invalid?: boolean;
+  /** How far a multiline field shrinks and grows with its text. Beyond that, it scrolls. */
+  lines?: { min: number; max: number };
   /** A unit or a small button, inside the field's right end. */
   adornment?: ReactNode;
-};
+}
 
-const HEIGHT = 48;
+const USUAL_LINES = { min: 3, max: 10 };
 
-export function Input({ label, adornment, ...input }: InputProps) {
-  const { colors } = useAppTheme();
+// A phone's field grows unasked, and the outline below stands in for a browser's focus ring.
+const browserStyle = Platform.select<object>({
+  web: { fieldSizing: "content", outlineStyle: "none" },
+});
+
+export function Input({
+  label,
+  invalid,
+  lines = USUAL_LINES,
+  adornment,
+  onBlur,
+  ...input
+}: InputProps) {
+  const { colors, dark, fonts } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const [focused, setFocused] = useState(false);
+
+  const { fontFamily, fontSize, lineHeight } = fonts.bodyLarge;
+  const heightOf = (count: number) => count * lineHeight * fontScale + 2 * space.md;
+  const restingColor = focused ? colors.primary : colors.outline;
   return (
-    <View>
+    <View style={[styles.field, { backgroundColor: colors.surface }]}>
       <TextInput
-        mode="outlined"
         aria-label={label}
-        aria-invalid={input.error}
-        numberOfLines={input.multiline ? 4 : undefined}
-        outlineStyle={styles.outline}
-        style={[!input.multiline && styles.line, { backgroundColor: colors.surface }]}
-        contentStyle={[input.multiline && styles.lines, adornment !== undefined && styles.adorned]}
+        aria-invalid={invalid}
+        keyboardAppearance={dark ? "dark" : "light"}
+        cursorColor={colors.primary}
+        placeholderTextColor={colors.onSurfaceVariant}
+        textAlignVertical={input.multiline ? "top" : "center"}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.text,
+          browserStyle,
+          { fontFamily, fontSize, color: colors.onSurface },
+          input.multiline && {
+            lineHeight,
+            minHeight: heightOf(lines.min),
+            maxHeight: heightOf(lines.max),
+          },
+        ]}
         {...input}
       />
       {adornment !== undefined && <View style={styles.adornment}>{adornment}</View>}
+      <View
+        style={[
+          styles.outline,
+          { borderWidth: focused ? 2 : 1, borderColor: invalid ? colors.error : restingColor },
+        ]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: radius.control },
-  line: { height: HEIGHT },
-  lines: { minHeight: 2 * HEIGHT, paddingTop: space.md, paddingBottom: space.md },
-  adorned: { paddingRight: TOUCH_TARGET + space.md },
+  field: { flexDirection: "row", borderRadius: radius.control, overflow: "hidden" },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   adornment: {
-    position: "absolute",
-    top: 0,
-    right: space.xs,
-    bottom: 0,
     minWidth: TOUCH_TARGET,
+    marginRight: space.xs,
     alignItems: "center",
     justifyContent: "center",
+  },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: radius.control,
+    pointerEvents: "none",
   },
 });

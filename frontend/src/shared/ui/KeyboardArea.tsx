@@ -1,21 +1,11 @@
-import { useRef, useState, type PropsWithChildren } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import type { PropsWithChildren } from "react";
+import { KeyboardAvoidingView } from "../platform/keyboard";
 
-/** Fills its parent and shrinks above the keyboard, whatever headers and banners stand over it. */
+/** Fills its parent and shrinks above the keyboard. For a list with a field above it. */
 export function KeyboardArea({ children }: PropsWithChildren) {
-  const area = useRef<View>(null);
-  const [top, setTop] = useState(0);
   return (
-    <View
-      ref={area}
-      style={styles.fill}
-      onLayout={() => area.current?.measureInWindow((_x, y) => setTop(y))}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-        {children}
-      </KeyboardAvoidingView>
-    </View>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   target: { marginHorizontal: -space.sm, marginVertical: -space.xs, borderRadius: radius.card },
   content: { minHeight: TOUCH_TARGET, padding: space.sm },
   words: { flex: 1 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: "100%" },
 });

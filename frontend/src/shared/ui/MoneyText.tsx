@@ -35,6 +35,6 @@ export function MoneyText({ amount, currency, direction, caption }: Props) {
 }
 
 const styles = StyleSheet.create({
-  money: { maxWidth: "100%", alignItems: "flex-end" },
+  money: { maxWidth: "100%", marginLeft: "auto", alignItems: "flex-end" },
   amount: { fontWeight: "700", fontVariant: ["tabular-nums"] },
 });

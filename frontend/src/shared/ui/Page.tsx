@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "../theme/metrics";
 import { Column } from "./Column";
-import { KeyboardArea } from "./KeyboardArea";
+import { Scroller } from "./Scroller";
 import { usePagePadding } from "./usePagePadding";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -15,22 +15,12 @@ export function Page({ narrow, onRefresh, children }: PropsWithChildren<Props>) 
   const padding = usePagePadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <KeyboardArea>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, padding]}
-      >
-        <Column narrow={narrow} style={styles.column}>
-          {children}
-        </Column>
-      </ScrollView>
-    </KeyboardArea>
+    <Scroller tabIndex={0} refreshControl={refreshControl} contentContainerStyle={padding}>
+      <Column narrow={narrow} style={styles.column}>
+        {children}
+      </Column>
+    </Scroller>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  column: { flexGrow: 1, gap: space.lg },
-});
+const styles = StyleSheet.create({ column: { flexGrow: 1, gap: space.lg } });

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { List, type ListProps } from "./List";
 import { pagedItems } from "./pagedItems";
-import { QueryView, type Query } from "./QueryView";
+import { QueryPage } from "./QueryPage";
+import { isDenied, type Query } from "./QueryView";
 
 interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onEndReached"> {
   query: Query<{ pages: Page<Item>[] }> & {
@@ -20,6 +21,8 @@ export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
   const pages = useDeferredValue(query.data) ?? query.data;
   const items = useMemo(() => pagedItems(pages), [pages]);
 
+  if (!query.data || isDenied(query)) return <QueryPage query={query}>{() => null}</QueryPage>;
+
   // Scrolling asks for the next page by itself. The button is for when that request failed.
   const more = (
     <Button
@@ -30,16 +33,12 @@ export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
     />
   );
   return (
-    <QueryView query={query}>
-      {() => (
-        <List
-          {...list}
-          items={items}
-          footer={query.hasNextPage ? more : footer}
-          onRefresh={query.refetch}
-          onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-        />
-      )}
-    </QueryView>
+    <List
+      {...list}
+      items={items}
+      footer={query.hasNextPage ? more : footer}
+      onRefresh={query.refetch}
+      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+    />
   );
 }

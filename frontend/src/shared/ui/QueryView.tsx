@@ -14,9 +14,12 @@ export interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+export const isDenied = ({ error }: Query<unknown>) =>
+  Boolean(error) && toApiError(error).status === 403;
+
 /** Saved data outlasts a failed read, unless the server says that the reader may no longer see it. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
-  const failure = query.error ? toApiError(query.error) : undefined;
-  if (query.data !== undefined && failure?.status !== 403) return children(query.data);
-  return failure ? <LoadFailure failure={failure} onRetry={query.refetch} /> : <Loading />;
+  if (query.data !== undefined && !isDenied(query)) return children(query.data);
+  if (!query.error) return <Loading />;
+  return <LoadFailure failure={toApiError(query.error)} onRetry={query.refetch} />;
 }

@@ -12,6 +12,8 @@ import { useCardSurface } from "./useCardSurface";
 interface Props {
   leading?: ReactNode;
   title: string;
+  /** A whole sentence reads better as body text. */
+  titleVariant?: "titleMedium" | "bodyLarge";
   subtitle?: string;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -21,6 +23,7 @@ interface Props {
 export function Row({
   leading,
   title,
+  titleVariant = "titleMedium",
   subtitle,
   trailing,
   onPress,
@@ -35,7 +38,7 @@ export function Row({
       <Stack gap={space.sm} style={styles.body}>
         <Inline spread>
           <View style={styles.words}>
-            <Text variant="titleMedium">{title}</Text>
+            <Text variant={titleVariant}>{title}</Text>
             {subtitle ? <Muted>{subtitle}</Muted> : null}
           </View>
           {trailing}

@@ -1,7 +1,6 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Switch, Text } from "react-native-paper";
-import { space, TOUCH_TARGET } from "../theme/metrics";
-import { Inline } from "./Inline";
+import { TOUCH_TARGET } from "../theme/metrics";
 import { Muted } from "./Muted";
 
 interface Props {
@@ -14,7 +13,7 @@ interface Props {
 
 export function SwitchRow({ label, description, value, onChange, disabled }: Props) {
   return (
-    <Inline gap={space.md}>
+    <View style={styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -25,11 +24,22 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Pro
         <Text variant="bodyLarge">{label}</Text>
         {description ? <Muted>{description}</Muted> : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
-    </Inline>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        style={styles.switch}
+      />
+    </View>
   );
 }
 
+const ROOM_FOR_SWITCH = 72;
+
+// The switch alone is too small a target, so it lies on top of the words, which take the whole row.
 const styles = StyleSheet.create({
-  words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: "center" },
+  row: { justifyContent: "center" },
+  words: { minHeight: TOUCH_TARGET, paddingRight: ROOM_FOR_SWITCH, justifyContent: "center" },
+  switch: { position: "absolute", right: 0 },
 });

@@ -1,23 +1,18 @@
 import type { ComponentProps, PropsWithChildren } from "react";
 import { PaperProvider } from "react-native-paper";
+import { KeyboardProvider } from "../platform/keyboard";
 import type { Scheme } from "../theme/palettes";
 import { themes } from "../theme/theme";
 import { FeedbackProvider } from "./FeedbackProvider";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 
-/** The names by which Paper and its date picker ask for icons. */
+/** The names by which the calendar asks Paper for icons. */
 const MATERIAL_ICONS: Partial<Record<string, IconName>> = {
-  "calendar-blank": "calendar",
-  check: "check",
-  "chevron-down": "expand",
   "chevron-left": "previous",
   "chevron-right": "forward",
-  "chevron-up": "collapse",
-  close: "close",
   "menu-down": "expand",
   "menu-up": "collapse",
-  "pencil-outline": "edit",
 };
 
 const settings: ComponentProps<typeof PaperProvider>["settings"] = {
@@ -29,7 +24,9 @@ const settings: ComponentProps<typeof PaperProvider>["settings"] = {
 export function UiProvider({ scheme, children }: PropsWithChildren<{ scheme: Scheme }>) {
   return (
     <PaperProvider theme={themes[scheme]} settings={settings}>
-      <FeedbackProvider>{children}</FeedbackProvider>
+      <KeyboardProvider>
+        <FeedbackProvider>{children}</FeedbackProvider>
+      </KeyboardProvider>
     </PaperProvider>
   );
 }

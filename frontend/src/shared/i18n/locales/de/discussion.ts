@@ -2,7 +2,7 @@ import type { discussion as en } from "../en/discussion";
 
 export const discussion: typeof en = {
   message: "Deine Nachricht",
-  prompt: "Schreib an den Pool",
+  length: "{{length, number}} von {{max, number}} Zeichen",
   post: "Senden",
   empty: {
     title: "Noch keine Nachrichten",

@@ -1,6 +1,6 @@
 export const discussion = {
   message: "Your message",
-  prompt: "Write to the pool",
+  length: "{{length, number}} of {{max, number}} characters",
   post: "Post",
   empty: {
     title: "No posts yet",

@@ -58,8 +58,8 @@ export function discloseCaseFile(
   const claim = presentClaim(settings, file);
   const isInsider = file.isClaimant || file.isJuror || claim.can.decide;
   return {
-    ...claim,
     terms: file.terms,
+    timeZone: file.timeZone,
     item: {
       declaredValue: file.declaredValue,
       coveredFrom: file.coveredFrom,
@@ -77,5 +77,6 @@ export function discloseCaseFile(
     appealDeadline: file.isClaimant ? appealChance(file, file.endAt, clock.now()).deadline : null,
     refileAfterWithdrawal: claim.can.withdraw && claim.voteCount === 0 && !claim.appealOf,
     confidential: isInsider ? confidentialPart(settings, file) : null,
+    ...claim,
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 import { renderSignedIn } from "../../../test/render";
 import { replyWith } from "../../../test/replies";
@@ -71,6 +72,32 @@ test("a juror opens a duty, gives a reason and confirms the vote", async () => {
   });
 });
 
+test("a juror is told that a payout which the fund cuts short may be topped up", async () => {
+  replyWith({ "GET /claims/c1": { ...claim, payoutIfApproved: 12_000 } });
+  await renderSignedIn("claims/c1");
+
+  fireEvent.changeText(await screen.findByLabelText("Your reason"), "The dent is plain to see.");
+  await press("Approve");
+
+  expect(await screen.findByText(/pays out €120\.00, and up to €180\.00/)).toBeOnTheScreen();
+});
+
+test("the back button closes a dialog with text in it only after asking", async () => {
+  replyWith({ "GET /claims/c1": claim });
+  await renderSignedIn("claims/c1");
+  const goBack = () => fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+  await press("Stand aside");
+  fireEvent.changeText(screen.getByLabelText("Why are you standing aside?"), "We share a flat.");
+  goBack();
+  await press("Keep editing");
+  expect(screen.getByDisplayValue("We share a flat.")).toBeOnTheScreen();
+
+  goBack();
+  await press("Discard");
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
 test("a payout that the fund cut short is labelled partial, with what is missing", async () => {
   const outcome = { status: "approved", payout: 12_000, partial: true, decidedAt: NOON, can: {} };
   replyWith({ "GET /claims/c1": { ...claim, ...outcome } });
@@ -101,5 +128,6 @@ test("the claim form takes a covered day, names what it still lacks and sends no
 
   await screen.findByText("Add at least one photo.");
   await waitFor(() => expect(screen.getAllByText("This is required.")).toHaveLength(3));
+  expect(screen.getByText("Check the 4 fields marked above.")).toBeOnTheScreen();
   expect(requests.filter(({ route }) => route.startsWith("POST"))).toEqual([]);
 });

@@ -60,6 +60,8 @@ export type EarlierClaim = z.input<typeof earlierClaim>;
 
 export const claimDetail = claim.extend({
   terms: coverTerms,
+  /** The pool's, in which its days of cover are counted. */
+  timeZone: z.string(),
   item: z.object({ declaredValue: money, coveredFrom: timestamp, photoUrls: z.array(z.string()) }),
   /** The claimant's earlier claims in this pool, newest first. */
   earlierClaims: z.array(earlierClaim),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { PhotoStrip } from "../../../features/photos/PhotoStrip";
 import { useFormat } from "../../../shared/i18n/useFormat";
+import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { space } from "../../../shared/theme/metrics";
 import { Card } from "../../../shared/ui/Card";
 import { Facts } from "../../../shared/ui/Facts";
@@ -12,7 +13,7 @@ import { Stack } from "../../../shared/ui/Stack";
 import { EarlierClaims } from "./EarlierClaims";
 import { Quote } from "./Quote";
 
-const PHOTO_SIZE = 116;
+const PHOTO_SIZE = 100;
 
 function Photos({ label, urls }: { label: string; urls: string[] }) {
   if (urls.length === 0) return null;
@@ -27,11 +28,12 @@ function Photos({ label, urls }: { label: string; urls: string[] }) {
 export function CaseCard({ claim }: { claim: ClaimDetail }) {
   const { t } = useTranslation("claims");
   const { day, money } = useFormat();
+  const nameOf = useMemberName();
   const { item, currency } = claim;
   const { serialNumber, policeReference } = claim.confidential ?? {};
   return (
     <Card title={claim.itemName || t("removedItem")} icon="claim">
-      <Quote by={claim.claimantName ?? t("formerMember")} text={claim.description} />
+      <Quote by={nameOf(claim.claimantName)} text={claim.description} />
       {claim.appealReason !== null && <Quote by={t("appeal.grounds")} text={claim.appealReason} />}
       <View style={styles.comparison}>
         <Photos label={t("evidence.registered")} urls={item.photoUrls} />
@@ -42,7 +44,7 @@ export function CaseCard({ claim }: { claim: ClaimDetail }) {
         facts={[
           { label: t("facts.type"), value: t(`type.${claim.type}`) },
           { label: t("facts.date"), value: day(claim.incidentDate) },
-          { label: t("facts.coveredFrom"), value: day(item.coveredFrom) },
+          { label: t("facts.coveredFrom"), value: day(item.coveredFrom, claim.timeZone) },
           { label: t("filing.amount"), value: money(claim.amountRequested, currency) },
           { label: t("facts.declaredValue"), value: money(item.declaredValue, currency) },
           serialNumber ? { label: t("facts.serialNumber"), value: serialNumber } : null,
@@ -55,6 +57,6 @@ export function CaseCard({ claim }: { claim: ClaimDetail }) {
 }
 
 const styles = StyleSheet.create({
-  comparison: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  comparison: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md, columnGap: space.xl },
   side: { maxWidth: "100%" },
 });

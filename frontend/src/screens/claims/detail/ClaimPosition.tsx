@@ -1,6 +1,7 @@
 import type { ClaimDetail } from "@rainpot/contract/claims";
 import { EXTENSION_HOURS } from "@rainpot/rules/claims";
 import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { PositionCard } from "../../../shared/ui/PositionCard";
@@ -9,13 +10,16 @@ import { Stack } from "../../../shared/ui/Stack";
 import { ClaimBadges } from "../ClaimBadges";
 import { STATUS_LOOKS } from "../statusLooks";
 import { AppealOffer } from "./AppealOffer";
-import { detailOf, headlineOf, toneOf } from "./position";
+import { detailOf, headlineOf, questionsToAnswer, taskOf, toneOf } from "./position";
+import { Question } from "./Question";
 
 export function ClaimPosition({ claim }: { claim: ClaimDetail }) {
   const { t } = useTranslation("claims");
   const navigation = useAppNavigation();
   const { payout, currency, voteCount, jurorCount, appealId, appealOf, appealDeadline } = claim;
   const when = claim.decidedAt ?? claim.decisionDeadline ?? claim.voteDeadline;
+  const task = taskOf(claim);
+  const tally = claim.status === "in_review" ? "jury.progress" : "jury.turnout";
   return (
     <PositionCard
       icon={STATUS_LOOKS[claim.status].icon}
@@ -24,12 +28,18 @@ export function ClaimPosition({ claim }: { claim: ClaimDetail }) {
       title={t(`headline.${headlineOf(claim)}`, { payout, currency })}
       detail={t(`detail.${detailOf(claim)}`, { when, hours: EXTENSION_HOURS })}
     >
+      {(task === "vote" || task === "decide") && (
+        <Text variant="bodyMedium">{t(`briefing.${task}`, { pool: claim.poolName })}</Text>
+      )}
+      {questionsToAnswer(claim).map((question) => (
+        <Question key={question.id} claim={claim} question={question} />
+      ))}
       {jurorCount > 0 && (
         <Stack aria-live="polite">
           <Progress
             value={voteCount}
             max={jurorCount}
-            label={t("jury.progress", { voteCount, jurorCount })}
+            label={t(tally, { voteCount, jurorCount })}
           />
         </Stack>
       )}

@@ -28,13 +28,14 @@ export function ClaimScreen({ route, navigation }: ScreenProps<"Claim">) {
         <>
           <ClaimPosition claim={claim} />
           {claim.myVote && <LockedVote vote={claim.myVote} />}
-          <ReasonsCard claim={claim} />
+          {!claim.can.decide && <ReasonsCard claim={claim} />}
           <CaseCard claim={claim} />
           <PayoutFigures claim={claim} />
           {isUndecided(claim.status) && <ObservationsCard claim={claim} />}
           <QuestionsCard claim={claim} />
           <TermsCard terms={claim.terms} folded={!claim.can.vote && !claim.can.decide} />
           {claim.can.vote && <VoteCard claim={claim} />}
+          {claim.can.decide && <ReasonsCard claim={claim} />}
           {claim.can.decide && <DecisionCard claim={claim} />}
           <TimelineCard entries={claim.timeline} />
           <Card>

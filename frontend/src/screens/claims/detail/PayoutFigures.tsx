@@ -1,4 +1,5 @@
 import type { ClaimDetail } from "@rainpot/contract/claims";
+import { PAYOUT_PERCENT } from "@rainpot/rules/claims";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../shared/i18n/useFormat";
 import { Figures } from "../../../shared/ui/Figures";
@@ -21,7 +22,10 @@ export function PayoutFigures({ claim }: { claim: ClaimDetail }) {
       }}
       figures={[
         { label: t("money.requested"), value: money(amountRequested, currency) },
-        { label: t("money.ownShare"), value: money(amountRequested - fullPayout, currency) },
+        {
+          label: t("money.ownShare", { percent: 100 - PAYOUT_PERCENT }),
+          value: money(amountRequested - fullPayout, currency),
+        },
       ]}
     >
       {missing > 0 && (

@@ -42,5 +42,5 @@ export function Quote({ by, at, text, tone = "neutral", children }: PropsWithChi
 
 const styles = StyleSheet.create({
   quote: { borderLeftWidth: 2, paddingLeft: space.md },
-  author: { flexShrink: 1 },
+  author: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -14,7 +14,7 @@ import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
 interface Props {
   claimId: string;
   /** Without a question, the claimant adds to the evidence unasked. */
-  question?: Pick<JuryQuestion, "id" | "body">;
+  question?: JuryQuestion;
 }
 
 export function StatementButton({ claimId, question }: Props) {

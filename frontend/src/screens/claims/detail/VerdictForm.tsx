@@ -24,11 +24,15 @@ export function VerdictForm({ claim, kind, onVerdict }: Props) {
   const { confirm, celebrate } = useFeedback();
   const form = useSchemaForm(newVote, { reason: "", shareReason: false });
 
+  const { payoutIfApproved: payout, fullPayout, currency } = claim;
+  const approval = payout === fullPayout ? "paysInFull" : "paysInPart";
+
   function askOnceMore(verdict: Verdict) {
     const words = `${kind}.${verdict.decision}` as const;
+    const effect = verdict.decision === "approve" ? approval : "paysNothing";
     confirm({
       title: t(`${words}.title`),
-      message: t(`${words}.message`, { payout: claim.payoutIfApproved, currency: claim.currency }),
+      message: t(`${kind}.${effect}`, { payout, fullPayout, currency }),
       confirmLabel: t(`${words}.confirm`),
       destructive: verdict.decision === "deny",
       async onConfirm() {

@@ -38,6 +38,11 @@ describe("where a claim stands", () => {
     );
   });
 
+  test("the organizer is addressed about their deadline, and others are told of it", () => {
+    expect(detailOf(claim({ status: "escalated", can: { decide: true } }))).toBe("decide");
+    expect(detailOf(claim({ status: "escalated" }))).toBe("escalated");
+  });
+
   test("the detail names the extension, and later who decided", () => {
     expect(detailOf(claim({ extended: true }))).toBe("extended");
     expect(detailOf(claim({ status: "denied", extended: true, decidedBy: "own_claim_rule" }))).toBe(

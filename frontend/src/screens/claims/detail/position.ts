@@ -1,12 +1,16 @@
 import type { ClaimDetail } from "@rainpot/contract/claims";
 import { STATUS_LOOKS } from "../statusLooks";
 
+export function questionsToAnswer({ can, confidential }: ClaimDetail) {
+  if (!can.answer || !confidential) return [];
+  return confidential.questions.filter(({ answer }) => answer === null);
+}
+
 /** What the claim is waiting for from the reader, if anything. */
-function taskOf({ can, confidential }: ClaimDetail) {
-  if (can.vote) return "vote";
-  if (can.decide) return "decide";
-  const unanswered = confidential?.questions.some(({ answer }) => answer === null);
-  return can.answer && unanswered ? "answer" : undefined;
+export function taskOf(claim: ClaimDetail) {
+  if (claim.can.vote) return "vote";
+  if (claim.can.decide) return "decide";
+  return questionsToAnswer(claim).length > 0 ? "answer" : undefined;
 }
 
 /** A denial is bad enough news without a whole card in red. */
@@ -24,7 +28,8 @@ export function headlineOf(claim: ClaimDetail) {
 }
 
 /** Which sentence says what comes next, or how the claim ended. */
-export function detailOf({ status, extended, decidedBy }: ClaimDetail) {
+export function detailOf({ status, extended, decidedBy, can }: ClaimDetail) {
+  if (can.decide) return "decide";
   if (status === "in_review") return extended ? "extended" : "voting";
   if (status === "escalated" || status === "withdrawn") return status;
   return decidedBy ?? "jury";

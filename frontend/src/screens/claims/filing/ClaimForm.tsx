@@ -7,7 +7,7 @@ import {
   type NewClaim,
 } from "@rainpot/contract/claims";
 import type { CoverTerms } from "@rainpot/contract/pools";
-import { PAYOUT_PERCENT } from "@rainpot/rules/claims";
+import { PAYOUT_PERCENT, VOTING_HOURS } from "@rainpot/rules/claims";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFileClaimMutation } from "../../../features/claims/api";
@@ -26,6 +26,7 @@ import { useAppNavigation } from "../../../shared/routes/navigation";
 import { Card } from "../../../shared/ui/Card";
 import { useFeedback } from "../../../shared/ui/feedback";
 import { Muted } from "../../../shared/ui/Muted";
+import { ExpectedPayout } from "./ExpectedPayout";
 
 interface Props {
   poolId: string;
@@ -97,13 +98,18 @@ export function ClaimForm({ poolId, currency, terms, items, itemId }: Props) {
           label={t("filing.amount")}
           hint={
             item &&
-            t("filing.amountHint", { coverLeft: item.coverLeft, currency, percent: PAYOUT_PERCENT })
+            t("filing.amountHint", {
+              coverLeft: item.coverLeft,
+              currency,
+              percent: 100 - PAYOUT_PERCENT,
+            })
           }
           currency={currency}
         />
+        {item && <ExpectedPayout coverLeft={item.coverLeft} currency={currency} />}
       </Card>
       <Card title={t("evidence.title")} icon="camera">
-        <Muted>{terms.evidence}</Muted>
+        {terms.evidence ? <Muted>{terms.evidence}</Muted> : null}
         <PhotoField
           control={control}
           name="photoUrls"
@@ -120,7 +126,7 @@ export function ClaimForm({ poolId, currency, terms, items, itemId }: Props) {
         />
       </Card>
       <TermsCard terms={terms} folded />
-      <Muted>{t("filing.whatNext")}</Muted>
+      <Muted>{t("filing.whatNext", { hours: VOTING_HOURS })}</Muted>
       <SubmitButton icon="send" label={t("filing.submit")} />
     </Form>
   );

@@ -12,12 +12,12 @@ export const activity: typeof en = {
   needsYou: {
     title: "Du bist gefragt",
     due: "{{pool}} · bis {{dueAt, moment}}",
-    vote: "Stimme über den Schadenfall zu {{item}} ab",
-    decide: "Entscheide den Schadenfall zu {{item}}",
-    answer: "Antworte der Jury zu {{item}}",
+    vote: "Stimme über den Fall „{{item}}“ ab",
+    decide: "Entscheide den Fall „{{item}}“",
+    answer: "Antworte der Jury zum Fall „{{item}}“",
     pay: "Zahle deinen Beitrag von {{amount, money}}",
     retry_payment: "Versuche erneut, {{amount, money}} zu zahlen",
-    retry_transfer: "Lass dir {{amount, money}} erneut überweisen",
+    retry_transfer: "{{amount, money}} kamen nicht bei dir an. Versuch es noch einmal",
     renew: "Verlängere deinen Schutz für {{amount, money}}",
   },
 };

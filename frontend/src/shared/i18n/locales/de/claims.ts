@@ -5,9 +5,8 @@ export const claims: typeof en = {
     claims: "Schadenfälle",
     fileClaim: "Schaden melden",
     claim: "Schadenfall",
-    juryDuty: "Jurydienst",
+    juryDuty: "Jury",
   },
-  formerMember: "Ehemaliges Mitglied",
   removedItem: "Entfernter Gegenstand",
   removedText: "Zusammen mit dem Konto gelöscht.",
   privateReason: "Das bekommt kein Mitglied zu sehen.",
@@ -33,16 +32,17 @@ export const claims: typeof en = {
     file: "Schaden melden",
     emptyTitle: "Noch keine Schadenfälle",
     emptyMessage:
-      "Wird ein geschützter Gegenstand verloren, gestohlen oder beschädigt, steht der Fall hier.",
+      "Wenn ein geschützter Gegenstand verloren geht, gestohlen oder beschädigt wird, steht der Fall hier.",
   },
   jury: {
-    emptyTitle: "Kein Jurydienst",
+    emptyTitle: "Du bist in keiner Jury",
     emptyMessage:
       "Für jeden Schadenfall werden bis zu {{jurors}} Mitglieder ausgelost. Trifft es dich, sagen wir Bescheid, und du hast {{hours}} Stunden für deine Stimme.",
     toPools: "Zu meinen Pools",
     voteBy: "Abstimmen bis {{deadline, moment}}",
     endsAt: "Abstimmung bis {{deadline, moment}}",
-    progress: "{{voteCount}} von {{jurorCount}} Stimmen abgegeben",
+    progress: "Bisher {{voteCount}} von {{jurorCount}} Stimmen",
+    turnout: "{{voteCount}} von {{jurorCount}} Stimmen abgegeben",
   },
   filing: {
     nothingTitle: "Nichts zu melden",
@@ -55,7 +55,7 @@ export const claims: typeof en = {
       cover_not_started: "Der Schutz für diesen Gegenstand beginnt am {{date, day}}.",
       cover_used_up: "Anerkannte Schadenfälle haben den Schutz dieses Gegenstands aufgebraucht.",
       already_heard:
-        "Ein früherer Fall wurde abgelehnt oder zurückgezogen. Ein neuer braucht einen späteren Vorfall.",
+        "Ein früherer Fall wurde abgelehnt oder zurückgezogen. Du kannst nur melden, was danach passiert ist.",
     },
     openClaim: "Schadenfall öffnen",
     openToAppeal: "Für Einspruch öffnen",
@@ -64,13 +64,14 @@ export const claims: typeof en = {
     descriptionHint: "Schreib in mindestens {{min}} Zeichen, wo, wann und wie.",
     amount: "Beantragter Betrag",
     amountHint:
-      "Bis zu {{coverLeft, money}}. Wird der Fall anerkannt, zahlt der Pool {{percent}} % davon, soweit der Topf reicht.",
+      "Was Reparatur oder Ersatz kosten, bis zu {{coverLeft, money}}. {{percent}} % trägst du selbst.",
+    payout: "Wird der Fall anerkannt, bekommst du {{payout, money}}, soweit der Topf reicht.",
     photos: "Fotos",
     photosHint: "Ist der Gegenstand weg, zeig den Ort, einen Kaufbeleg oder die Anzeige.",
     policeReference: "Aktenzeichen der Polizei (freiwillig)",
-    policeReferenceHint: "Das sehen nur du und die, die entscheiden.",
+    policeReferenceHint: "Das sieht außer dir nur, wer über den Fall entscheidet.",
     whatNext:
-      "Die Mitglieder dieses Pools können deine Meldung lesen. Eine ausgeloste Jury entscheidet.",
+      "Die Mitglieder dieses Pools können deine Meldung lesen. Aus ihnen wird eine Jury ausgelost, die {{hours}} Stunden zum Abstimmen hat.",
     submit: "Meldung absenden",
     filed: "Dein Schaden ist gemeldet",
   },
@@ -88,22 +89,28 @@ export const claims: typeof en = {
     denied: "Dieser Fall wurde abgelehnt",
     withdrawn: "Dieser Fall wurde zurückgezogen",
   },
+  briefing: {
+    vote: "Du wurdest aus den Mitgliedern von „{{pool}}“ ausgelost. Lies den Fall und die Bedingungen und stimme dann unten ab.",
+    decide:
+      "Du organisierst „{{pool}}“. Lies den Fall und die Bedingungen und entscheide dann unten.",
+  },
   detail: {
+    decide:
+      "Keine Jury konnte ihn klären. Entscheide bis {{when, moment}}, sonst zählen die bisherigen Stimmen.",
     voting: "Die Abstimmung endet am {{when, moment}} oder sobald eine Mehrheit steht.",
     extended: "Die Abstimmung wurde um {{hours}} Stunden verlängert, bis {{when, moment}}.",
-    escalated:
-      "Es kam keine Jurymehrheit zustande. Die Organisator:in entscheidet bis {{when, moment}}.",
+    escalated: "Keine Jury konnte ihn klären. Die Organisator:in entscheidet bis {{when, moment}}.",
     withdrawn: "Im Topf wird dafür nichts mehr zurückgehalten.",
     jury: "Die Jury hat am {{when, day}} entschieden.",
     organizer: "Die Organisator:in hat am {{when, day}} entschieden.",
     own_claim_rule:
-      "Es kam keine Jurymehrheit zustande, und über den eigenen Fall darf die Organisator:in nicht entscheiden.",
+      "Keine Jury konnte ihn klären, und über den eigenen Fall darf die Organisator:in nicht entscheiden.",
     votes_cast:
       "Die Organisator:in hat nicht rechtzeitig entschieden, also zählten die abgegebenen Stimmen.",
   },
   money: {
     requested: "Beantragt",
-    ownShare: "Eigenanteil",
+    ownShare: "Eigenanteil ({{percent}} %)",
     payout: "Auszahlung",
     ifApproved: "Auszahlung bei Anerkennung",
     short: {
@@ -130,7 +137,7 @@ export const claims: typeof en = {
     permanent: "Nach dem Senden lässt sich nichts mehr ändern oder löschen.",
   },
   earlier: {
-    none: "Das ist der erste Schadenfall dieser Person in diesem Pool.",
+    none: "Von diesem Mitglied gibt es hier keine früheren Fälle.",
     title_one: "Ein früherer Fall dieses Mitglieds",
     title_other: "{{count}} frühere Fälle dieses Mitglieds",
     sameItem: "Derselbe Gegenstand",
@@ -138,7 +145,8 @@ export const claims: typeof en = {
   observations: {
     title: "Einen Blick wert",
     early_incident: "Der Vorfall war am {{dayOfCover}}. Tag des Schutzes.",
-    matches_registration_photo: "Dieses Foto gleicht einem vom Eintragen des Gegenstands.",
+    matches_registration_photo:
+      "Dieses Foto gleicht einem, mit dem der Gegenstand eingetragen wurde.",
     matches_other_item_photo: "Dieses Foto gleicht dem eines anderen Gegenstands in diesem Pool.",
     matches_other_claim_photo: "Dieses Foto gleicht einem aus einem anderen Schadenfall.",
     openOther: "Anderen Schadenfall öffnen",
@@ -147,11 +155,12 @@ export const claims: typeof en = {
       "Auch die Jury sieht diese automatischen Hinweise. Mit „Nachweis ergänzen“ kannst du sie erklären.",
   },
   questions: {
-    title: "Fragen und Antworten",
+    title: "Fragen und Ergänzungen",
     theJury: "Die Jury",
-    unanswered: "Ohne Antwort",
+    unanswered: "Unbeantwortet",
     addedBy: "Ergänzt von {{name}}",
     whoReads: "Das liest nur, wer den Schaden gemeldet hat oder darüber entscheidet.",
+    onlyYou: "Fragen und Ergänzungen liest außer dir nur, wer über den Fall entscheidet.",
   },
   ask: {
     action: "Frage stellen",
@@ -181,36 +190,41 @@ export const claims: typeof en = {
     share: "Meine Begründung ohne Namen mit der betroffenen Person teilen",
     approve: {
       title: "Für die Anerkennung stimmen?",
-      message:
-        "Stimmt die Mehrheit so, zahlt der Topf {{payout, money}} aus. Du kannst deine Stimme nicht ändern.",
-      confirm: "Dafür stimmen",
-      cast: "Du hast dafür gestimmt",
+      confirm: "Für Anerkennung stimmen",
+      cast: "Du hast für die Anerkennung gestimmt",
     },
     deny: {
       title: "Für die Ablehnung stimmen?",
-      message:
-        "Stimmt die Mehrheit so, wird nichts ausgezahlt. Du kannst deine Stimme nicht ändern.",
       confirm: "Für Ablehnung stimmen",
       cast: "Du hast für die Ablehnung gestimmt",
     },
+    paysInFull:
+      "Stimmt die Mehrheit so, zahlt der Topf {{payout, money}} aus. Du kannst deine Stimme nicht ändern.",
+    paysInPart:
+      "Stimmt die Mehrheit so, zahlt der Topf {{payout, money}} aus, und insgesamt bis zu {{fullPayout, money}}, wenn Geld frei wird. Du kannst deine Stimme nicht ändern.",
+    paysNothing:
+      "Stimmt die Mehrheit so, wird nichts ausgezahlt. Du kannst deine Stimme nicht ändern.",
     done: "Deine Stimme ist abgegeben",
     locked: "Deine Stimme steht fest",
     secret: "Eine Stimme ist endgültig, und niemand erfährt, dass sie von dir ist.",
   },
   decision: {
     title: "Deine Entscheidung",
-    hint: "Mindestens {{min}} Zeichen. Sie wird mit dem Ergebnis angezeigt.",
+    hint: "Mindestens {{min}} Zeichen. Alle Mitglieder sehen sie beim Ergebnis.",
     approve: {
       title: "Diesen Fall anerkennen?",
-      message: "Der Topf zahlt jetzt {{payout, money}} aus. Das lässt sich nicht zurücknehmen.",
       confirm: "Fall anerkennen",
     },
     deny: {
       title: "Diesen Fall ablehnen?",
-      message: "Es wird nichts ausgezahlt. Das lässt sich nicht zurücknehmen.",
       confirm: "Fall ablehnen",
     },
-    done: "Deine Entscheidung ist festgehalten",
+    paysInFull:
+      "Der Topf zahlt jetzt {{payout, money}} aus. Du kannst deine Entscheidung nicht ändern.",
+    paysInPart:
+      "Der Topf zahlt jetzt {{payout, money}} aus, und insgesamt bis zu {{fullPayout, money}}, wenn Geld frei wird. Du kannst deine Entscheidung nicht ändern.",
+    paysNothing: "Es wird nichts ausgezahlt. Du kannst deine Entscheidung nicht ändern.",
+    done: "Deine Entscheidung steht fest",
   },
   reasons: {
     title: "Begründungen",
@@ -222,7 +236,7 @@ export const claims: typeof en = {
     action: "Aus der Jury zurücktreten",
     title: "Aus dieser Jury zurücktreten?",
     message:
-      "Tu das, wenn du nicht unbefangen urteilen kannst, etwa weil dir die Person nahesteht. Ist noch jemand übrig, wird neu ausgelost.",
+      "Tu das, wenn du nicht unbefangen urteilen kannst, etwa weil dir die Person nahesteht. Wenn möglich, wird für dich jemand nachgelost.",
     label: "Warum trittst du zurück?",
     submit: "Platz abgeben",
     done: "Du bist nicht mehr in dieser Jury.",

@@ -9,12 +9,12 @@ export const activity = {
   needsYou: {
     title: "Needs you",
     due: "{{pool}} · by {{dueAt, moment}}",
-    vote: "Vote on the claim for {{item}}",
-    decide: "Decide the claim for {{item}}",
-    answer: "Answer the jury about {{item}}",
+    vote: "Vote on the claim for “{{item}}”",
+    decide: "Decide the claim for “{{item}}”",
+    answer: "Answer the jury about “{{item}}”",
     pay: "Pay your premium of {{amount, money}}",
     retry_payment: "Try paying {{amount, money}} again",
-    retry_transfer: "Have {{amount, money}} sent to you again",
+    retry_transfer: "{{amount, money}} did not reach you. Try the transfer again",
     renew: "Renew your cover for {{amount, money}}",
   },
 };

@@ -1,9 +1,8 @@
 export const claims = {
   titles: { claims: "Claims", fileClaim: "File Claim", claim: "Claim", juryDuty: "Jury Duty" },
-  formerMember: "Former member",
   removedItem: "Removed item",
   removedText: "Removed with its author's account.",
-  privateReason: "No member is shown this.",
+  privateReason: "No member will see this.",
   openPool: "Open the pool",
   type: { loss: "Loss", theft: "Theft", damage: "Damage" },
   status: {
@@ -30,11 +29,12 @@ export const claims = {
   jury: {
     emptyTitle: "No jury duty",
     emptyMessage:
-      "For each claim, up to {{jurors}} members are drawn by lot. If you are one, we tell you, and you have {{hours}} hours to vote.",
+      "For each claim, up to {{jurors}} members are drawn by lot. If you are drawn, we let you know, and you have {{hours}} hours to vote.",
     toPools: "Go to My Pools",
     voteBy: "Vote by {{deadline, moment}}",
     endsAt: "Voting ends {{deadline, moment}}",
     progress: "{{voteCount}} of {{jurorCount}} votes are in",
+    turnout: "{{voteCount}} of {{jurorCount}} jurors voted",
   },
   filing: {
     nothingTitle: "Nothing to claim for",
@@ -42,12 +42,12 @@ export const claims = {
     toItems: "See my items",
     obstacle: {
       appealable:
-        "Your last claim for this item was denied. For the same incident, appeal instead.",
+        "Your last claim for this item was denied. If this is the same incident, appeal instead.",
       claim_open: "A claim for this item is waiting for a decision.",
       cover_not_started: "Cover for this item starts on {{date, day}}.",
       cover_used_up: "Approved claims have used up this item's cover.",
       already_heard:
-        "An earlier claim was denied or withdrawn, so a new one needs a later incident.",
+        "An earlier claim was denied or withdrawn, so you can only claim for something that happened later.",
     },
     openClaim: "Open the claim",
     openToAppeal: "Open it to appeal",
@@ -56,12 +56,14 @@ export const claims = {
     descriptionHint: "Say where, when and how, in at least {{min}} characters.",
     amount: "Amount requested",
     amountHint:
-      "Up to {{coverLeft, money}}. If approved, the pool pays {{percent}}% of it, as far as the fund allows.",
+      "What repair or replacement costs, up to {{coverLeft, money}}. You carry {{percent}}% yourself.",
+    payout: "If it is approved, you get {{payout, money}}, as far as the fund allows.",
     photos: "Photos",
     photosHint: "If the item is gone, show the place, a receipt or the police report.",
     policeReference: "Police reference (optional)",
     policeReferenceHint: "Seen only by you and by those who decide.",
-    whatNext: "Members of this pool can read your claim. A jury drawn by lot decides it.",
+    whatNext:
+      "Members of this pool can read your claim. A jury is drawn from them by lot, and has {{hours}} hours to vote.",
     submit: "Submit claim",
     filed: "Your claim is filed",
   },
@@ -79,19 +81,25 @@ export const claims = {
     denied: "This claim was denied",
     withdrawn: "This claim was withdrawn",
   },
+  briefing: {
+    vote: "You were drawn by lot from the members of “{{pool}}”. Read the case and the terms, then vote below.",
+    decide: "As the organizer of “{{pool}}”, read the case and the terms, then decide below.",
+  },
   detail: {
+    decide:
+      "No jury could settle it. Decide by {{when, moment}}, or the votes cast so far will count.",
     voting: "Voting ends {{when, moment}}, or as soon as a majority agrees.",
     extended: "Voting was extended by {{hours}} hours, until {{when, moment}}.",
-    escalated: "No jury majority was reached. The organizer decides by {{when, moment}}.",
-    withdrawn: "Nothing is held back for it in the fund any more.",
+    escalated: "No jury could settle it. The organizer decides by {{when, moment}}.",
+    withdrawn: "The fund no longer holds money back for it.",
     jury: "The jury decided on {{when, day}}.",
     organizer: "The organizer decided on {{when, day}}.",
-    own_claim_rule: "No jury majority was reached, and an organizer cannot decide their own claim.",
+    own_claim_rule: "No jury could settle it, and an organizer cannot decide their own claim.",
     votes_cast: "The organizer did not decide in time, so the votes cast until then counted.",
   },
   money: {
     requested: "Requested",
-    ownShare: "Own share",
+    ownShare: "Own share ({{percent}}%)",
     payout: "Payout",
     ifApproved: "Approval would pay",
     short: {
@@ -118,7 +126,7 @@ export const claims = {
     permanent: "Once sent, it cannot be changed or removed.",
   },
   earlier: {
-    none: "This is the claimant's first claim in this pool.",
+    none: "This member has no earlier claims in this pool.",
     title_one: "One earlier claim by this member",
     title_other: "{{count}} earlier claims by this member",
     sameItem: "The same item",
@@ -134,11 +142,12 @@ export const claims = {
     explain: "The jury sees these automatic notes too. You can explain them with “Add evidence”.",
   },
   questions: {
-    title: "Questions and answers",
+    title: "Questions and more evidence",
     theJury: "The jury",
-    unanswered: "No answer",
+    unanswered: "Unanswered",
     addedBy: "Added by {{name}}",
     whoReads: "Only the claimant and those who decide can read this.",
+    onlyYou: "Only you and those who decide can read what is asked or added here.",
   },
   ask: {
     action: "Ask a question",
@@ -162,47 +171,51 @@ export const claims = {
     share: "Share my reason with the claimant, without my name",
     approve: {
       title: "Vote to approve?",
-      message:
-        "If a majority agrees, the fund pays out {{payout, money}}. You cannot change your vote.",
       confirm: "Vote to approve",
       cast: "You voted to approve",
     },
     deny: {
       title: "Vote to deny?",
-      message: "If a majority agrees, nothing is paid out. You cannot change your vote.",
       confirm: "Vote to deny",
       cast: "You voted to deny",
     },
+    paysInFull:
+      "If a majority agrees, the fund pays out {{payout, money}}. You cannot change your vote.",
+    paysInPart:
+      "If a majority agrees, the fund pays out {{payout, money}}, and up to {{fullPayout, money}} in all if more money comes free. You cannot change your vote.",
+    paysNothing: "If a majority agrees, nothing is paid out. You cannot change your vote.",
     done: "Your vote is in",
     locked: "Your vote is locked",
     secret: "A vote is final, and nobody is told that it was yours.",
   },
   decision: {
     title: "Your decision",
-    hint: "At least {{min}} characters. It is shown with the outcome.",
+    hint: "At least {{min}} characters. All members can read it with the outcome.",
     approve: {
       title: "Approve this claim?",
-      message: "The fund pays out {{payout, money}} now. This cannot be undone.",
       confirm: "Approve claim",
     },
     deny: {
       title: "Deny this claim?",
-      message: "Nothing is paid out. This cannot be undone.",
       confirm: "Deny claim",
     },
+    paysInFull: "The fund pays out {{payout, money}} now. You cannot change your decision.",
+    paysInPart:
+      "The fund pays out {{payout, money}} now, and up to {{fullPayout, money}} in all if more money comes free. You cannot change your decision.",
+    paysNothing: "Nothing is paid out. You cannot change your decision.",
     done: "Your decision is recorded",
   },
   reasons: {
     title: "Reasons",
     organizer: "The organizer",
-    approve: "A juror, for approval",
-    deny: "A juror, for denial",
+    approve: "A juror who voted to approve",
+    deny: "A juror who voted to deny",
   },
   standAside: {
     action: "Stand aside",
     title: "Stand aside from this jury?",
     message:
-      "Do this if you cannot judge fairly, for instance because you are close to the claimant. Another member is drawn if one is left.",
+      "Do this if you cannot judge fairly, for instance because you are close to the claimant. Where possible, someone is drawn in your place.",
     label: "Why are you standing aside?",
     submit: "Give up my seat",
     done: "You are no longer on this jury.",

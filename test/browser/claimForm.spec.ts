@@ -1,5 +1,6 @@
 import sharp from "sharp";
-import { photoOf } from "../support/photos";
+import { fileClaim } from "../support/claims";
+import { photoOf, uploadPhoto } from "../support/photos";
 import { activePool, moveClockTo } from "../support/pools";
 import { expectAccessible } from "./support/accessibility";
 import { describeIncident, pickFromGallery, submitClaim } from "./support/claimSteps";
@@ -50,6 +51,7 @@ test("1 June picked at 18:00 in Los Angeles is 1 June for a viewer in Auckland",
   await expect(shown(page, `June 1, ${year}`, { exact: true })).toBeVisible();
   const abroad = await open(member, `claims/${id}`, { timezoneId: "Pacific/Auckland" });
   await expect(shown(abroad, `1 June ${year}`, { exact: true })).toBeVisible();
+  await expect(shown(abroad, `20 May ${year}`, { exact: true })).toBeVisible();
 });
 
 test("a 12 MB sideways camera picture is shrunk, and stored upright without its location", async ({
@@ -78,12 +80,40 @@ test("a 12 MB sideways camera picture is shrunk, and stored upright without its 
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
+test("evidence can be swiped through and enlarged", async ({ server, open }) => {
+  const { pool, organizer: member } = await activePool(server);
+  const photoUrls = [await uploadPhoto(member), await uploadPhoto(member)];
+  const claim = await fileClaim(member, pool, { photoUrls });
+  const page = await open(member, `claims/${claim.id}`);
+  await button(page, "With the claim: open photo 1").click();
+  const photo = page.getByRole("img", { name: "With the claim" });
+  const width = async () => (await photo.boundingBox()).width;
+  await expect.poll(width).toBe(390);
+  await expectAccessible(page);
+
+  await page.mouse.move(340, 400);
+  await page.mouse.down();
+  await page.mouse.move(20, 400, { steps: 8 });
+  await page.mouse.up();
+  await expect(shown(page, "2 of 2")).toBeVisible();
+  await page.mouse.dblclick(200, 400);
+  await expect.poll(width).toBe(3 * 390);
+
+  await button(page, "Previous photo").click();
+  await expect.poll(width).toBe(390);
+  await button(page, "Zoom in").press("Enter");
+  await expect.poll(width).toBe(3 * 390);
+});
+
 test("the form keeps what was typed through a bad file, a failed upload and a refused amount", async ({
   server,
   open,
 }) => {
   const { member, path } = await coveredMember(server);
   const page = await open(member, path, { permissions: ["camera"] });
+  const account = field(page, "What happened?");
+  await account.fill("A long story.\n".repeat(7));
+  expect(await account.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
   await describeIncident(page, "12.345");
 
   await pickFromGallery(page, Buffer.from("not a picture"));

@@ -1,7 +1,7 @@
 import { fileClaim, jurorsOf, vote } from "../support/claims";
 import { photoOf } from "../support/photos";
 import { activePool } from "../support/pools";
-import { expectAccessible } from "./support/accessibility";
+import { expectAccessible, tabTo } from "./support/accessibility";
 import {
   castVote,
   describeIncident,
@@ -10,7 +10,7 @@ import {
   submitClaim,
 } from "./support/claimSteps";
 import { expect, test } from "./support/fixtures";
-import { button, field, heading, shown } from "./support/steps";
+import { button, field, heading, mailedLink, shown } from "./support/steps";
 
 async function claimBeforeJury(server, size = 6) {
   const { pool, organizer, members } = await activePool(server, { size });
@@ -28,9 +28,11 @@ test("check 6: a claim in a pool of six gets five jurors, none of them the claim
   const [claimant, ...others] = members;
   const page = await open(claimant, `pools/${pool.id}/claims`);
   await expect(heading(page, "No claims yet")).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, "File a claim").click();
   await describeIncident(page);
+  await expect(shown(page, "If it is approved, you get €180.00")).toBeVisible();
   await pickFromGallery(page, await photoOf("dented bell"));
   await expectAccessible(page);
   const id = await submitClaim(page);
@@ -53,7 +55,10 @@ test("check 7: three approvals of a claim for 200 pay 180 out of the fund, seen 
   await expect(shown(watching, "2 of 5 votes are in")).toBeVisible();
 
   const voting = await open(jurors[2], "jury");
-  await voting.getByRole("button", { name: /Trumpet.*Vote by/ }).click();
+  const duty = voting.getByRole("button", { name: /Trumpet.*Vote by/ });
+  await duty.waitFor();
+  await expectAccessible(voting);
+  await duty.click();
   await castVote(voting, "approve", "The dent matches the account.");
 
   await expect(heading(watching, "Approved, and €180.00 was paid to you")).toBeVisible();
@@ -86,17 +91,24 @@ test("check 8: two votes at 72 hours extend the deadline by 48, and then the cla
   await expect(shown(page, "I follow the two who voted.")).toBeVisible();
 });
 
-test("check 9: a juror who reopens the claim finds their vote locked and no buttons", async ({
+test("check 9: a juror who voted by keyboard reopens the claim to a locked vote and no buttons", async ({
   server,
   open,
 }) => {
   const { jurors, path } = await claimBeforeJury(server);
-  const page = await open(jurors[0], path, { colorScheme: "dark" });
-  await field(page, "Your reason").fill("Fine.");
-  await button(page, "Approve").click();
+  const page = await open(jurors[0], await mailedLink(server, jurors[0].email, path));
+  await tabTo(page, field(page, "Your reason"));
+  await page.keyboard.type("Fine.");
+  await tabTo(page, button(page, "Approve"));
+  await page.keyboard.press("Enter");
   await expect(page.getByRole("alert")).toHaveText("Use at least 10 characters.");
   await expectAccessible(page);
-  await castVote(page, "approve", "The dent matches the account.");
+  await page.keyboard.type(" I see the dent.");
+  for (const name of ["Approve", "Vote to approve"]) {
+    await tabTo(page, button(page, name));
+    await page.keyboard.press("Enter");
+  }
+  await expect(heading(page, "Your vote is locked")).toBeVisible();
 
   await page.reload();
 
@@ -170,6 +182,8 @@ test("withdrawing says what it costs, which changes with the first vote", async 
   await vote(claim, [jurors[0]], "deny");
   await expect(page.getByRole("dialog")).toContainText("you cannot appeal");
   await field(page, "Why are you withdrawing?").fill("It turned up again.");
+  await button(page, "Cancel").click();
+  await button(page, "Keep editing").click();
   await button(page, "Withdraw").click();
   await expect(heading(page, "This claim was withdrawn")).toBeVisible();
 });

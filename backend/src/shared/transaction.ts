@@ -26,7 +26,6 @@ async function tryTransaction<Result>(context: Context, work: Work<Result>) {
   const commitListeners: (() => void)[] = [];
 
   const asOf = (instant?: Date): Transaction => ({
-    ...queries,
     context,
     get now() {
       return (instant ??= context.clock.now());
@@ -38,6 +37,7 @@ async function tryTransaction<Result>(context: Context, work: Work<Result>) {
       batches.set(writer, entries);
     },
     onCommit: (listener) => void commitListeners.push(listener),
+    ...queries,
   });
 
   try {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { id } from "@rainpot/contract";
 import type { Context, Transaction } from "../../shared/context";
 import { PAGE_SIZE, readCursor, toPage } from "../../shared/database/paging";
 import { readPoolAsMember } from "../poolAccess/read";
@@ -25,7 +25,7 @@ export async function listClaims(
   cursor?: string,
 ) {
   await readPoolAsMember(context, poolId, userId);
-  const afterId = readCursor(cursor, z.uuid());
+  const afterId = readCursor(cursor, id);
   const rows = await context.db.rows<ClaimViewRow>(CLAIMS_OF_POOL, [userId, poolId, afterId]);
   const claims = rows.map((row) => presentClaim(context.settings, row));
   return toPage(claims, (claim) => claim.id);

@@ -71,7 +71,6 @@ export function presentClaim(settings: Settings, row: ClaimViewRow): ClaimView {
   const sitting = isJuror && row.status === "in_review";
   const ownAndOpen = isClaimant && isUndecided(row.status);
   return {
-    ...pick(row, SHOWN_AS_STORED),
     photoUrls: photoUrls(settings, row.photoIds),
     decisionDeadline: escalated && escalatedAt ? decisionDeadline(escalatedAt) : null,
     partial: row.payout !== null && row.payout < row.fullPayout,
@@ -84,5 +83,6 @@ export function presentClaim(settings: Settings, row: ClaimViewRow): ClaimView {
       answer: ownAndOpen,
       withdraw: ownAndOpen,
     },
+    ...pick(row, SHOWN_AS_STORED),
   };
 }

@@ -1,7 +1,6 @@
 import { invitePath, inviteState, type InviteLimits } from "@rainpot/rules";
-import { z } from "zod";
 import type { Context } from "../../shared/context";
-import { PAGE_SIZE, readCursor, toPage } from "../../shared/database/paging";
+import { PAGE_SIZE, readCursor, serialKey, toPage } from "../../shared/database/paging";
 import type { PoolRow } from "../poolAccess/poolRow";
 import { readPoolAsMember } from "../poolAccess/read";
 
@@ -44,7 +43,7 @@ export async function listInvites(
 ) {
   const pool = await readPoolAsMember(context, poolId, userId);
   const onlyBy = pool.organizerId === userId ? null : userId;
-  const before = readCursor(cursor, z.int());
+  const before = readCursor(cursor, serialKey);
   const rows = await context.db.rows<InviteRow>(SHARED_INVITES, [poolId, onlyBy, before]);
   const page = toPage(rows, (row) => row.issueOrder);
   return { ...page, items: page.items.map((row) => toInvite(context, pool, row)) };

@@ -1,7 +1,8 @@
 import type { member, memberQuery } from "@rainpot/contract";
-import { z } from "zod";
+import type { z } from "zod";
 import type { Context } from "../../shared/context";
-import { readCursor, toPage } from "../../shared/database/paging";
+import { readCursor, serialKey, toPage } from "../../shared/database/paging";
+import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
 import { readCaughtUp, readPoolAsMember, type PoolStamp } from "../poolAccess/read";
 import { CHARGE_PENDING, MEMBER_ROLE } from "../pools/membership";
 
@@ -18,7 +19,7 @@ const withoutCaseOrAccents = (text: string) =>
   `lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
 
 const MEMBERS = `
-  SELECT m.pool_id, p.next_due_at, m.join_order, m.user_id, u.display_name, ${MEMBER_ROLE} AS role,
+  SELECT m.join_order, m.user_id, u.display_name, ${MEMBER_ROLE} AS role,
     m.payment_status, m.joined_at,
     CASE WHEN p.organizer_id = $2 THEN json_build_object(
       'stage', ${MEMBER_STAGE},
@@ -32,12 +33,15 @@ const MEMBERS = `
         SELECT json_build_object('code', code, 'personal', personal, 'createdByName', display_name)
         FROM invites i JOIN users creator ON creator.id = i.created_by WHERE i.id = m.invite_id)
     ) END AS details
-  FROM pools p JOIN memberships m ON m.pool_id = p.id JOIN users u ON u.id = m.user_id
-  WHERE p.id = $1 AND EXISTS (SELECT FROM memberships WHERE pool_id = $1 AND user_id = $2)
-    AND m.join_order > $3
+  FROM memberships m JOIN users u ON u.id = m.user_id
+  WHERE m.pool_id = p.id AND m.join_order > $3
     AND ($4 = '' OR strpos(${withoutCaseOrAccents("u.display_name")}, ${withoutCaseOrAccents("$4")}) > 0)
     AND ($5::text IS NULL OR ${MEMBER_STAGE} = $5)
   ORDER BY m.join_order LIMIT ${MEMBERS_PER_PAGE + 1}`;
+
+const PAGE_FOR_MEMBER = `
+  SELECT m.pool_id, p.next_due_at, page.* FROM ${POOL_OF_MEMBER}, LATERAL (${MEMBERS}) page
+  ORDER BY page.join_order`;
 
 export async function listMembers(
   context: Context,
@@ -45,9 +49,9 @@ export async function listMembers(
   userId: string,
   { cursor, search = "", stage }: z.output<typeof memberQuery>,
 ) {
-  const after = readCursor(cursor, z.int()) ?? 0;
+  const after = readCursor(cursor, serialKey) ?? 0;
   const rows = await readCaughtUp(context, () =>
-    context.db.rows<MemberRow>(MEMBERS, [poolId, userId, after, search, stage]),
+    context.db.rows<MemberRow>(PAGE_FOR_MEMBER, [poolId, userId, after, search, stage]),
   );
   // No rows may mean no matches, or an outsider.
   if (rows.length === 0) await readPoolAsMember(context, poolId, userId);

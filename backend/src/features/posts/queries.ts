@@ -1,7 +1,7 @@
 import type { post } from "@rainpot/contract";
-import { z } from "zod";
+import type { z } from "zod";
 import type { Context } from "../../shared/context";
-import { PAGE_SIZE, readCursor, toPage } from "../../shared/database/paging";
+import { PAGE_SIZE, readCursor, serialKey, toPage } from "../../shared/database/paging";
 import { Refusal } from "../../shared/refusal";
 import { readCaughtUp, type PoolStamp } from "../poolAccess/read";
 
@@ -21,7 +21,7 @@ const THREAD_PAGE = `
   ORDER BY post.position DESC`;
 
 export async function listPosts(context: Context, poolId: string, userId: string, cursor?: string) {
-  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const before = readCursor(cursor, serialKey) ?? Number.MAX_SAFE_INTEGER;
   const rows = await readCaughtUp(context, () =>
     context.db.rows<ThreadRow>(THREAD_PAGE, [poolId, userId, before]),
   );

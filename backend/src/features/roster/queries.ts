@@ -1,8 +1,8 @@
 import type { invitee, searchQuery } from "@rainpot/contract";
 import { daysBefore, MAILED_INVITES_PER_DAY } from "@rainpot/rules";
-import { z } from "zod";
+import type { z } from "zod";
 import type { Context } from "../../shared/context";
-import { readCursor, toPage } from "../../shared/database/paging";
+import { readCursor, serialKey, toPage } from "../../shared/database/paging";
 import type { Queryable } from "../../shared/database/queries";
 import { readPoolAsOrganizer } from "../poolAccess/read";
 import { readSituation, requirePower } from "../pools/powers";
@@ -74,7 +74,7 @@ export async function listInvitees(
   { cursor, search = "" }: z.output<typeof searchQuery>,
 ) {
   const pool = await readPoolAsOrganizer(context, poolId, userId);
-  const after = readCursor(cursor, z.int()) ?? 0;
+  const after = readCursor(cursor, serialKey) ?? 0;
   if (pool.status !== "forming") return { items: [], nextCursor: null };
 
   const rows = await context.db.rows<InviteeRow>(INVITEES, [poolId, after, search]);

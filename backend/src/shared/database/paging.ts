@@ -1,9 +1,12 @@
 import type { Page } from "@rainpot/contract";
 import { attempt } from "es-toolkit";
-import type { z } from "zod";
+import { z } from "zod";
 import { Refusal } from "../refusal";
 
 export const PAGE_SIZE = 20;
+
+/** The sort key of a list that is ordered by a counter. */
+export const serialKey = z.int();
 
 /** The sort key after which a page starts, or undefined for the first page. */
 export function readCursor<Key extends z.ZodType>(cursor: string | undefined, key: Key) {

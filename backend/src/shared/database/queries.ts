@@ -16,7 +16,15 @@ export interface Queryable {
 // PostgreSQL parses and plans a named statement once per connection.
 let statementCount = 0;
 const statementName = memoize<(sql: string) => string>(() => `rainpot_${++statementCount}`);
-const keyOfColumn = memoize(camelCase);
+
+// A row that starts as a copy of a blank one is built twice as fast as one that grows key by key.
+const shapeOf = memoize(
+  ({ fields }: { sql: string; fields: pg.FieldDef[] }) => {
+    const keys = fields.map((field) => camelCase(field.name));
+    return { keys, blank: Object.fromEntries(keys.map((key) => [key, null])) };
+  },
+  { getCacheKey: ({ sql }) => sql },
+);
 
 export function queriesOn(connection: pg.Pool | pg.ClientBase): Queryable {
   const send = (text: string, values: Values = []) =>
@@ -29,9 +37,9 @@ export function queriesOn(connection: pg.Pool | pg.ClientBase): Queryable {
 
   async function rows<Row>(sql: string, values?: Values) {
     const result = await send(sql, values);
-    const keys = result.fields.map((field) => keyOfColumn(field.name));
+    const { keys, blank } = shapeOf({ sql, fields: result.fields });
     return result.rows.map((cells) => {
-      const row: Record<string, unknown> = {};
+      const row: Record<string, unknown> = { ...blank };
       keys.forEach((key, column) => (row[key] = cells[column]));
       return row as Row;
     });

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import {
   entryNameOf,
   entryNames,
@@ -103,6 +104,8 @@ async function* drawEntries(
     sheet.row(ENTRY_COLUMNS, cellsOf(entry, books, language));
     const written: unknown = sheet.pdf.read();
     if (written) yield written;
+    // Setting type is slow, so other requests get their turn after each row.
+    await setImmediate();
   }
   sheet.pdf.off("pageAdded", drawTitles);
 }

@@ -46,3 +46,6 @@ export async function finishJobs(context: Context) {
     for (const job of allJobs) if (job.schedule) await job.run(context, undefined as never);
   } while (await emptyQueue(context));
 }
+
+export const dropJobs = ({ db }: Context) =>
+  db.run("SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))");

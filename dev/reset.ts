@@ -2,6 +2,7 @@ import { MIGRATIONS_DIR } from "../backend/src/compose";
 import { removePhotoFiles } from "../backend/src/features/photos/files";
 import { withConnection } from "../backend/src/shared/database/connection";
 import { migrate } from "../backend/src/shared/database/migrate";
+import { dropJobs } from "./finishJobs";
 import { addSampleData } from "./sample/sampleData";
 import type { StandInServer } from "./standInServer";
 import { readDevState, saveClock, setHalfMade } from "./state";
@@ -9,14 +10,12 @@ import { readDevState, saveClock, setHalfMade } from "./state";
 export const SEEDS = ["sample", "none"] as const;
 export type Seed = (typeof SEEDS)[number];
 
-const DROP_JOBS =
-  "SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))";
-
 async function wipe(server: StandInServer) {
   const { db, settings, log, photoStore } = server.context;
   const photos = await db.rows<{ id: string }>("SELECT id FROM photos");
   await Promise.all(photos.map(({ id }) => removePhotoFiles(photoStore, id)));
-  await db.connections.query(`${DROP_JOBS}; DROP SCHEMA public CASCADE; CREATE SCHEMA public`);
+  await dropJobs(server.context);
+  await db.connections.query("DROP SCHEMA public CASCADE; CREATE SCHEMA public");
   await migrate(settings.databaseUrl, MIGRATIONS_DIR, log);
   await server.payments.reset();
   server.smtp.clear();
@@ -31,7 +30,7 @@ async function makeAfresh(server: StandInServer, seed: Seed) {
     console.log("Making the sample data…");
     await addSampleData(server);
     // All that is left in the queue is a year of old mail.
-    await server.db.run(DROP_JOBS);
+    await dropJobs(server.context);
   }
   await setHalfMade(server, false);
 }

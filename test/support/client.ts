@@ -24,7 +24,7 @@ function contentOf(endpoint, fields) {
 
 export const paramsOf = ({ path }) => Array.from(path.matchAll(PATH_PARAM), ([, name]) => name);
 
-function requestOf(endpoint, input) {
+export function requestOf(endpoint, input) {
   const params = paramsOf(endpoint);
   const path = endpoint.path.replace(PATH_PARAM, (_, name) => {
     assert.ok(name in input, `${endpoint.path} needs "${name}"`);

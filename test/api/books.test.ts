@@ -110,7 +110,7 @@ describe("a pool with failed payments, a partial payout and refunds", () => {
 
     expect((await organizer.listStatement()).items).toMatchObject([
       { kind: "payout", amount: failedTransfers[0].amount, status: "paid", partial: true },
-      { kind: "premium", amount: -65_000 },
+      { kind: "premium", amount: -65_000, timeZone: "UTC" },
     ]);
   });
 

@@ -8,7 +8,8 @@ import { ENTRY_COLUMNS, ENTRY_JOINS, FLOW_SUMS } from "./entrySql";
 type Totals = z.output<typeof statementTotals>;
 
 const PAGE = `
-  SELECT ${ENTRY_COLUMNS}, e.pool_id, p.name AS pool_name, p.currency, -e.fund_change AS amount
+  SELECT ${ENTRY_COLUMNS}, e.pool_id, p.name AS pool_name, p.currency, p.time_zone,
+         -e.fund_change AS amount
   FROM ledger_entries e JOIN pools p ON p.id = e.pool_id ${ENTRY_JOINS}
   WHERE e.user_id = $1 AND e.kind <> 'arrival'
     AND (e.created_at, e.pool_id, e.position) < ($2, $3, $4)

@@ -2,7 +2,7 @@ import { booksEndpoints } from "@rainpot/contract/books";
 import { paymentEndpoints } from "@rainpot/contract/payments";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
-import { tags } from "../../shared/api/tags";
+import { ofPool, tags } from "../../shared/api/tags";
 
 export const {
   useGetBooksQuery,
@@ -12,8 +12,8 @@ export const {
   useRetryTransferMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getBooks: query(build, booksEndpoints.getBooks, ({ id }) => [tags.pool(id)]),
-    listLedger: pagedQuery(build, booksEndpoints.listLedger, ({ id }) => [tags.pool(id)]),
+    getBooks: query(build, booksEndpoints.getBooks, ofPool),
+    listLedger: pagedQuery(build, booksEndpoints.listLedger, ofPool),
     getStatementTotals: query(build, booksEndpoints.getStatementTotals, () => [tags.mine]),
     listStatement: pagedQuery(build, booksEndpoints.listStatement, () => [tags.mine]),
     retryTransfer: mutation(build, paymentEndpoints.retryTransfer, (_, transfer) => [

@@ -1,4 +1,5 @@
 import { booksEndpoints, exportFileName, type CsvOptions } from "@rainpot/contract/books";
+import type { AxiosResponseTransformer } from "axios";
 import { http } from "../../shared/api/http";
 import { pathOf } from "../../shared/api/request";
 import { shareFile } from "../../shared/platform/shareFile";
@@ -15,6 +16,10 @@ export const csvOptionsFor = (locale: string): CsvOptions => ({
   decimal: (0.5).toLocaleString(locale).includes(",") ? "comma" : "point",
 });
 
+/** A refusal arrives as bytes too, and has to be read before its reason can be shown. */
+const fileOrRefusal: AxiosResponseTransformer = (bytes: ArrayBuffer, headers): unknown =>
+  headers.hasContentType(/json/) ? JSON.parse(new TextDecoder().decode(bytes)) : bytes;
+
 export async function downloadBooks(
   pool: { id: string; name: string },
   format: keyof typeof ENDPOINTS,
@@ -24,6 +29,7 @@ export async function downloadBooks(
   const { data } = await http.get<ArrayBuffer>(pathOf(endpoint, pool), {
     params: options,
     responseType: "arraybuffer",
+    transformResponse: fileOrRefusal,
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
   await shareFile({

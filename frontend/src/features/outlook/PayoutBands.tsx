@@ -6,16 +6,16 @@ import { Chart } from "../../shared/ui/charts/Chart";
 import { Muted } from "../../shared/ui/Muted";
 import { inHundred } from "./odds";
 
+const QUARTERS = ["quarter", "half", "threeQuarters", "whole"] as const;
+
 export function PayoutBands({ bands }: { bands: PayoutBand[] }) {
   const { t } = useTranslation("outlook");
-  const percentPerBand = 100 / (bands.length - 1);
   const bars = bands.map(({ upTo, chance }, place) => {
     const { nearness, cases } = inHundred(chance);
-    const range = `${place * percentPerBand}–${(place + 1) * percentPerBand}`;
     return {
       value: chance,
       tone: upTo === null ? "accent" : "primary",
-      label: upTo === null ? t("bands.beyond") : range,
+      label: t(`bands.upTo.${QUARTERS[place] ?? "beyond"}`),
       cases: t(`bands.cases.${nearness}`, { cases }),
       odds: t(`odds.${nearness}`, { cases }),
     } as const;
@@ -23,6 +23,7 @@ export function PayoutBands({ bands }: { bands: PayoutBand[] }) {
   const figures = bars.map(({ label, odds }) => `${label}: ${odds}`).join("; ");
   return (
     <>
+      <Text variant="titleSmall">{t("bands.question")}</Text>
       <Chart description={t("bands.description", { figures })} plot={{ bars }}>
         <View style={styles.labels}>
           {bars.map(({ label, cases }) => (
@@ -34,9 +35,6 @@ export function PayoutBands({ bands }: { bands: PayoutBand[] }) {
             </View>
           ))}
         </View>
-        <Muted small centered>
-          {t("bands.axis")}
-        </Muted>
       </Chart>
       <Muted small>{t("bands.caption")}</Muted>
     </>

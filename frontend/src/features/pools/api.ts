@@ -1,5 +1,4 @@
 import { inviteEndpoints } from "@rainpot/contract/invites";
-import { outlookEndpoints } from "@rainpot/contract/outlook";
 import { poolEndpoints } from "@rainpot/contract/pools";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
@@ -9,8 +8,6 @@ export const {
   useListPoolsInfiniteQuery,
   useGetPoolQuery,
   useGetPoolSummaryQuery,
-  useGetOutlookQuery,
-  useGetQuoteQuery,
   useCreatePoolMutation,
   useGetInvitationQuery,
   useLazyGetInvitationQuery,
@@ -20,8 +17,6 @@ export const {
     listPools: pagedQuery(build, poolEndpoints.listPools, () => [tags.mine]),
     getPool: query(build, poolEndpoints.getPool, ofPool),
     getPoolSummary: query(build, poolEndpoints.getPoolSummary, ofPool),
-    getOutlook: query(build, outlookEndpoints.getOutlook, ofPool),
-    getQuote: query(build, outlookEndpoints.getQuote),
     createPool: mutation(build, poolEndpoints.createPool, () => [tags.mine]),
     getInvitation: query(build, inviteEndpoints.getInvitation),
     joinPool: mutation(build, inviteEndpoints.joinPool, () => [tags.mine]),

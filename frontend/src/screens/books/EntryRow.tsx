@@ -6,7 +6,7 @@ import {
   type StatementEntry,
 } from "@rainpot/contract/books";
 import { useFormat } from "../../shared/i18n/useFormat";
-import { Inline } from "../../shared/ui/Inline";
+import { DateTile } from "../../shared/ui/DateTile";
 import { MoneyText } from "../../shared/ui/MoneyText";
 import { Muted } from "../../shared/ui/Muted";
 import { Row } from "../../shared/ui/Row";
@@ -19,17 +19,18 @@ interface Props {
   /** Whom the money came from, or went to. */
   party: string;
   currency: string;
-  timeZone?: string;
+  timeZone: string;
   note?: string;
   onPress?: () => void;
 }
 
 export function EntryRow({ entry, party, currency, timeZone, note, onPress }: Props) {
-  const { language, day } = useFormat();
+  const { language } = useFormat();
   const { amount, itemName, status } = entry;
   const name = entryNames[entryNameOf(entry)][language];
   return (
     <Row
+      leading={<DateTile date={entry.createdAt} timeZone={timeZone} />}
       title={party}
       subtitle={itemName ? `${name} · ${itemName}` : name}
       trailing={
@@ -37,10 +38,7 @@ export function EntryRow({ entry, party, currency, timeZone, note, onPress }: Pr
       }
       onPress={onPress}
     >
-      <Inline spread>
-        <Muted small>{day(entry.createdAt, timeZone)}</Muted>
-        {note ? <Muted small>{note}</Muted> : null}
-      </Inline>
+      {note ? <Muted small>{note}</Muted> : null}
       {status !== "paid" && (
         <StatusBadge
           icon={status}

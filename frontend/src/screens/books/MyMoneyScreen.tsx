@@ -59,7 +59,12 @@ export function MyMoneyScreen({ navigation }: ScreenProps<"MyMoney">) {
           query={{ ...statement, refetch }}
           keyOf={({ poolId, position }) => `${poolId} ${position}`}
           renderItem={(entry) => (
-            <EntryRow entry={entry} party={entry.poolName} currency={entry.currency} />
+            <EntryRow
+              entry={entry}
+              party={entry.poolName}
+              currency={entry.currency}
+              timeZone={entry.timeZone}
+            />
           )}
           header={summary.currencies.length > 0 && <Summary {...summary} />}
           empty={

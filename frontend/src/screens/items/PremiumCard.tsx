@@ -1,10 +1,10 @@
 import type { Pool } from "@rainpot/contract/pools";
 import { fullPayout } from "@rainpot/rules/claims";
 import { useTranslation } from "react-i18next";
+import { QuoteView } from "../../features/pools/QuoteView";
 import { useFormat } from "../../shared/i18n/useFormat";
 import { Figures } from "../../shared/ui/Figures";
 import { Notice } from "../../shared/ui/Notice";
-import { QueryView } from "../../shared/ui/QueryView";
 import { Stack } from "../../shared/ui/Stack";
 import { useCoverFacts } from "./useCoverFacts";
 import type { ItemForm } from "./useItemForm";
@@ -15,7 +15,7 @@ export function PremiumCard({ pool, value, quote }: Omit<ItemForm, "form"> & { p
   const coverFacts = useCoverFacts(pool);
   return (
     <Stack aria-live="polite">
-      <QueryView query={quote.isError ? { ...quote, data: undefined } : quote}>
+      <QuoteView query={quote}>
         {(quoted) =>
           value === undefined ? (
             <Notice message={t("quote.example", { replace: quoted })} />
@@ -36,7 +36,7 @@ export function PremiumCard({ pool, value, quote }: Omit<ItemForm, "form"> & { p
             />
           )
         }
-      </QueryView>
+      </QuoteView>
     </Stack>
   );
 }

@@ -29,5 +29,8 @@ export function createFormats(locale: string) {
     percent: (rate: number) => percent.format(rate),
     day: dateFormat(locale, DAY),
     moment: dateFormat(locale, MOMENT),
+    month: dateFormat(locale, { month: "short" }),
+    dayOfMonth: dateFormat(locale, { day: "numeric" }),
+    year: dateFormat(locale, { year: "numeric" }),
   };
 }

@@ -26,6 +26,7 @@ export const statementEntry = entry.extend({
   poolId: id,
   poolName: z.string(),
   currency: z.string(),
+  timeZone: z.string(),
   amount: money.describe("Negative where you paid."),
 });
 export type StatementEntry = z.input<typeof statementEntry>;

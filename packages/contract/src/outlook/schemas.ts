@@ -37,7 +37,9 @@ export type PayoutBand = z.input<typeof payoutBand>;
 
 export const outlook = projection.extend({
   ...basis,
-  payoutBands: z.array(payoutBand).describe("What the payouts still to come may add up to."),
+  payoutBands: z
+    .array(payoutBand)
+    .describe("What payouts still to come may add up to, by quarters of the fund."),
   atStart: startProjection
     .nullable()
     .describe("A forming pool once it is full. The other figures count only what is paid for."),

@@ -3,14 +3,14 @@ import { MAX_TARGET_MEMBERS } from "@rainpot/rules/lifecycle";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useGetQuoteQuery } from "../../../features/outlook/api";
 import { StartOutlook } from "../../../features/outlook/StartOutlook";
-import { useGetQuoteQuery } from "../../../features/pools/api";
+import { QuoteView } from "../../../features/pools/QuoteView";
 import { NumberField } from "../../../shared/forms/NumberField";
 import { useSettled } from "../../../shared/forms/useSettled";
 import { useFormat } from "../../../shared/i18n/useFormat";
 import { Figures } from "../../../shared/ui/Figures";
 import { Notice } from "../../../shared/ui/Notice";
-import { QueryView } from "../../../shared/ui/QueryView";
 import { Stack } from "../../../shared/ui/Stack";
 import type { PoolControl } from "./usePoolForm";
 
@@ -75,13 +75,13 @@ export function LiveQuote({ control }: { control: PoolControl }) {
 
   if (!cover) return <Notice message={t("create.needsCap")} />;
   return (
-    <QueryView query={query.isError ? { ...query, data: undefined } : query}>
+    <QuoteView query={query}>
       {(quote) => (
         <>
           <Price quote={quote} />
           <Target control={control} cover={cover} quote={quote} />
         </>
       )}
-    </QueryView>
+    </QuoteView>
   );
 }

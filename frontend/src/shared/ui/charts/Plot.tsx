@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { BarChart, LineChart } from "react-native-gifted-charts";
 import { radius, space } from "../../theme/metrics";
 import { useAppTheme, type Tone } from "../../theme/theme";
@@ -24,6 +25,8 @@ const BAR_SHARE = 0.7;
 
 function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
   const { colors, tones, fonts } = useAppTheme();
+  // The scale has a fixed width, so enlarged labels would be cut off.
+  const fontSize = LABEL_SIZE / useWindowDimensions().fontScale;
   const plotWidth = width - scale.width - space.sm;
   // The last value is given twice, so that its step is as wide as the others.
   const points = [...values, ...values.slice(-1)];
@@ -56,7 +59,7 @@ function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
       yAxisThickness={0}
       yAxisLabelTexts={scale.labels}
       yAxisLabelWidth={scale.width}
-      yAxisTextStyle={{ ...fonts.bodySmall, fontSize: LABEL_SIZE, color: colors.onSurfaceVariant }}
+      yAxisTextStyle={{ ...fonts.bodySmall, fontSize, color: colors.onSurfaceVariant }}
     />
   );
 }

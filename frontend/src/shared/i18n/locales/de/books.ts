@@ -11,7 +11,7 @@ export const books: typeof en = {
     refunds: "Rückzahlungen",
     reserved: "Für offene Fälle reserviert",
     shortfall: "Für anerkannte Fälle noch offen",
-    lapsed: "Mangels Geld nicht bezahlt",
+    lapsed: "Nicht bezahlt, weil der Topf leer war",
     pending: "Überweisungen unterwegs",
     failed: "Fehlgeschlagen, noch offen",
   },

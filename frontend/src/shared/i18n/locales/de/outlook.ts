@@ -4,8 +4,8 @@ export const outlook: typeof en = {
   title: "Ausblick",
   titleAtStart: "Ausblick mit {{size, number}} Mitgliedern",
   verdict: {
-    years: "In {{odds}} solchen Jahren wird jeder Schadenfall voll bezahlt.",
-    periods: "In {{odds}} solchen Laufzeiten wird jeder Schadenfall voll bezahlt.",
+    years: "In {{odds}} Jahren wie diesem wird jeder Schadenfall voll bezahlt.",
+    periods: "In {{odds}} Laufzeiten wie dieser wird jeder Schadenfall voll bezahlt.",
   },
   odds: {
     about: "etwa {{cases}} von 100",
@@ -20,17 +20,16 @@ export const outlook: typeof en = {
       "Diese Chance je nach Größe des Pools; der Punkt steht für {{size, number}} Mitglieder. Sie springt, sobald der Topf für einen Verlust mehr reicht, und sinkt dazwischen etwas.",
   },
   bands: {
-    axis: "% des heutigen Topfs",
-    beyond: "Mehr",
-    cases: { about: "{{cases}}", above: ">{{cases}}", below: "<{{cases}}" },
-    description:
-      "Diagramm, wie viel Prozent des Topfs Schadenfälle noch brauchen könnten. {{figures}}.",
+    question: "Wie viel vom heutigen Topf kosten Schäden noch?",
+    upTo: { quarter: "0–¼", half: "¼–½", threeQuarters: "½–¾", whole: "¾–alles", beyond: "Mehr" },
+    cases: { about: "{{cases}} %", above: ">{{cases}} %", below: "<{{cases}} %" },
+    description: "Diagramm, wie viel vom Topf Schäden noch kosten könnten. {{figures}}.",
     caption:
-      "In so vielen von 100 Verläufen kosten Schadenfälle noch diesen Anteil. In der letzten Säule reicht der Topf nicht.",
+      "Jede Säule zeigt, wie wahrscheinlich dieser Anteil ist. In der letzten reicht der Topf nicht.",
   },
   surplus: "Überschuss bei dieser Größe",
   refund: {
-    likely: "Deine Rückzahlung, etwa",
+    likely: "Deine erwartete Rückzahlung",
     mostly: "Übliche Spanne",
     range: "{{low, money}} bis {{high, money}}",
   },

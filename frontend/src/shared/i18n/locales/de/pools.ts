@@ -61,6 +61,7 @@ export const pools: typeof en = {
     neverStarted: "Nie gestartet",
     finished: "Beendete Pools ({{number, number}})",
   },
+  quoteOffline: "Den Beitrag siehst du, sobald du wieder online bist.",
   create: {
     needsCap:
       "Gib einen Höchstwert ein, dann siehst du den Beitrag und wie viele Mitglieder du brauchst.",
@@ -86,16 +87,16 @@ export const pools: typeof en = {
       "Der Schutz läuft noch nicht. Er beginnt spätestens am {{formingDeadline, day}}, wenn mindestens {{minMembers, number}} Mitglieder zahlen. Sonst bekommst du deinen Beitrag voll zurück.",
     action: "Pool beitreten",
   },
-  about: { title: "Über diesen Pool", organizer: "Organisator:in" },
+  about: { title: "Über „{{name}}“", organizer: "Organisator:in" },
   period: {
     title: "Mitglieder und Termine",
     undated: "Mitglieder",
-    deadline: "Beitritt bis spätestens",
+    deadline: "Beitritt bis",
     earliestStart: "Start frühestens",
     start: "Beginn des Schutzes",
     end: "Ende des Schutzes",
     earlyEnd: "Ende des Schutzes (vorgezogen)",
-    filing: "Schäden melden bis",
+    filing: "Meldefrist",
   },
   standing: {
     noItem: {
@@ -163,6 +164,17 @@ export const pools: typeof en = {
       detail:
         "Verloren, gestohlen oder beschädigt? Eine Jury aus Mitgliedern entscheidet über deinen Schadenfall.",
     },
+    claimOpen: {
+      title_one: "Dein Schadenfall zu „{{name}}“ wird geprüft",
+      title_other: "{{count}} deiner Schadenfälle werden geprüft",
+      detail: "Wir melden uns, sobald es eine Frage oder eine Entscheidung gibt.",
+    },
+    usedUp: {
+      title_one: "Der Schutz für „{{name}}“ ist ausgeschöpft",
+      title_other: "Der Schutz für deine Gegenstände ist ausgeschöpft",
+      detail:
+        "Die anerkannten Schäden haben den angegebenen Wert erreicht. Deinen Anteil am Überschuss behältst du.",
+    },
     filing: {
       title: "Der Schutz dieses Pools ist beendet",
       detail:
@@ -208,7 +220,7 @@ export const pools: typeof en = {
   },
   renewal: {
     offer:
-      "Damit dein Verein geschützt bleibt: Richte die nächste Laufzeit mit denselben Mitgliedern und Einstellungen ein.",
+      "Schütze deinen Verein für eine weitere Laufzeit, mit denselben Mitgliedern und Einstellungen.",
     secondTry: "Du kannst es mit denselben Mitgliedern und Einstellungen noch einmal versuchen.",
     exists: "Dieser Pool wurde um eine weitere Laufzeit verlängert.",
   },

@@ -18,12 +18,11 @@ export const outlook = {
       "That chance for each size of pool; the dot is {{size, number}} members. It jumps whenever the fund can pay for one more loss, and slips a little in between.",
   },
   bands: {
-    axis: "% of today's fund",
-    beyond: "More",
-    cases: { about: "{{cases}}", above: ">{{cases}}", below: "<{{cases}}" },
-    description: "Chart of the percentage of the fund that claims may still take. {{figures}}.",
-    caption:
-      "Each column counts the times in 100 that coming payouts take this much. In the last one, the fund runs short.",
+    question: "How much of today’s fund will claims still take?",
+    upTo: { quarter: "0–¼", half: "¼–½", threeQuarters: "½–¾", whole: "¾–all", beyond: "More" },
+    cases: { about: "{{cases}}%", above: ">{{cases}}%", below: "<{{cases}}%" },
+    description: "Chart of how much of the fund claims may still take. {{figures}}.",
+    caption: "Each column shows how likely that share is. In the last one, the fund runs short.",
   },
   surplus: "Surplus at this size",
   refund: {
@@ -36,7 +35,7 @@ export const outlook = {
     lossRate:
       "{{lossRate, percent}} of such items are lost in a year. That is an estimate, and your club may differ.",
     totalLoss:
-      "Every loss is counted as total, and costs {{payoutPercent}}% of the item's remaining cover. Repairs cost less, which works in your favour.",
+      "Every loss is counted as total, and costs {{payoutPercent}}% of the item’s remaining cover. Repairs cost less, which works in your favour.",
     atStart:
       "Each member still to pay brings one item, worth the average of those paid for so far, or the cover cap if there are none.",
     running:

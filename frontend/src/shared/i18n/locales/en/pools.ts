@@ -57,6 +57,7 @@ export const pools = {
     neverStarted: "Never started",
     finished: "Finished pools ({{number, number}})",
   },
+  quoteOffline: "The premium shows once you are back online.",
   create: {
     needsCap: "Enter a cover cap to see the premium and how many members you need.",
     premiumFor: "Premium for an item worth {{declaredValue, money}}",
@@ -80,7 +81,7 @@ export const pools = {
       "Cover has not begun yet. It starts by {{formingDeadline, day}} if at least {{minMembers, number}} members pay. Otherwise you get your premium back in full.",
     action: "Join pool",
   },
-  about: { title: "About this pool", organizer: "Organizer" },
+  about: { title: "About {{name}}", organizer: "Organizer" },
   period: {
     title: "Members and dates",
     undated: "Members",
@@ -152,6 +153,17 @@ export const pools = {
       title_other: "{{count}} of your items are covered until {{date, day}}",
       detail: "Lost, stolen or damaged? A jury of members decides your claim.",
     },
+    claimOpen: {
+      title_one: "Your claim for {{name}} is being decided",
+      title_other: "{{count}} of your claims are being decided",
+      detail: "We will tell you as soon as there is a question or a decision.",
+    },
+    usedUp: {
+      title_one: "The cover for {{name}} is used up",
+      title_other: "The cover for your items is used up",
+      detail:
+        "Approved claims have reached the declared value. You still share in what is left at the end.",
+    },
     filing: {
       title: "This pool’s cover has ended",
       detail:
@@ -196,7 +208,7 @@ export const pools = {
     settings: "Pool settings",
   },
   renewal: {
-    offer: "Keep your club covered: set up the next period with the same members and settings.",
+    offer: "Cover your club for another period, with the same members and settings.",
     secondTry: "You can try again with the same members and settings.",
     exists: "This pool has been renewed for another period.",
   },

@@ -60,6 +60,8 @@ export const sampleItem = (item = {}) => ({
   paymentStatus: "paid",
   coveredFrom: null,
   coveredUntil: null,
+  coverUsedUp: false,
+  hasOpenClaim: false,
   can: { edit: true, delete: true },
   ...item,
 });

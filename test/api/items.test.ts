@@ -1,6 +1,7 @@
 import { MAX_ITEMS_PER_MEMBER } from "@rainpot/contract";
 import { differenceInHours } from "date-fns";
 import { afterEach, describe, expect, test } from "vitest";
+import { decideByJury, fileClaim } from "../support/claims";
 import { club, moneyProblems } from "../support/money";
 import { uploadPhoto } from "../support/photos";
 import { useServer } from "../support/server";
@@ -188,6 +189,18 @@ describe("once the pool has started", () => {
       code: "item_locked",
     });
     await expect(olga.deleteItem({ id })).rejects.toMatchObject({ code: "item_locked" });
+  });
+
+  test("an item says when it has an open claim, and when its cover is used up", async () => {
+    const { pool, olga, people, start } = await club(server);
+    const { id } = await olga.cover(10_000);
+    await start();
+    await decideByJury(await fileClaim(olga, pool, { amountRequested: 4_000 }), people);
+    const rest = await fileClaim(olga, pool, { amountRequested: 6_000 });
+    expect(await olga.getItem({ id })).toMatchObject({ hasOpenClaim: true, coverUsedUp: false });
+
+    await decideByJury(rest, people);
+    expect(await olga.getItem({ id })).toMatchObject({ hasOpenClaim: false, coverUsedUp: true });
   });
 
   test("new cover waits 14 days, unless its payment was already under way", async () => {

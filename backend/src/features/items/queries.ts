@@ -21,6 +21,10 @@ const OWN_ITEMS = `
               WHEN i.charge_id IS NOT NULL THEN 'pending'
               WHEN i.payment_failed THEN 'failed'
               ELSE 'due' END AS payment_status,
+         (SELECT coalesce(sum(c.amount_requested), 0) >= i.declared_value FROM claims c
+          WHERE c.item_id = i.id AND c.status IN ('approved', 'paid')) AS cover_used_up,
+         EXISTS (SELECT FROM claims c
+                 WHERE c.item_id = i.id AND c.status IN ('in_review', 'escalated')) AS has_open_claim,
          p.currency, p.status = 'forming' AS pool_is_forming, p.next_due_at
   FROM items i JOIN pools p ON p.id = i.pool_id
   WHERE i.owner_id = $1`;

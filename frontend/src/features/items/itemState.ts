@@ -8,8 +8,8 @@ const toDate = (instant: string | null) => (instant ? new Date(instant) : null);
 export const takesItems = ({ status, startAt, endAt, asOf }: Pool) =>
   coverBought({ status, startAt: toDate(startAt), endAt: toDate(endAt) }, new Date(asOf)) !== null;
 
-export const isCovered = ({ coveredFrom }: Item, { asOf }: Pool) =>
-  coveredFrom !== null && coveredFrom <= asOf;
+export const isCovered = ({ coveredFrom, coverUsedUp }: Item, { asOf }: Pool) =>
+  coveredFrom !== null && coveredFrom <= asOf && !coverUsedUp;
 
 export const isPayable = ({ paymentStatus }: Item) =>
   paymentStatus === "due" || paymentStatus === "failed";
@@ -23,6 +23,8 @@ export function itemState(item: Item, pool: Pool) {
   }
   if (item.paymentStatus !== "paid") return item.paymentStatus;
   if (!item.coveredFrom) return "paid";
+  if (item.coverUsedUp) return "usedUp";
+  if (item.hasOpenClaim) return "claimOpen";
   return isCovered(item, pool) ? "covered" : "waiting";
 }
 

@@ -11,6 +11,8 @@ const LOOKS = {
   paid: { tone: "positive", icon: "done" },
   waiting: { tone: "primary", icon: "clock" },
   covered: { tone: "positive", icon: "shield" },
+  claimOpen: { tone: "primary", icon: "jury" },
+  usedUp: { tone: "neutral", icon: "payout" },
   ended: { tone: "neutral", icon: "finish" },
   refunded: { tone: "neutral", icon: "refund" },
   neverPaid: { tone: "neutral", icon: "cancel" },

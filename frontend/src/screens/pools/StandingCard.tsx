@@ -23,6 +23,8 @@ const LOOKS: Record<StandingKind, { icon: IconName; tone: Tone }> = {
   renewed: { icon: "calendar", tone: "primary" },
   waiting: { icon: "clock", tone: "primary" },
   covered: { icon: "shield", tone: "positive" },
+  claimOpen: { icon: "jury", tone: "primary" },
+  usedUp: { icon: "payout", tone: "neutral" },
   filing: { icon: "clock", tone: "primary" },
   settling: { icon: "jury", tone: "primary" },
   closed: { icon: "finish", tone: "neutral" },

@@ -5,6 +5,7 @@ import { lapsesAt, standingIn } from "./standing";
 const paid = sampleItem();
 const covered = sampleItem({ coveredFrom: RUNNING.startAt });
 const waiting = sampleItem({ coveredFrom: "2027-03-17T10:00:00.000Z" });
+const usedUp = { ...covered, coverUsedUp: true };
 const UNPAID = { membership: { premiumPaid: 0 } };
 const LAST_WEEK = { ...RUNNING, asOf: "2028-02-25T10:00:00.000Z" };
 const CLOSING = { ...RUNNING, status: "closing", asOf: "2028-03-15T10:00:00.000Z" };
@@ -23,6 +24,9 @@ test.each([
   ["a full renewal", { ...RENEWAL, paidMembers: 5 }, [paid], { date: RENEWAL.earliestStartAt }],
   ["cover for one of two items", RUNNING, [waiting, covered], { kind: "covered", count: 1 }],
   ["a waiting period", RUNNING, [waiting], { kind: "waiting", date: waiting.coveredFrom }],
+  ["an open claim", RUNNING, [{ ...covered, hasOpenClaim: true }], { kind: "claimOpen" }],
+  ["an item claimed in full", RUNNING, [usedUp], { kind: "usedUp", step: "claims" }],
+  ["its replacement", RUNNING, [usedUp, waiting], { kind: "waiting", date: waiting.coveredFrom }],
   ["no item after the start", RUNNING, [], { kind: "lateNoItem", step: "addItem" }],
   ["an item that it is too late to pay for", LAST_WEEK, [unpaidItem()], { kind: "tooLate" }],
   ["the last instant to file", CLOSING, [covered], { kind: "filing", step: "fileClaim" }],

@@ -25,6 +25,8 @@ export type StandingKind =
   | "renewed"
   | "waiting"
   | "covered"
+  | "claimOpen"
+  | "usedUp"
   | "filing"
   | "settling"
   | `${"closed" | "cancelled"}${"" | "WithRefund"}`;
@@ -82,12 +84,16 @@ function whileForming(pool: Pool): Standing {
 }
 
 function whileActive(pool: Pool, items: Item[]): Standing {
+  const claimed = items.filter((item) => item.hasOpenClaim);
+  if (claimed.length > 0) return { kind: "claimOpen", step: "claims", ...naming(claimed) };
   const covered = items.filter((item) => isCovered(item, pool));
   if (covered.length > 0) {
     return { kind: "covered", step: "fileClaim", date: pool.endAt, ...naming(covered) };
   }
+  const waiting = items.filter((item) => !item.coverUsedUp);
+  if (waiting.length === 0) return { kind: "usedUp", step: "claims", ...naming(items) };
   // The pool can arrive a moment before the items that its start gave their dates.
-  const [firstDay = pool.startAt] = items.flatMap((item) => item.coveredFrom ?? []).sort();
+  const [firstDay = pool.startAt] = waiting.flatMap((item) => item.coveredFrom ?? []).sort();
   return { kind: "waiting", date: firstDay };
 }
 
@@ -99,8 +105,9 @@ function whileClosing(pool: Pool, items: Item[]): Standing {
 }
 
 function whileOpen(pool: Pool, items: Item[]): Standing {
-  if (!items.some((item) => item.paidAt)) return withoutCover(pool);
-  return pool.status === "forming" ? whileForming(pool) : whileActive(pool, items);
+  const paid = items.filter((item) => item.paidAt);
+  if (paid.length === 0) return withoutCover(pool);
+  return pool.status === "forming" ? whileForming(pool) : whileActive(pool, paid);
 }
 
 export function standingIn(pool: Pool, items: Item[]): Standing {

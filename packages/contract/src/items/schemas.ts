@@ -38,6 +38,8 @@ export const item = z.object({
     .describe("Where the payment of amountDue stands."),
   coveredFrom: timestamp.nullable().describe("Null until it is paid and the pool has started."),
   coveredUntil: timestamp.nullable(),
+  coverUsedUp: z.boolean().describe("Approved claims add up to the declared value."),
+  hasOpenClaim: z.boolean(),
   can: z.object({ edit: z.boolean(), delete: z.boolean() }),
   createdAt: timestamp,
 });

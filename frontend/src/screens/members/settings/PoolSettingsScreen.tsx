@@ -39,15 +39,11 @@ function OrganizerCard({ pool }: { pool: Pool }) {
   );
 }
 
-function obstacleToLeaving({ status }: Pool) {
-  if (status === "forming") return "errors:organizer_cannot_leave";
-  return isFinished(status) ? "errors:pool_finished" : "leavingClosed";
-}
-
 function MembershipCard({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "members", "errors"]);
   const leave = useLeavePool();
   const title = t("members:leaving.action");
+  const obstacle = pool.status === "forming" ? "errors:organizer_cannot_leave" : "leavingClosed";
   return (
     <Card title={t("membership")}>
       {pool.can.leave ? (
@@ -59,7 +55,7 @@ function MembershipCard({ pool }: { pool: Pool }) {
           onPress={() => leave(pool)}
         />
       ) : (
-        <BlockedRow title={title} reason={t(obstacleToLeaving(pool))} />
+        <BlockedRow title={title} reason={t(obstacle)} />
       )}
     </Card>
   );
@@ -72,7 +68,7 @@ export function PoolSettingsScreen({ route }: ScreenProps<"PoolSettings">) {
         <>
           <BasicsCard pool={pool} />
           {pool.membership.role === "organizer" && <OrganizerCard pool={pool} />}
-          <MembershipCard pool={pool} />
+          {!isFinished(pool.status) && <MembershipCard pool={pool} />}
         </>
       )}
     </QueryPage>

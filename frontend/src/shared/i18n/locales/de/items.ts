@@ -16,6 +16,8 @@ export const items: typeof en = {
     paid: "Bezahlt",
     waiting: "Geschützt ab {{coveredFrom, day}}",
     covered: "Geschützt",
+    claimOpen: "Schadenfall offen",
+    usedUp: "Schutz ausgeschöpft",
     ended: "Schutz beendet",
     refunded: "Zurückgezahlt",
     neverPaid: "Nicht geschützt",

@@ -33,7 +33,7 @@ export const members: typeof en = {
     option: "{{name}} ({{count, number}})",
     all: "Mitglieder",
     invited: "Eingeladen",
-    joined: "Beigetreten",
+    joined: "Nicht bezahlt",
     pending: "Zahlung läuft",
     failed: "Fehlgeschlagen",
     paid: "Bezahlt",

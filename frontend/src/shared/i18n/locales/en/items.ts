@@ -14,6 +14,8 @@ export const items = {
     paid: "Paid",
     waiting: "Covered from {{coveredFrom, day}}",
     covered: "Covered",
+    claimOpen: "Claim open",
+    usedUp: "Cover used up",
     ended: "Cover ended",
     refunded: "Refunded",
     neverPaid: "Not covered",

@@ -31,7 +31,7 @@ export const members = {
     option: "{{name}} ({{count, number}})",
     all: "Members",
     invited: "Invited",
-    joined: "Joined",
+    joined: "Joined, not paid",
     pending: "Pending",
     failed: "Failed",
     paid: "Paid",

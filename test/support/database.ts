@@ -31,7 +31,8 @@ const tablesOf = (db, schemas = ["public", "graphile_worker"]) =>
 export async function checksummer(db) {
   // A refused request may still count against a rate limit.
   const tables = (await tablesOf(db)).filter(({ name }) => name !== "public.rate_limits");
-  const sums = tables.map(({ name }) => `(SELECT sum(hashtext(t::text)) FROM ${name} t) "${name}"`);
+  // Every write gives a row a new place, so the places show a change without the rows being read.
+  const sums = tables.map(({ name }) => `(SELECT sum(hashtid(ctid)) FROM ${name}) "${name}"`);
   return () => db.one(`SELECT ${sums.join()}`);
 }
 

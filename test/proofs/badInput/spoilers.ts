@@ -1,4 +1,4 @@
-import { attempt, mapValues, omit, range } from "es-toolkit";
+import { attempt, isNull, isPlainObject, mapValues, omit, omitBy, range } from "es-toolkit";
 import { paramsOf } from "../../support/client";
 import { FORM_PARTS, HEADERS, NUMBERS, STRUCTURES, TEXTS } from "./oddValues";
 import { formWith, inUrl, jsonOf } from "./wire";
@@ -23,8 +23,13 @@ function damage(content, choose) {
   return bytes;
 }
 
+// The server takes null for a field that was left out.
+const withoutNulls = (body) => (isPlainObject(body) ? omitBy(body, isNull) : body);
+
 function withJson({ endpoint }, content) {
-  const [, isSound] = attempt(() => endpoint.body.safeParse(JSON.parse(content)).success);
+  const [, isSound] = attempt(
+    () => endpoint.body.safeParse(withoutNulls(JSON.parse(content))).success,
+  );
   return { content, isMalformed: content.length > 0 && !isSound };
 }
 

@@ -21,6 +21,7 @@ interface NewsDetails<Type extends ActivityType> {
 type News<Type extends ActivityType> = NewsDetails<Type> &
   (keyof ActivityParams[Type] extends never ? unknown : { params: ActivityParams[Type] });
 
+// Given a join to users, PostgreSQL would read them all, as it cannot tell how few entries there are.
 const STORE_AND_QUEUE_MAIL = `
   WITH entries AS (
     SELECT * FROM json_to_recordset($1) AS entry (
@@ -42,9 +43,9 @@ const STORE_AND_QUEUE_MAIL = `
   ), jobs AS (
     SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
       'identifier', '${mailActivity.name}', 'priority', ${MAILING_PRIORITY},
-      'payload', json_build_object('activityId', mails.id, 'userId', u.id)))) AS specs
-    FROM mails JOIN users u ON u.id = mails.user_id
-    WHERE mails.policy = 'always' OR u.optional_mail
+      'payload', json_build_object('activityId', id, 'userId', user_id)))) AS specs
+    FROM mails
+    WHERE policy = 'always' OR (SELECT optional_mail FROM users WHERE users.id = user_id)
     HAVING count(*) > 0
   )
   SELECT FROM jobs, graphile_worker.add_jobs(jobs.specs)`;

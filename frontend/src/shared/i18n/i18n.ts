@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import "intl-pluralrules";
+import "../platform/pluralRules";
 import {
   coreErrors,
   fieldErrors,

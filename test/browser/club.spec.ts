@@ -85,13 +85,13 @@ test("a club of 60 goes from an untidy CSV, through a new organizer, into a seco
   const { endAt } = await olga.getPool({ id: pool.id });
   const renee = players.find((player) => player.displayName === "Renée Müller");
   moveClockTo(server, endAt, -20 * 24);
-  const reneesPage = await open(renee, `pools/${pool.id}/settings`, { server });
+  const reneesPage = await open(renee, `pools/${pool.id}`, { server });
 
   const renewalId = await test.step("Renée renews, and everyone pays again", async () => {
     await reneesPage.getByRole("button", { name: "Renew the pool" }).click();
     await expect(reneesPage.getByRole("dialog")).toContainText("You and 59 other members");
     await button(reneesPage, "Renew and invite everyone").click();
-    await expect(reneesPage).not.toHaveURL(/settings/);
+    await expect(reneesPage).not.toHaveURL(`pools/${pool.id}`);
     const { renewalId: id } = await renee.getPool({ id: pool.id });
     await expect(reneesPage).toHaveURL(`pools/${id}`);
     for (const person of [olga, ...players]) await person.pay({ id });

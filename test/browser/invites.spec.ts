@@ -75,6 +75,7 @@ test("pasted addresses wait while the organizer confirms their own, and are then
   await field(page, "E-mail addresses").fill(
     `"Lee, Kim" <Kim@Paste.example>; Sam <sam@paste.example>; Jo Doe; ${organizer.email}`,
   );
+  await expectAccessible(page);
   await button(page, "Check the list").click();
   await expect(shown(page, "Row 3: Jo Doe")).toBeVisible();
   await expect(button(page, "Already members (1)")).toBeVisible();

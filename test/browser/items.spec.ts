@@ -14,6 +14,13 @@ test("check 5: in an active pool, a value above the cap is blocked with a messag
 }) => {
   const { pool, members } = await activePool(server);
   const page = await open(members[1], `pools/${pool.id}/items`);
+  await page.getByRole("button", { name: "Trumpet" }).click();
+  await expect(shown(page, "Items can be changed only while the pool is forming.")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Back").click();
+  await expect(shown(page, "Worth €500.00")).toBeVisible();
+  await expectAccessible(page);
+
   await button(page, "Add item").click();
   await fillItem(page, "Tuba", "1,000.01");
   await button(page, "Confirm & pay").click();
@@ -84,6 +91,7 @@ test("a payment waits for the bank, fails, and counts once when retried", async 
   const bank = await opening;
   await button(bank, "Decline").click();
   await expect(heading(bank, "Your payment of €520.00 failed")).toBeVisible();
+  await expectAccessible(bank);
   await bank.close();
   bankSite.close();
   server.payments.setApprovalPage(undefined);
@@ -132,6 +140,7 @@ test("editing a paid item moves the difference, and deleting it refunds the rest
   await button(page, "Save and get €520.00 back").click();
   await openItem("€100.00");
   await field(page, "Item name").fill("Never saved");
+  await expectAccessible(page);
   await button(page, "Delete item").click();
   await expect(shown(page, "you get its premium of €104.00 back")).toBeVisible();
   await button(page, "Delete").click();

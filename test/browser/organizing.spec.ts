@@ -1,5 +1,5 @@
 import { formingPool, newsOf, payForItem } from "../support/pools";
-import { expectAccessible } from "./support/accessibility";
+import { expectAccessible, tabTo } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { button, field, heading, shown } from "./support/steps";
 
@@ -36,16 +36,19 @@ test("the organizer sees who has not paid, reminds them once, and removes a memb
   await expect(field(page, "Search by name")).toBeFocused();
   await button(page, "Show all members").click();
 
-  await row(page, "Ana").click();
-  await button(page, "Remove from pool").click();
+  for (const target of [row(page, "Ana"), button(page, "Remove from pool")]) {
+    await tabTo(page, target);
+    await page.keyboard.press("Enter");
+  }
   await expect(dialog(page)).toContainText("Ana gets €520.00 back");
+  await expectAccessible(page);
   await button(page, "Remove").click();
   await expect(heading(page, "4 more members needed")).toBeVisible();
   await expect(row(page, "Ana")).toHaveCount(0);
   expect(await organizer.getPool({ id: pool.id })).toMatchObject({ fundBalance: 52_000 });
 });
 
-test("the organizer edits a pool, a member leaves it, and it is cancelled", async ({
+test("the organizer edits a pool and cancels it, and the refunds named follow a member who leaves", async ({
   server,
   open,
 }) => {
@@ -61,6 +64,7 @@ test("the organizer edits a pool, a member leaves it, and it is cancelled", asyn
   await page.getByRole("switch").click();
   await row(page, "Cover terms").click();
   await page.getByRole("textbox").first().fill("Instruments, on tour too.");
+  await expectAccessible(page);
   await button(page, "Save").click();
   await expect(row(page, "Town band")).toBeVisible();
   expect(await ana.getPool({ id: pool.id })).toMatchObject({
@@ -71,6 +75,8 @@ test("the organizer edits a pool, a member leaves it, and it is cancelled", asyn
 
   for (const person of [ana, ben]) await payForItem(person, pool);
   await expect(shown(page, "The terms are fixed")).toBeVisible();
+  await row(page, "Cancel the pool").click();
+  await expect(dialog(page)).toContainText("€1,560.00 goes back to the 3 members who have paid");
 
   const anasPage = await open(ana, `pools/${pool.id}/settings`);
   await row(anasPage, "Leave the pool").click();
@@ -78,9 +84,6 @@ test("the organizer edits a pool, a member leaves it, and it is cancelled", asyn
   await button(anasPage, "Leave").click();
   await expect(shown(anasPage, "No pools yet")).toBeVisible();
 
-  await page.reload();
-  await page.waitForResponse("**/consequences");
-  await row(page, "Cancel the pool").click();
   await expect(dialog(page)).toContainText("€1,040.00 goes back to the 2 members who have paid");
   await button(page, "Cancel and refund").click();
   await expect(page).toHaveURL(`pools/${pool.id}`);

@@ -1,6 +1,7 @@
 import { decideByJury, fileClaim } from "../support/claims";
 import { activePool, formingPool, moveClockTo, payForItem } from "../support/pools";
 import { startTestServer } from "../support/testServer";
+import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { figure } from "./support/poolSteps";
 import { button, field, heading, shown } from "./support/steps";
@@ -51,6 +52,7 @@ test("check 10: of 1,000 in premiums with 300 paid out, a member who paid 100 ge
   await expect(figure(page, "Surplus")).toContainText("€700.00");
   await expect(figure(page, "You paid")).toContainText("€100.00");
   await expect(figure(page, "Your refund")).toContainText("€70.00");
+  await expectAccessible(page);
 });
 
 test("a member reviews the items carried into a renewal, and pays on one screen", async ({

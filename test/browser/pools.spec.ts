@@ -1,6 +1,6 @@
 import { addMonths } from "date-fns";
 import { activePool, formingPool, payForItem } from "../support/pools";
-import { expectAccessible } from "./support/accessibility";
+import { expectAccessible, tabTo } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { figure, fillItem } from "./support/poolSteps";
 import { button, field, heading, shown } from "./support/steps";
@@ -47,6 +47,8 @@ test("check 2: electronics, a cap of 1,000 and 12 months need 34 members at 156.
   await expect(heading(page, "Your pool is ready for its members")).toBeVisible();
   await expect(shown(page, "Forming", { exact: true })).toBeVisible();
   await expect(shown(page, "0 of 60 members paid · minimum 34")).toBeVisible();
+  const surplus = await figure(page, "Surplus at this size").getByText("£").textContent();
+  await expect(figure(page, "Projected surplus with 60 members")).toContainText(surplus);
   expect((await kim.listPools()).items).toMatchObject([
     { coverCap: 100_000, currency: "GBP", timeZone: "Europe/Berlin" },
   ]);
@@ -92,6 +94,7 @@ test("the member count and the fund change without a reload", async ({ server, o
 
   await payForItem(members[1], pool);
   await expect(row).toContainText(/€1,040\.00.*2 of 5 members paid/);
+  await expectAccessible(page);
 
   await row.click();
   await expect(shown(page, "Cover starts when 3 more members have paid.")).toBeVisible();
@@ -117,12 +120,15 @@ test("an invite link opened while signed out leads through sign-up to being paid
   await expect(heading(page, `You are invited to ${pool.name}`)).toBeVisible();
   await expect(shown(page, "€1,040.00 for an item worth €1,000.00")).toBeVisible();
   await expect(shown(page, "not an insurance policy")).toBeVisible();
+  await expectAccessible(page);
   await button(page, "Join pool").dblclick();
 
   await fillItem(page, "Flute", "250");
-  await button(page, "Confirm & pay").click();
+  await field(page, "Declared value").press("Enter");
   await expect(shown(page, pool.terms.excluded)).toBeVisible();
-  await button(page, "Pay €260.00").click();
+  await expectAccessible(page);
+  await tabTo(page, button(page, "Pay €260.00"));
+  await page.keyboard.press("Enter");
   await expect(heading(page, "You are paid up")).toBeVisible();
   await expect(page).toHaveURL(new RegExp(`/pools/${pool.id}$`));
 });
@@ -161,6 +167,7 @@ test("an invite is taken as typed or pasted, and each refusal has its message", 
     await enter(typed);
     await expect(shown(page, message)).toBeVisible();
   }
+  await expectAccessible(page);
 
   await kim.joinPool({ code: invite.code });
   await enter(`Join us! ${invite.url}`);

@@ -1,5 +1,5 @@
 import type { Page } from "@rainpot/contract/core";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { List, type ListProps } from "./List";
@@ -17,9 +17,8 @@ interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onE
 
 export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
   const { t } = useTranslation("ui");
-  // A page that arrives in mid-scroll is drawn between frames. The first one does not wait.
-  const pages = useDeferredValue(query.data) ?? query.data;
-  const items = useMemo(() => pagedItems(pages), [pages]);
+  // Never defer these: FlashList changes its own state while rendering, and fails if interrupted.
+  const items = useMemo(() => pagedItems(query.data), [query.data]);
 
   if (!query.data || isDenied(query)) return <QueryPage query={query}>{() => null}</QueryPage>;
 

@@ -35,6 +35,13 @@ test("the books on screen agree with their downloads, and a failed payout is sen
   await expect(page.getByRole("img", { name: "Chart of the fund" })).toBeVisible();
   await expectAccessible(page);
 
+  const error = { code: "too_many_attempts", message: "Please wait a moment." };
+  await page.route("**/statement.pdf", (route) => route.fulfill({ status: 429, json: { error } }), {
+    times: 1,
+  });
+  await button(page, "Statement (PDF)").click();
+  await expect(shown(page, error.message)).toBeVisible();
+
   const statement = await download(page, "Statement (PDF)");
   const { text } = await extractText(new Uint8Array(statement), { mergePages: true });
   expect(text).toContain(pool.name);
@@ -55,6 +62,6 @@ test("a joiner reads the outlook even if its chart cannot be fetched", async ({ 
   await page.route("**/Plot-*.js", (route) => route.abort());
   await page.goto(`join/${invite.code}`);
 
-  await expect(shown(page, "The chart could not be loaded")).toBeVisible();
+  await expect(shown(page, "This part could not be loaded")).toBeVisible();
   await expect(shown(page, /^In about 86 of 100 years/)).toBeVisible();
 });

@@ -105,7 +105,7 @@ test("evidence can be swiped through and enlarged", async ({ server, open }) => 
   await expect.poll(width).toBe(3 * 390);
 });
 
-test("the form keeps what was typed through a bad file, a failed upload and a refused amount", async ({
+test("the form keeps what was typed through a lost script, a bad file, a failed upload and a refused amount", async ({
   server,
   open,
 }) => {
@@ -114,6 +114,10 @@ test("the form keeps what was typed through a bad file, a failed upload and a re
   const account = field(page, "What happened?");
   await account.fill("A long story.\n".repeat(7));
   expect(await account.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  await page.route("**/MonthCalendar-*.js", (route) => route.abort(), { times: 1 });
+  await button(page, "Incident date: Choose").click();
+  await expect(shown(page, "This part could not be loaded")).toBeVisible();
+  await button(page, "Close").click();
   await describeIncident(page, "12.345");
 
   await pickFromGallery(page, Buffer.from("not a picture"));

@@ -1,9 +1,8 @@
 import { claimEndpoints } from "@rainpot/contract/claims";
 import { baseApi } from "../../shared/api/baseApi";
 import { mutation, pagedQuery, query } from "../../shared/api/endpoints";
-import { tags } from "../../shared/api/tags";
+import { ofPool, tags } from "../../shared/api/tags";
 
-const poolInPath = ({ id }: { id: string }) => [tags.pool(id)];
 const poolOfClaim = (_args: unknown, claim?: { poolId: string } | null) => [
   tags.pool(claim?.poolId),
 ];
@@ -23,11 +22,11 @@ export const {
   useDecideClaimMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listClaims: pagedQuery(build, claimEndpoints.listClaims, poolInPath),
+    listClaims: pagedQuery(build, claimEndpoints.listClaims, ofPool),
     listJuryDuties: pagedQuery(build, claimEndpoints.listJuryDuties, () => [tags.mine]),
-    getClaimOptions: query(build, claimEndpoints.getClaimOptions, poolInPath),
+    getClaimOptions: query(build, claimEndpoints.getClaimOptions, ofPool),
     getClaim: query(build, claimEndpoints.getClaim, poolOfClaim),
-    fileClaim: mutation(build, claimEndpoints.fileClaim, poolInPath),
+    fileClaim: mutation(build, claimEndpoints.fileClaim, ofPool),
     withdrawClaim: mutation(build, claimEndpoints.withdrawClaim, poolOfClaim),
     appealClaim: mutation(build, claimEndpoints.appealClaim, poolOfClaim),
     addCaseStatement: mutation(build, claimEndpoints.addCaseStatement, poolOfClaim),

@@ -1,13 +1,14 @@
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { lazy, Suspense, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "../../shared/ui/ActionButton";
 import { ButtonRow } from "../../shared/ui/ButtonRow";
+import { lazyPart } from "../../shared/ui/lazyPart";
 import { Notice } from "../../shared/ui/Notice";
 import { Darkroom } from "./Darkroom";
 import type { LocalPhoto } from "./shrinkPhoto";
 
-const Viewfinder = lazy(() => import("./Viewfinder"));
+const Viewfinder = lazyPart(() => import("./Viewfinder"));
 
 interface Props {
   room: number;
@@ -62,26 +63,24 @@ export function PhotoSources({ room, onPhotos }: Props) {
         />
       </ButtonRow>
       {camera === "open" && (
-        <Suspense>
-          <Viewfinder onPhoto={keep} onUnavailable={() => setCamera("unavailable")}>
-            {({ preview, ready, capture }) => (
-              <Darkroom
-                title={t("take")}
-                onClose={() => setCamera("closed")}
-                controls={
-                  <ActionButton
-                    icon="camera"
-                    label={t("capture")}
-                    disabled={!ready}
-                    onPress={capture}
-                  />
-                }
-              >
-                {preview}
-              </Darkroom>
-            )}
-          </Viewfinder>
-        </Suspense>
+        <Viewfinder onPhoto={keep} onUnavailable={() => setCamera("unavailable")}>
+          {({ preview, ready, capture }) => (
+            <Darkroom
+              title={t("take")}
+              onClose={() => setCamera("closed")}
+              controls={
+                <ActionButton
+                  icon="camera"
+                  label={t("capture")}
+                  disabled={!ready}
+                  onPress={capture}
+                />
+              }
+            >
+              {preview}
+            </Darkroom>
+          )}
+        </Viewfinder>
       )}
     </>
   );

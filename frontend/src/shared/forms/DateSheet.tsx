@@ -1,16 +1,18 @@
 import { clamp } from "date-fns/clamp";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { lazy, Suspense, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { useFormat } from "../i18n/useFormat";
 import { space, TOUCH_TARGET } from "../theme/metrics";
+import { useAppTheme } from "../theme/theme";
 import { Button } from "../ui/Button";
-import { Loading } from "../ui/Loading";
+import { lazyPart } from "../ui/lazyPart";
 import { Sheet } from "../ui/Sheet";
 
-const MonthCalendar = lazy(() => import("./MonthCalendar"));
+const MonthCalendar = lazyPart(() => import("./MonthCalendar"));
 
 interface Props {
   title: string;
@@ -29,16 +31,27 @@ export function DateSheet({ title, date, min, max, onPick, onClose }: Props) {
   const [day, setDay] = useState(() => clamp(date ? parseISO(date) : new Date(), range));
   const picked = lightFormat(day, "yyyy-MM-dd");
 
+  // The calendar fades the month's name, which leaves a muted colour too faint.
+  const theme = useAppTheme();
+  const legible = useMemo(
+    () => ({ ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } }),
+    [theme],
+  );
+
   function pick() {
     onPick(picked);
     onClose();
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t("useDay", { day: picked })} onPress={pick} />}
+    >
       <View style={styles.frame}>
         <View style={styles.calendar}>
-          <Suspense fallback={<Loading />}>
+          <ThemeProvider theme={legible}>
             <MonthCalendar
               language={language}
               locale={locale}
@@ -46,10 +59,9 @@ export function DateSheet({ title, date, min, max, onPick, onClose }: Props) {
               range={range}
               onChange={setDay}
             />
-          </Suspense>
+          </ThemeProvider>
         </View>
       </View>
-      <Button label={t("useDay", { day: picked })} onPress={pick} />
     </Sheet>
   );
 }
@@ -62,8 +74,8 @@ const ENLARGEMENT = TOUCH_TARGET / 40;
 const styles = StyleSheet.create({
   frame: {
     height: CALENDAR_HEIGHT * ENLARGEMENT,
-    marginHorizontal: -space.page,
-    marginVertical: -space.sm,
+    margin: -space.page,
+    marginTop: -space.sm,
     alignItems: "center",
     justifyContent: "center",
   },

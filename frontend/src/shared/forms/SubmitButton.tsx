@@ -1,4 +1,4 @@
-import { useFormState } from "react-hook-form";
+import { get, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "../ui/Button";
 import { Notice } from "../ui/Notice";
@@ -11,7 +11,8 @@ const MOST_FIELDS_IN_SIGHT = 3;
 function MarkedFields() {
   const { t } = useTranslation("ui");
   const { shownFields } = useSubmission();
-  const count = Object.keys(useFormState().errors).length;
+  const { errors } = useFormState();
+  const count = [...shownFields].filter((name) => get(errors, name)).length;
   if (count === 0 || shownFields.size <= MOST_FIELDS_IN_SIGHT) return null;
   return <Notice tone="accent" message={t("checkFields", { count })} />;
 }

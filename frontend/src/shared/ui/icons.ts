@@ -1,5 +1,3 @@
-import Archive from "lucide-react-native/icons/archive";
-import ArrowDownLeft from "lucide-react-native/icons/arrow-down-left";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import Ban from "lucide-react-native/icons/ban";
@@ -89,7 +87,6 @@ export const icons = {
   add: Plus,
   appeal: Scale,
   approve: ThumbsUp,
-  archive: Archive,
   back: ArrowLeft,
   bank: Landmark,
   bell: Bell,
@@ -138,7 +135,6 @@ export const icons = {
   mail: Mail,
   members: Users,
   menu: Menu,
-  moneyIn: ArrowDownLeft,
   moneyOut: ArrowUpRight,
   offline: CloudOff,
   organizer: Crown,

@@ -1,18 +1,10 @@
-import { lazy, Suspense, useState, type PropsWithChildren } from "react";
-import { useTranslation } from "react-i18next";
+import { useState, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/metrics";
-import { Loading } from "../Loading";
-import { Notice } from "../Notice";
+import { lazyPart } from "../lazyPart";
 import type { Bars, Steps } from "./Plot";
 
-function MissingPlot() {
-  const { t } = useTranslation("ui");
-  return <Notice tone="neutral" icon="offline" message={t("chartMissing")} />;
-}
-
-// A saved pool can be opened offline before the plot's script was ever fetched.
-const Plot = lazy(() => import("./Plot").catch(() => ({ default: MissingPlot })));
+const Plot = lazyPart(() => import("./Plot"));
 
 const PLOT_HEIGHT = 140;
 
@@ -33,9 +25,7 @@ export function Chart({ plot, description, children }: PropsWithChildren<Props>)
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View aria-hidden style={styles.plot}>
-        <Suspense fallback={<Loading />}>
-          {width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}
-        </Suspense>
+        {width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}
       </View>
       {children}
     </View>

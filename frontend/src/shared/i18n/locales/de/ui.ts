@@ -13,7 +13,7 @@ export const ui: typeof en = {
   readAs: "Gelesen als {{amount, money}}",
   retry: "Erneut versuchen",
   search: "Suchen",
-  chartMissing: "Das Diagramm wurde nicht geladen. Lade die Seite neu, sobald du online bist.",
+  partMissing: "Dieser Teil ließ sich nicht laden. Öffne ihn erneut, sobald du online bist.",
   showMore: "Mehr anzeigen",
   useDay: "{{day, day}} übernehmen",
   denied: {

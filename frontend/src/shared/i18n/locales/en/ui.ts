@@ -11,7 +11,7 @@ export const ui = {
   readAs: "Read as {{amount, money}}",
   retry: "Try again",
   search: "Search",
-  chartMissing: "The chart could not be loaded. Reload the page once you are online.",
+  partMissing: "This part could not be loaded. Open it again once you are online.",
   showMore: "Show more",
   useDay: "Use {{day, day}}",
   denied: {

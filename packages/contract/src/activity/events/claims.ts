@@ -10,49 +10,49 @@ const forEveryone = {
   claim_filed: defineEvent<WithAmount>({
     text: {
       en: "{{actor}} filed a claim of {{amount, money}} for {{item}}.",
-      de: "{{actor}} hat einen Schadenfall über {{amount, money}} zu {{item}} gemeldet.",
+      de: "{{actor}} hat für „{{item}}“ einen Schaden von {{amount, money}} gemeldet.",
     },
     path: toClaim,
   }),
   claim_appealed: defineEvent<AboutClaim>({
     text: {
       en: "{{actor}} appealed the decision on {{item}}.",
-      de: "{{actor}} hat Einspruch gegen die Entscheidung zu {{item}} eingelegt.",
+      de: "{{actor}} hat Einspruch gegen die Entscheidung im Fall „{{item}}“ eingelegt.",
     },
     path: toClaim,
   }),
   claim_withdrawn: defineEvent<AboutClaim>({
     text: {
       en: "{{actor}} withdrew the claim for {{item}}.",
-      de: "{{actor}} hat den Schadenfall zu {{item}} zurückgezogen.",
+      de: "{{actor}} hat den Schadenfall „{{item}}“ zurückgezogen.",
     },
     path: toClaim,
   }),
   claim_approved: defineEvent<AboutClaim>({
     text: {
       en: "The claim by {{member}} for {{item}} was approved.",
-      de: "Der Schadenfall von {{member}} zu {{item}} wurde anerkannt.",
+      de: "Der Schadenfall „{{item}}“ von {{member}} wurde anerkannt.",
     },
     path: toClaim,
   }),
   claim_denied: defineEvent<AboutClaim>({
     text: {
       en: "The claim by {{member}} for {{item}} was denied.",
-      de: "Der Schadenfall von {{member}} zu {{item}} wurde abgelehnt.",
+      de: "Der Schadenfall „{{item}}“ von {{member}} wurde abgelehnt.",
     },
     path: toClaim,
   }),
   organizer_own_claim: defineEvent<AboutClaim>({
     text: {
       en: "No jury decided the organizer's own claim for {{item}}. Nobody may judge their own case, so it counts as denied.",
-      de: "Über den eigenen Schadenfall der Organisator:in zu {{item}} hat keine Jury entschieden. Niemand urteilt in eigener Sache, daher gilt er als abgelehnt.",
+      de: "Über den Schadenfall „{{item}}“ der Organisator:in hat keine Jury entschieden. Niemand urteilt in eigener Sache, daher gilt er als abgelehnt.",
     },
     path: toClaim,
   }),
   organizer_ran_out_of_time: defineEvent<AboutClaim>({
     text: {
       en: "The organizer did not decide the claim for {{item}} in time, so the votes cast decided it.",
-      de: "Die Organisator:in hat über den Schadenfall zu {{item}} nicht rechtzeitig entschieden. Daher zählten die abgegebenen Stimmen.",
+      de: "Die Organisator:in hat über den Schadenfall „{{item}}“ nicht rechtzeitig entschieden. Daher zählten die abgegebenen Stimmen.",
     },
     path: toClaim,
   }),
@@ -62,7 +62,7 @@ const forThoseWhoDecide = {
   jury_appointed: defineEvent<WithDeadline>({
     text: {
       en: "You are on the jury for a claim on {{item}}. Please vote by {{deadline, moment}}.",
-      de: "Du bist in der Jury für einen Schadenfall zu {{item}}. Bitte stimme bis {{deadline, moment}} ab.",
+      de: "Du bist in der Jury für den Schadenfall „{{item}}“. Bitte stimme bis {{deadline, moment}} ab.",
     },
     path: toClaim,
     mail: {
@@ -78,7 +78,7 @@ const forThoseWhoDecide = {
   vote_reminder: defineEvent<WithDeadline>({
     text: {
       en: "You have 24 hours left to vote on the claim for {{item}}, until {{deadline, moment}}.",
-      de: "Du hast noch 24 Stunden, um über den Schadenfall zu {{item}} abzustimmen: bis {{deadline, moment}}.",
+      de: "Du hast noch 24 Stunden, um über den Schadenfall „{{item}}“ abzustimmen: bis {{deadline, moment}}.",
     },
     path: toClaim,
     mail: {
@@ -93,7 +93,7 @@ const forThoseWhoDecide = {
   voting_extended: defineEvent<WithDeadline>({
     text: {
       en: "The claim for {{item}} has no majority yet. Voting is extended until {{deadline, moment}}.",
-      de: "Zum Schadenfall zu {{item}} gibt es noch keine Mehrheit. Die Abstimmung läuft nun bis {{deadline, moment}}.",
+      de: "Zum Schadenfall „{{item}}“ gibt es noch keine Mehrheit. Die Abstimmung läuft nun bis {{deadline, moment}}.",
     },
     path: toClaim,
     mail: {
@@ -105,7 +105,7 @@ const forThoseWhoDecide = {
   evidence_added: defineEvent<AboutClaim>({
     text: {
       en: "{{member}} has answered or added to the claim for {{item}}.",
-      de: "{{member}} hat zum Schadenfall zu {{item}} geantwortet oder etwas ergänzt.",
+      de: "{{member}} hat zum Schadenfall „{{item}}“ geantwortet oder etwas ergänzt.",
     },
     path: toClaim,
     mail: {
@@ -120,7 +120,7 @@ const forThoseWhoDecide = {
   decision_needed: defineEvent<WithDeadline>({
     text: {
       en: "The claim by {{member}} for {{item}} was escalated to you. Please decide by {{deadline, moment}}.",
-      de: "Der Schadenfall von {{member}} zu {{item}} liegt jetzt bei dir. Bitte entscheide bis {{deadline, moment}}.",
+      de: "Der Schadenfall „{{item}}“ von {{member}} liegt jetzt bei dir. Bitte entscheide bis {{deadline, moment}}.",
     },
     path: toClaim,
     mail: {
@@ -142,7 +142,7 @@ const forTheClaimant = {
   question_asked: defineEvent<WithDeadline>({
     text: {
       en: "The jury has a question about your claim for {{item}}. Voting ends {{deadline, moment}}.",
-      de: "Die Jury hat eine Frage zu deinem Schadenfall zu {{item}}. Die Abstimmung läuft bis {{deadline, moment}}.",
+      de: "Die Jury hat eine Frage zu deinem Schadenfall „{{item}}“. Die Abstimmung läuft bis {{deadline, moment}}.",
     },
     path: toClaim,
     mail: {
@@ -157,7 +157,7 @@ const forTheClaimant = {
   own_claim_escalated: defineEvent<WithDeadline>({
     text: {
       en: "Your claim for {{item}} was escalated to the organizer, who has until {{deadline, moment}} to decide.",
-      de: "Dein Schadenfall zu {{item}} liegt jetzt bei der Organisator:in, die bis {{deadline, moment}} entscheidet.",
+      de: "Dein Schadenfall „{{item}}“ liegt jetzt bei der Organisator:in, die bis {{deadline, moment}} entscheidet.",
     },
     path: toClaim,
     mail: {
@@ -171,7 +171,7 @@ const forTheClaimant = {
   own_claim_approved: defineEvent<WithAmount>({
     text: {
       en: "Your claim for {{item}} was approved for {{amount, money}}.",
-      de: "Dein Schadenfall zu {{item}} wurde mit {{amount, money}} anerkannt.",
+      de: "Dein Schadenfall „{{item}}“ wurde mit {{amount, money}} anerkannt.",
     },
     path: toClaim,
     mail: {
@@ -189,7 +189,7 @@ const forTheClaimant = {
   own_claim_denied: defineEvent<AboutClaim>({
     text: {
       en: "Your claim for {{item}} was denied.",
-      de: "Dein Schadenfall zu {{item}} wurde abgelehnt.",
+      de: "Dein Schadenfall „{{item}}“ wurde abgelehnt.",
     },
     path: toClaim,
     mail: {

@@ -68,7 +68,7 @@ export const claims: typeof en = {
     payout: "Wird der Fall anerkannt, bekommst du {{payout, money}}, soweit der Topf reicht.",
     photos: "Fotos",
     photosHint: "Ist der Gegenstand weg, zeig den Ort, einen Kaufbeleg oder die Anzeige.",
-    policeReference: "Aktenzeichen der Polizei (freiwillig)",
+    policeReference: "Aktenzeichen der Polizei (optional)",
     policeReferenceHint: "Das sieht außer dir nur, wer über den Fall entscheidet.",
     whatNext:
       "Die Mitglieder dieses Pools können deine Meldung lesen. Aus ihnen wird eine Jury ausgelost, die {{hours}} Stunden zum Abstimmen hat.",
@@ -133,7 +133,7 @@ export const claims: typeof en = {
     title: "Nachweise",
     registered: "Beim Eintragen",
     claimed: "Zum Schadenfall",
-    morePhotos: "Weitere Fotos (freiwillig)",
+    morePhotos: "Weitere Fotos (optional)",
     permanent: "Nach dem Senden lässt sich nichts mehr ändern oder löschen.",
   },
   earlier: {

@@ -56,7 +56,7 @@ export const claims = {
     descriptionHint: "Say where, when and how, in at least {{min}} characters.",
     amount: "Amount requested",
     amountHint:
-      "What repair or replacement costs, up to {{coverLeft, money}}. You carry {{percent}}% yourself.",
+      "The cost of repair or replacement, up to {{coverLeft, money}}. Your own share is {{percent}}%.",
     payout: "If it is approved, you get {{payout, money}}, as far as the fund allows.",
     photos: "Photos",
     photosHint: "If the item is gone, show the place, a receipt or the police report.",

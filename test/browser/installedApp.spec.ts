@@ -5,28 +5,34 @@ import express from "express";
 import { webApp } from "../../backend/src/shared/http/webApp";
 import { formingPool } from "../support/pools";
 import { expect, test } from "./support/fixtures";
-import { button, heading, shown } from "./support/steps";
+import { button, heading, shown, signIn } from "./support/steps";
 
 const WITH_WORKER = { serviceWorkers: "allow" };
-const MAX_SCRIPT_BYTES = 520_000;
+const SCRIPT_BUDGET = { signIn: 520_000, myPools: 650_000 };
 
 const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
-async function edit(file, pattern, replacement) {
-  await writeFile(file, (await readFile(file, "utf8")).replace(pattern, replacement));
-}
-
-test("Sign in needs no more script than its budget", async ({ open }) => {
-  const page = await open(null, "sign-in");
-  await expect(button(page, "Sign in")).toBeVisible();
-  const bytes = await page.evaluate(() =>
+const scriptBytes = (page) =>
+  page.evaluate(() =>
     performance
       .getEntriesByType("resource")
       .filter(({ name }) => name.endsWith(".js"))
       .reduce((sum, script) => sum + script.encodedBodySize, 0),
   );
-  expect(bytes).toBeGreaterThan(0);
-  expect(bytes).toBeLessThan(MAX_SCRIPT_BYTES);
+
+async function edit(file, pattern, replacement) {
+  await writeFile(file, (await readFile(file, "utf8")).replace(pattern, replacement));
+}
+
+test("Sign in and My Pools need no more script than their budgets", async ({ server, open }) => {
+  const page = await open(null, "sign-in");
+  await expect(button(page, "Sign in")).toBeVisible();
+  expect(await scriptBytes(page)).toBeGreaterThan(0);
+  expect(await scriptBytes(page)).toBeLessThan(SCRIPT_BUDGET.signIn);
+
+  await signIn(page, await server.signUp("Kim"));
+  await expect(shown(page, "No pools yet")).toBeVisible();
+  expect(await scriptBytes(page)).toBeLessThan(SCRIPT_BUDGET.myPools);
 });
 
 test("the app starts offline with its saved pools, and catches up by itself", async ({

@@ -2,14 +2,16 @@ import { photoIdOf } from "@rainpot/contract/photos";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type LayoutRectangle } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Text } from "react-native-paper";
-import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+import type { GalleryRefType } from "react-native-zoom-toolkit";
 import { space } from "../../shared/theme/metrics";
 import { IconButton } from "../../shared/ui/IconButton";
+import { lazyPart } from "../../shared/ui/lazyPart";
 import { Darkroom } from "./Darkroom";
 import { MAGNIFICATION, Magnifier } from "./Magnifier";
 import { Photo } from "./Photo";
+
+const Swiper = lazyPart(() => import("./Swiper"));
 
 interface Props {
   title: string;
@@ -58,11 +60,10 @@ export function PhotoViewer({ title, urls, initialIndex, onClose }: Props) {
 
   return (
     <Darkroom title={title} controls={controls} onClose={onClose}>
-      {/* On Android, gestures inside a modal need a root of their own. */}
-      <GestureHandlerRootView onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         {frame && magnifiedUrl && <Magnifier url={magnifiedUrl} label={title} frame={frame} />}
         {frame && !magnifiedUrl && (
-          <Gallery
+          <Swiper
             ref={gallery}
             data={urls}
             keyExtractor={(url) => photoIdOf(url) ?? url}
@@ -83,7 +84,7 @@ export function PhotoViewer({ title, urls, initialIndex, onClose }: Props) {
             )}
           />
         )}
-      </GestureHandlerRootView>
+      </View>
     </Darkroom>
   );
 }

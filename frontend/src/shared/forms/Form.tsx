@@ -1,11 +1,5 @@
 import { useState, type PropsWithChildren } from "react";
-import {
-  FormProvider,
-  useFormState,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from "react-hook-form";
+import { FormProvider, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
 import { toApiError } from "../api/apiError";
 import { useOnline } from "../api/connection";
 import { space } from "../theme/metrics";
@@ -26,7 +20,6 @@ export function Form<Values extends FieldValues, Output>({
   children,
 }: FormProps<Values, Output>) {
   const available = useOnline() || worksOffline;
-  const { isDirty } = useFormState({ control: form.control });
   const { busy, start } = useTask();
   const [refusal, setRefusal] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
@@ -55,10 +48,9 @@ export function Form<Values extends FieldValues, Output>({
   }
 
   const failure = heldBack ? hold : refusal;
-  const unsent = isDirty && !busy;
   return (
     <FormProvider {...form}>
-      <SubmissionContext value={{ submit, available, busy, unsent, failure, shownFields, setHold }}>
+      <SubmissionContext value={{ submit, available, busy, failure, shownFields, setHold }}>
         <Stack role="form" gap={space.lg}>
           {children}
         </Stack>

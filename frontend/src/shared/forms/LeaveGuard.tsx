@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFeedback } from "../ui/feedback";
 import { useSubmission } from "./submission";
@@ -9,7 +10,9 @@ export function LeaveGuard() {
   const { t } = useTranslation("ui");
   const navigation = useNavigation();
   const { confirm } = useFeedback();
-  const { unsent } = useSubmission();
+  const { isDirty } = useFormState();
+  const { busy } = useSubmission();
+  const unsent = isDirty && !busy;
 
   useUnloadWarning(unsent);
   usePreventRemove(unsent, ({ data }) =>

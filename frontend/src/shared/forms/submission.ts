@@ -4,8 +4,6 @@ interface Submission {
   submit: () => void;
   available: boolean;
   busy: boolean;
-  /** Whether leaving now would lose something that was entered. */
-  unsent: boolean;
   /** Why the last attempt failed, unless a field says so already. */
   failure: string | undefined;
   /** The names of the fields on screen, which are the only ones that can show a message. */

@@ -1,36 +1,10 @@
 import { test as base, expect } from "@playwright/test";
-import { startSession } from "../../../backend/src/features/auth/sessions";
-import { inTransaction } from "../../../backend/src/shared/transaction";
 import { startTestServer } from "../../support/testServer";
+import { signedInAs } from "./signedInAs";
 
 // Chromium itself logs each refusal and each lost connection, which journeys cause on purpose.
 const NETWORK_NOTICE =
   /^Failed to load resource: (net::ERR_|the server responded with a status of (4\d\d|503))|^WebSocket connection to/;
-
-/** What a browser holds once this person has signed in. */
-async function signedInAs(server, person) {
-  const { refreshToken } = await inTransaction(server.context, (tx) => startSession(tx, person.id));
-  return {
-    cookies: [
-      {
-        name: "rainpot_refresh",
-        value: refreshToken,
-        domain: new URL(server.url).hostname,
-        path: "/auth",
-        httpOnly: true,
-        sameSite: "Strict",
-      },
-    ],
-    origins: [
-      {
-        origin: server.url,
-        localStorage: [
-          { name: "persist:session", value: JSON.stringify({ userId: JSON.stringify(person.id) }) },
-        ],
-      },
-    ],
-  };
-}
 
 export const test = base.extend({
   /** One server for all of a worker's journeys. Each journey makes its own people and pools. */

@@ -1,6 +1,7 @@
 import { quoteRequest, type Quote, type QuoteRequest } from "@rainpot/contract/outlook";
 import { MAX_TARGET_MEMBERS } from "@rainpot/rules/lifecycle";
 import { skipToken } from "@reduxjs/toolkit/query/react";
+import { memo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useGetQuoteQuery } from "../../../features/outlook/api";
@@ -58,6 +59,23 @@ function Target({ control, cover, quote }: TargetProps) {
   );
 }
 
+/** Its chart is too slow to be drawn again at every keystroke in the cap. */
+const QuoteFor = memo(function QuoteFor({
+  control,
+  ...cover
+}: QuoteRequest & { control: PoolControl }) {
+  return (
+    <QuoteView query={useGetQuoteQuery({ body: cover })}>
+      {(quote) => (
+        <>
+          <Price quote={quote} />
+          <Target control={control} cover={cover} quote={quote} />
+        </>
+      )}
+    </QuoteView>
+  );
+});
+
 export function LiveQuote({ control }: { control: PoolControl }) {
   const { t } = useTranslation("pools");
   const [category, periodMonths, currency, coverCap] = useWatch({
@@ -71,17 +89,7 @@ export function LiveQuote({ control }: { control: PoolControl }) {
     currency: useSettled(currency),
     coverCap: useSettled(coverCap),
   }).data;
-  const query = useGetQuoteQuery(cover ? { body: cover } : skipToken);
 
   if (!cover) return <Notice message={t("create.needsCap")} />;
-  return (
-    <QuoteView query={query}>
-      {(quote) => (
-        <>
-          <Price quote={quote} />
-          <Target control={control} cover={cover} quote={quote} />
-        </>
-      )}
-    </QuoteView>
-  );
+  return <QuoteFor control={control} {...cover} />;
 }

@@ -2,13 +2,7 @@ import { fileClaim, jurorsOf, vote } from "../support/claims";
 import { photoOf } from "../support/photos";
 import { activePool } from "../support/pools";
 import { expectAccessible, tabTo } from "./support/accessibility";
-import {
-  castVote,
-  describeIncident,
-  pickFromGallery,
-  sendDialog,
-  submitClaim,
-} from "./support/claimSteps";
+import { castVote, pickFromGallery, sendDialog, submitClaim } from "./support/claimSteps";
 import { expect, test } from "./support/fixtures";
 import { button, field, heading, mailedLink, shown } from "./support/steps";
 
@@ -18,6 +12,11 @@ async function claimBeforeJury(server, size = 6) {
   const claim = await fileClaim(claimant, pool);
   const jurors = await jurorsOf(claim, members);
   return { pool, organizer, members, claimant, claim, jurors, path: `claims/${claim.id}` };
+}
+
+async function pressByKeyboard(page, target) {
+  await tabTo(page, target);
+  await page.keyboard.press("Enter");
 }
 
 test("check 6: a claim in a pool of six gets five jurors, none of them the claimant", async ({
@@ -30,8 +29,12 @@ test("check 6: a claim in a pool of six gets five jurors, none of them the claim
   await expect(heading(page, "No claims yet")).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, "File a claim").click();
-  await describeIncident(page);
+  await pressByKeyboard(page, button(page, "File a claim"));
+  await pressByKeyboard(page, page.getByRole("radio", { name: "Damage" }));
+  await pressByKeyboard(page, button(page, "Incident date: Choose"));
+  await pressByKeyboard(page, button(page, /^Use /));
+  await field(page, "What happened?").fill("It slid off the music stand during rehearsal.");
+  await field(page, "Amount requested").fill("200");
   await expect(shown(page, "If it is approved, you get €180.00")).toBeVisible();
   await pickFromGallery(page, await photoOf("dented bell"));
   await expectAccessible(page);
@@ -99,15 +102,12 @@ test("check 9: a juror who voted by keyboard reopens the claim to a locked vote 
   const page = await open(jurors[0], await mailedLink(server, jurors[0].email, path));
   await tabTo(page, field(page, "Your reason"));
   await page.keyboard.type("Fine.");
-  await tabTo(page, button(page, "Approve"));
-  await page.keyboard.press("Enter");
+  await pressByKeyboard(page, button(page, "Approve"));
   await expect(page.getByRole("alert")).toHaveText("Use at least 10 characters.");
   await expectAccessible(page);
   await page.keyboard.type(" I see the dent.");
-  for (const name of ["Approve", "Vote to approve"]) {
-    await tabTo(page, button(page, name));
-    await page.keyboard.press("Enter");
-  }
+  await pressByKeyboard(page, button(page, "Approve"));
+  await pressByKeyboard(page, button(page, "Vote to approve"));
   await expect(heading(page, "Your vote is locked")).toBeVisible();
 
   await page.reload();

@@ -3,7 +3,7 @@ import { inTransaction } from "../../backend/src/shared/transaction";
 import { composeWithStandIns } from "../../dev/standInServer";
 import { formingPool } from "../support/pools";
 import { startTestServer } from "../support/testServer";
-import { expectAccessible } from "./support/accessibility";
+import { expectAccessible, tabTo } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { button, field, shown } from "./support/steps";
 
@@ -11,7 +11,8 @@ const draft = (page) => field(page, "Your message");
 
 async function post(page, text) {
   await draft(page).fill(text);
-  await button(page, "Post").click();
+  await tabTo(page, button(page, "Post"));
+  await page.keyboard.press("Enter");
   await expect(draft(page)).toHaveValue("");
 }
 

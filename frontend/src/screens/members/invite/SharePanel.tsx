@@ -1,7 +1,7 @@
 import type { Invite } from "@rainpot/contract/invites";
 import type { Pool } from "@rainpot/contract/pools";
 import { formatInviteCode } from "@rainpot/rules/invites";
-import { lazy, Suspense, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -13,12 +13,12 @@ import { space } from "../../../shared/theme/metrics";
 import { ActionButton } from "../../../shared/ui/ActionButton";
 import { ButtonRow } from "../../../shared/ui/ButtonRow";
 import { Card } from "../../../shared/ui/Card";
-import { Loading } from "../../../shared/ui/Loading";
+import { lazyPart } from "../../../shared/ui/lazyPart";
 import { Muted } from "../../../shared/ui/Muted";
 import { Stack } from "../../../shared/ui/Stack";
 
 // The QR library is large, and few members ever open this screen.
-const InviteCard = lazy(() => import("../../../features/invites/InviteCard"));
+const InviteCard = lazyPart(() => import("../../../features/invites/InviteCard"));
 
 const PICTURE_BUTTON = Platform.select({
   web: { icon: "download", label: "share.download" },
@@ -40,9 +40,7 @@ export function SharePanel({ pool, invite }: { pool: Pool; invite: Invite }) {
     <Card>
       <View style={styles.panel}>
         <View style={styles.card}>
-          <Suspense fallback={<Loading />}>
-            <InviteCard ref={setCard} poolName={pool.name} invite={invite} />
-          </Suspense>
+          <InviteCard ref={setCard} poolName={pool.name} invite={invite} />
         </View>
         <Stack style={styles.ways}>
           <Stack gap={space.sm}>

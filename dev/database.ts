@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import pg from "pg";
 import { withConnection } from "../backend/src/shared/database/connection";
 import { databaseVariables, readVariables } from "../backend/src/shared/settings";
@@ -27,3 +28,20 @@ export const createDatabaseIfMissing = (url: string) =>
     const { rowCount } = await server.query("SELECT FROM pg_database WHERE datname = $1", [name]);
     if (!rowCount) await server.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
   });
+
+/** An empty database on DATABASE_URL's server. */
+export async function createScratchDatabase() {
+  const url = siblingDatabase(
+    developmentDatabaseUrl(),
+    `rainpot_test_${randomBytes(6).toString("hex")}`,
+  );
+  await administer(url, async (server, name) => {
+    await server.query(`CREATE DATABASE ${name}`);
+    await server.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
+  });
+  return {
+    url,
+    drop: () =>
+      administer(url, (server, name) => server.query(`DROP DATABASE ${name} WITH (FORCE)`)),
+  };
+}

@@ -4,7 +4,7 @@ import type { Context, Transaction } from "../../backend/src/shared/context";
 import { inTransaction } from "../../backend/src/shared/transaction";
 import { IS_SAMPLE_PERSON, SAMPLE_PASSWORD } from "./people";
 
-const LOGINS = {
+export const LOGINS = {
   organizer: { email: "organizer@example.org", about: "runs three pools, with a claim to decide" },
   member: { email: "member@example.org", about: "has a payout and refunds, and can file a claim" },
   juror: { email: "juror@example.org", about: "has the deciding vote on a claim" },

@@ -1,25 +1,8 @@
-import { randomBytes } from "node:crypto";
 import { loadEnvFile } from "../../backend/src/shared/program";
-import { administer, developmentDatabaseUrl, siblingDatabase } from "../../dev/database";
+
+export { createScratchDatabase } from "../../dev/database";
 
 loadEnvFile();
-
-/** An empty database on DATABASE_URL's server. */
-export async function createScratchDatabase() {
-  const url = siblingDatabase(
-    developmentDatabaseUrl(),
-    `rainpot_test_${randomBytes(6).toString("hex")}`,
-  );
-  await administer(url, async (server, name) => {
-    await server.query(`CREATE DATABASE ${name}`);
-    await server.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
-  });
-  return {
-    url,
-    drop: () =>
-      administer(url, (server, name) => server.query(`DROP DATABASE ${name} WITH (FORCE)`)),
-  };
-}
 
 const tablesOf = (db, schemas = ["public", "graphile_worker"]) =>
   db.rows(

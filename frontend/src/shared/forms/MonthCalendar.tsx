@@ -19,6 +19,8 @@ export default function MonthCalendar({ language, locale, day, range, onChange }
       locale={locale}
       startWeekOnMonday={locale !== "en-US"}
       date={day}
+      startYear={range.start.getFullYear()}
+      endYear={range.end.getFullYear()}
       validRange={{ startDate: range.start, endDate: range.end }}
       onChange={({ date }) => date && onChange(date)}
     />

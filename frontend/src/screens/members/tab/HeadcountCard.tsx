@@ -1,5 +1,6 @@
 import type { PoolProgress } from "@rainpot/contract/members";
 import type { Pool } from "@rainpot/contract/pools";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useRemindUnpaidMutation } from "../../../features/members/api";
 import { MemberProgress } from "../../../features/pools/MemberProgress";
@@ -42,7 +43,7 @@ function RemindButton({ pool, progress }: Props) {
   );
 }
 
-export function HeadcountCard({ pool, progress }: Props) {
+export const HeadcountCard = memo(function HeadcountCard({ pool, progress }: Props) {
   const { t } = useTranslation(["members", "invites"]);
   const navigation = useAppNavigation();
   const standing = standingOf(pool.status, progress);
@@ -80,4 +81,4 @@ export function HeadcountCard({ pool, progress }: Props) {
       )}
     </Card>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { pipeline } from "node:stream/promises";
 import type { Endpoint } from "@rainpot/contract";
+import { partition } from "es-toolkit";
 import type { Express, Request, Response } from "express";
 import type { Context } from "../context";
 import { readCall } from "./readCall";
@@ -29,7 +30,8 @@ async function send(response: Response, { download, reply, status }: Endpoint, a
 }
 
 export function mountRoutes(app: Express, context: Context, routes: Route[]) {
-  for (const route of routes) {
+  // Express tries routes one by one, and most requests are reads.
+  for (const route of partition(routes, ({ endpoint }) => endpoint.method === "GET").flat()) {
     const { endpoint } = route;
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
     app[method](endpoint.path, async (request, response) => {

@@ -1,5 +1,4 @@
 const forbid = (name, from, to) => ({ name, severity: "error", from, to });
-const TESTS = "\\.test\\.tsx?$";
 
 /** Each layer may import only the ones after it. */
 const layered = (root, layers) =>
@@ -8,7 +7,7 @@ const layered = (root, layers) =>
     .map((layer, index) =>
       forbid(
         `${root.split("/")[0]}-${layer}-looks-down`,
-        { path: `^${root}/${layer}/`, pathNot: TESTS },
+        { path: `^${root}/${layer}/` },
         { path: `^${root}/(${layers.slice(0, index + 1).join("|")})/` },
       ),
     );
@@ -40,7 +39,7 @@ export default {
     forbid("only-tests-import-dev", { pathNot: "^(dev|test)/" }, { path: "^dev/" }),
     forbid(
       "only-tests-import-tests",
-      { pathNot: ["^(frontend/)?test/", TESTS] },
+      { pathNot: "^(frontend/)?test/" },
       { path: "^(frontend/)?test/" },
     ),
     forbid(
@@ -53,11 +52,12 @@ export default {
       { path: "^backend/src/features/.+/routes\\.ts$" },
       { path: "^backend/src/shared/database/" },
     ),
-    forbid("rules-do-no-io", { path: "^packages/", pathNot: TESTS }, { dependencyTypes: ["core"] }),
+    forbid("rules-do-no-io", { path: "^packages/" }, { dependencyTypes: ["core"] }),
   ],
   options: {
     doNotFollow: { path: "node_modules" },
-    exclude: { path: "node_modules" },
+    // A test may import from any layer.
+    exclude: { path: ["node_modules", "\\.test\\.tsx?$"] },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ["exports"], conditionNames: ["import", "default"] },
   },

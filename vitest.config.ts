@@ -1,7 +1,8 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
-const onPostgres = { testTimeout: 120_000, hookTimeout: 120_000 };
+// A file has a server and a database of its own, so it need not load all the code afresh too.
+const onPostgres = { isolate: false, testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig(({ mode }) => ({
   test: {

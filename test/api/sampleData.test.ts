@@ -13,7 +13,8 @@ const server = useServer();
 const statusesOf = ({ items }) => items.map(({ status }) => status).toSorted();
 
 test("the sample data survives an interrupted run, and lets one person try everything", async () => {
-  vi.spyOn(console, "log").mockReturnValue();
+  const printing = vi.spyOn(console, "log").mockReturnValue();
+  onTestFinished(() => printing.mockRestore());
   const controls = await startControls(server, 0, "sample");
   onTestFinished(controls.stop);
   const steer = (route, fields) => control(controls.url, route, fields);

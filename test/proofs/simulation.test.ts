@@ -11,6 +11,8 @@ import { MINUTE } from "./simulation/terms";
 
 const LIFETIMES_PER_DATABASE = 50;
 const ENOUGH_FOR_RARE_OUTCOMES = 500;
+// Any change to the server gives each seed another story, so a few may miss an outcome.
+const SPARE_SEEDS = 20;
 
 /** A seed that reaches a payout within a few steps. */
 const SHORT_LIFETIME = 6;
@@ -49,11 +51,21 @@ describe("random pool lifetimes", () => {
 
   test.skipIf(replayed)(
     "really take the steps and reach the outcomes that they are meant to",
-    () => {
-      const tally = tallyOf(lifetimes);
+    { timeout: SPARE_SEEDS * MINUTE },
+    async ({ onTestFinished }) => {
       const isFullRun = seeds.length >= ENOUGH_FOR_RARE_OUTCOMES;
-      if (isFullRun) console.table(tally);
-      expect((isFullRun ? EVERYTHING : USUAL).filter((name) => !tally[name])).toEqual([]);
+      const missing = () => {
+        const tally = tallyOf(lifetimes);
+        return (isFullRun ? EVERYTHING : USUAL).filter((name) => !tally[name]);
+      };
+      const server = await startTestServer();
+      onTestFinished(server.stop);
+      for (let spare = 1; spare <= SPARE_SEEDS && missing().length > 0; spare++) {
+        lifetimes.push(await liveThrough(server, seeds.length + spare));
+      }
+
+      if (isFullRun) console.table(tallyOf(lifetimes));
+      expect(missing()).toEqual([]);
     },
   );
 });

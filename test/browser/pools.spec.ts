@@ -104,6 +104,20 @@ test("the member count and the fund change without a reload", async ({ server, o
   await expectAccessible(page);
 });
 
+test("a change made while the socket is still connecting shows too", async ({ server, open }) => {
+  const { pool, organizer, members } = await formingPool(server, { paid: 1, joined: 2 });
+  const page = await open(organizer, "about:blank");
+  let finishHandshake;
+  const handshake = new Promise((resolve) => (finishHandshake = resolve));
+  await page.routeWebSocket(/\/ws\?/, () => handshake);
+  await page.goto(`pools/${pool.id}`);
+  await expect(shown(page, "1 of 5 members paid")).toBeVisible();
+
+  await payForItem(members[1], pool);
+  finishHandshake();
+  await expect(shown(page, "2 of 5 members paid")).toBeVisible();
+});
+
 test("an invite link opened while signed out leads through sign-up to being paid up", async ({
   server,
   open,

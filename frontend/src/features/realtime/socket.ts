@@ -4,7 +4,6 @@ import { CLOSE_TOKEN_ENDED, SOCKET_PATH, type SocketEvent } from "@rainpot/contr
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 const KEEP_ALIVE_MS = 30_000;
-const SLOW_HANDSHAKE_MS = 2000;
 // A socket ends with its token, so the next one opens a minute before that and nothing is missed.
 const HAND_OVER_MS = (ACCESS_TOKEN_MINUTES - 1) * 60_000;
 
@@ -12,8 +11,8 @@ interface Subscriber {
   serverUrl: string;
   /** Gives an access token other than the spent one. */
   getToken: (spent?: string) => Promise<string>;
-  /** Events arrive from now on: either at the first try, or after a time in which they were missed. */
-  onListening: (when: "at once" | "after a gap") => void;
+  /** Events arrive from now on, but some may have been missed until now. */
+  onListening: () => void;
   /** An event may come twice. */
   onEvent: (event: SocketEvent) => void;
 }
@@ -27,7 +26,6 @@ export function stayConnected({ serverUrl, getToken, onListening, onEvent }: Sub
   const listening = new Set<WebSocket>();
   let newest: WebSocket | undefined;
   let nextConnection: ReturnType<typeof setTimeout> | undefined;
-  let startedAt: number | undefined;
   let failures = 0;
   let stopped = false;
 
@@ -48,11 +46,9 @@ export function stayConnected({ serverUrl, getToken, onListening, onEvent }: Sub
     const socket = new WebSocket(
       `${serverUrl.replace(/^http/, "ws")}${SOCKET_PATH}?token=${token}`,
     );
-    const firstTryAt = (startedAt ??= Date.now());
     newest = socket;
     socket.onopen = () => {
-      const isPrompt = failures === 0 && Date.now() - firstTryAt < SLOW_HANDSHAKE_MS;
-      if (listening.size === 0) onListening(isPrompt ? "at once" : "after a gap");
+      if (listening.size === 0) onListening();
       listening.add(socket);
       failures = 0;
       connectAfter(HAND_OVER_MS, token);
@@ -64,7 +60,7 @@ export function stayConnected({ serverUrl, getToken, onListening, onEvent }: Sub
       const spent = !hadOpened || code === CLOSE_TOKEN_ENDED ? token : undefined;
       if (socket === newest) connectAfter(waitAfter(failures++), spent);
       // The socket that handed over may have been dead by then, as after a laptop's sleep.
-      else if (!spent && !stopped && listening.size > 0) onListening("after a gap");
+      else if (!spent && !stopped && listening.size > 0) onListening();
     };
   }
 

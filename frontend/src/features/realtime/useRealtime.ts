@@ -3,15 +3,13 @@ import { useDispatch } from "react-redux";
 import { baseApi } from "../../shared/api/baseApi";
 import { useOnline } from "../../shared/api/connection";
 import { useServerUrl, useUserId } from "../../shared/api/session";
-import { TAG_TYPES, type Tag } from "../../shared/api/tags";
+import { TAG_TYPES } from "../../shared/api/tags";
 import { accessToken } from "../../shared/api/tokens";
 import { postAdded, postRemoved, type CacheDispatch } from "../posts/api";
 import { stayConnected } from "./socket";
 import { gatherTags, staleAfter } from "./staleTags";
 
 const EVERYTHING = TAG_TYPES.map((type) => ({ type }));
-// The next event makes up for one missed during the first handshake, except for a post.
-const THREADS: Tag[] = [{ type: "Posts" }];
 
 /** Keeps the cache in step with the server while someone is signed in and online. */
 export function useRealtime() {
@@ -26,7 +24,7 @@ export function useRealtime() {
     const disconnect = stayConnected({
       serverUrl,
       getToken: accessToken,
-      onListening: (when) => stale.add(when === "at once" ? THREADS : EVERYTHING),
+      onListening: () => stale.add(EVERYTHING),
       onEvent(event) {
         if (event.type === "post.created") dispatch(postAdded(event.post));
         if (event.type === "post.deleted") dispatch(postRemoved(event.poolId, event.postId));

@@ -68,6 +68,24 @@ test("another server can be chosen while the usual one is unreachable", async ()
   expect(await screen.findByText("Server: club.example.org")).toBeOnTheScreen();
 });
 
+test("a reset link asks for the new password", async () => {
+  replyWith({});
+  openApp("https://pools.example.org/app/reset-password?email=kim%40example.org&code=12345678");
+  expect(await screen.findByText(`Choose a new password for ${KIM.email}.`)).toBeOnTheScreen();
+});
+
+test.each([
+  ["profile/password", /Your other phones and browsers are signed out/],
+  ["profile/delete", "Your account can be deleted"],
+  ["verify-email", /Enter the code that we mailed to kim@example.org/],
+  ["how-it-works", /Members decide each claim/],
+  ["no/such/screen", "The link may be incomplete or out of date."],
+])("%s shows %s", async (path, text) => {
+  replyWith({ "GET /me": KIM, "GET /me/deletion-blockers": { items: [], nextCursor: null } });
+  await renderSignedIn(path);
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
 describe("signing out without a connection", () => {
   async function signOutOffline() {
     replyWith({

@@ -39,6 +39,7 @@ const REPLIES = {
   "GET /pools/p1/items": pageOf(sampleItem()),
   "GET /pools/p1/item-quote": { ...QUOTE, ...CHECKOUT.cover },
   "GET /pools/p1/checkout": CHECKOUT,
+  "GET /pools/p2/claims": pageOf(),
   "GET /pools/p2": samplePool({ id: "p2", ...RUNNING }),
   "GET /pools/p2/items": pageOf(covered),
   "GET /pools/p3": refusal(403, "access_denied"),
@@ -65,6 +66,8 @@ test.each([
   ["pools/p1/items/i1", "Premium for this item"],
   ["pools/p2", /^Trumpet is covered until/],
   ["pools/p2/items/i1", "Items can be changed only while the pool is forming."],
+  ["pools/p1/renew", "Review and pay €39.00"],
+  ["pools/p2/claims", "No claims yet"],
   ["pools/p3", "Access denied"],
   ["pools/p4/summary", "Have it sent again"],
 ])("%s shows %s", async (path, text) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { calendarDay, daysAfter } from "@rainpot/rules";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { decideByJury, fileClaim } from "../support/claims";
 import { uploadPhoto } from "../support/photos";
 import { activePool, moveClockTo } from "../support/pools";
@@ -64,6 +64,21 @@ describe("filing", () => {
     const { items } = await olga.listClaims({ id: pool.id });
     expect(items.map((listed) => listed.incidentDate)).toEqual([`${year}-06-02`, `${year}-06-01`]);
   });
+
+  test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago"])(
+    "a date comes back as it was sent from a server in %s",
+    async (zone) => {
+      vi.stubEnv("TZ", zone);
+      onTestFinished(() => vi.unstubAllEnvs());
+      expect(new Date().getTimezoneOffset()).toBeOneOf([-14 * 60, 11 * 60]);
+      const { pool, members } = await activePool(server);
+      const incidentDate = dayIn(0);
+
+      const { id } = await fileClaim(members[1], pool, { incidentDate });
+
+      expect(await members[2].getClaim({ id })).toMatchObject({ incidentDate });
+    },
+  );
 
   test("approvals use an item's cover up, and a denial cannot be tried on another jury", async () => {
     const { pool, members } = await activePool(server, { size: 6 });

@@ -50,7 +50,7 @@ export const sampleItem = (item = {}) => ({
   poolId: "p1",
   name: "Trumpet",
   serialNumber: null,
-  photoUrls: ["https://pools.example.org/photos/1?signature=s"],
+  photoUrls: ["https://pools.example.org/photos/7d1e4a90-2c3b-4e58-8f06-5a9b0c1d2e3f?signature=s"],
   currency: "EUR",
   declaredValue: 50_000,
   premium: 3900,

@@ -15,17 +15,21 @@ test("a newcomer reads how it works, signs up and verifies their address", async
   await button(page, "How it works").click();
   await expect(shown(page, "This is not insurance")).toBeVisible();
   await expect(shown(page, /up to 5 members .* you get 90%/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, "Create an account").click();
 
   await field(page, "Your name").fill("Noor");
   await signIn(page, { email: " Noor@Example.ORG ", password: "short" });
   await expect(shown(page, "Use at least 8 characters.")).toBeVisible();
+  await expectAccessible(page);
   await field(page, "Password").fill("a long enough one");
   await page.keyboard.press("Enter");
   await expect(heading(page, "My Pools")).toBeVisible();
   expect(await stored(page)).not.toMatch(/token/i);
 
   await page.goto(await mailedLink(server, "noor@example.org", "verify-email"));
+  await button(page, "Verify").waitFor();
+  await expectAccessible(page);
   await button(page, "Verify").click();
   await expect(shown(page, "Your address is verified")).toBeVisible();
   await button(page, "Back").click();
@@ -40,6 +44,7 @@ test("an invite link explains the pool, and survives a reload and sign-up", asyn
   const page = await open(null, `join/${invite.code}`);
   await expect(shown(page, "Brass band")).toBeVisible();
   await expect(shown(page, "€1,040.00 for an item worth €1,000.00")).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, "Sign up to join").click();
   await expect(page).toHaveURL(/sign-up/);
@@ -59,6 +64,7 @@ test("a forgotten password is reset through the mailed link", async ({ server, o
 
   await page.goto(await mailedLink(server, email, "reset-password"));
   await field(page, "New password").fill("a brand new one");
+  await expectAccessible(page);
   await page.keyboard.press("Enter");
   await expect(heading(page, "My Pools")).toBeVisible();
   const { user } = await server.anonymous.signIn({ email, password: "a brand new one" });
@@ -184,10 +190,30 @@ test("Profile retries a failed mandate, and keeps the chosen theme and language"
   await expectAccessible(page);
 });
 
+test("a password is changed in the room that a keyboard leaves on a small phone", async ({
+  server,
+  open,
+}) => {
+  const kim = await server.signUp("Kim");
+  const page = await open(kim, "profile/password", { viewport: { width: 320, height: 300 } });
+  await field(page, "Current password").fill(kim.password);
+  await expectAccessible(page);
+
+  await field(page, "New password").fill("a brand new one");
+  await button(page, "Change password").scrollIntoViewIfNeeded();
+  await expect(field(page, "New password")).toBeInViewport();
+  await button(page, "Change password").click();
+
+  await expect(shown(page, "Your password has been changed.")).toBeVisible();
+  const { user } = await server.anonymous.signIn({ email: kim.email, password: "a brand new one" });
+  expect(user.id).toBe(kim.id);
+});
+
 test("deletion lists what blocks it, and works once that is settled", async ({ server, open }) => {
   const { pool, organizer } = await formingPool(server);
   const page = await open(organizer, "profile/delete");
   await expect(shown(page, "You organize this pool")).toBeVisible();
+  await expectAccessible(page);
 
   await organizer.cancelPool({ id: pool.id });
   await page.reload();

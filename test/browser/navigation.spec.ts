@@ -1,4 +1,5 @@
 import { formingPool } from "../support/pools";
+import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { button, chooseFromMenu, field, heading, shown } from "./support/steps";
 
@@ -55,6 +56,8 @@ test("the browser's back button leads home from a section of the menu", async ({
 
 test("an address that leads nowhere offers the way home", async ({ server, open }) => {
   const page = await open(await server.signUp("Kim"), "no/such/screen");
+  await button(page, "Go to My Pools").waitFor();
+  await expectAccessible(page);
   await button(page, "Go to My Pools").click();
   await expect(page).toHaveURL("pools");
 });

@@ -69,6 +69,8 @@ test("a member reviews the items carried into a renewal, and pays on one screen"
   await field(page, "Declared value").fill("400");
   await button(page, "Confirm & pay").click();
   await expect(page).toHaveURL(/\/renew$/);
+  await expect(button(page, "Pay €416.00")).toBeEnabled();
+  await expectAccessible(page);
   await button(page, "Pay €416.00").click();
   await expect(heading(page, "You are paid up")).toBeVisible();
 });

@@ -12,59 +12,54 @@ export function condense(distribution: Distribution, size: number, condensed: Di
   const { totals, chances } = distribution;
   if (totals.length <= size) return distribution;
 
-  condensed.restart(totals.length);
+  const count = totals.length;
+  const step = (2 * Math.PI) / size;
+  condensed.restart(count);
   let chanceBelow = 0;
-  for (let start = 0, end = 0; start < totals.length; start = end) {
-    const limit = runLimit(chanceBelow, size);
-    let runChance = chances[end++] ?? 0;
-    while (end < totals.length && runChance + (chances[end] ?? 0) <= limit) {
-      runChance += chances[end++] ?? 0;
+  for (let start = 0, end = 0; start < count; start = end) {
+    const limit = runLimit(chanceBelow, step);
+    const origin = totals[start] ?? 0;
+    let chance = chances[end++] ?? 0;
+    let sum = 0;
+    let squares = 0;
+    let cubes = 0;
+    for (; end < count; end++) {
+      const nextChance = chances[end] ?? 0;
+      if (chance + nextChance > limit) break;
+      const offset = (totals[end] ?? 0) - origin;
+      chance += nextChance;
+      sum += nextChance * offset;
+      squares += nextChance * offset * offset;
+      cubes += nextChance * offset * offset * offset;
     }
-    if (end - start > 2) addMatchingPair(condensed, momentsOf(distribution, start, end));
+    if (end - start > 2) addMatchingPair(condensed, { origin, chance, sum, squares, cubes });
     else for (let i = start; i < end; i++) condensed.add(totals[i] ?? 0, chances[i] ?? 0);
-    chanceBelow += runChance;
+    chanceBelow += chance;
   }
   return condensed.build();
 }
 
 /** The most chance that one run may hold. As in a t-digest, the tails get finer runs. */
-function runLimit(chanceBelow: number, size: number) {
-  const step = (2 * Math.PI) / size;
-  return step * (step + Math.sqrt(chanceBelow * Math.max(0, 1 - chanceBelow)));
-}
+const runLimit = (chanceBelow: number, step: number) =>
+  step * (step + Math.sqrt(chanceBelow * Math.max(0, 1 - chanceBelow)));
 
-interface Moments {
+/** Neighbouring totals, as the weighted powers of their distances from the first. */
+interface Run {
+  origin: number;
   chance: number;
-  mean: number;
-  variance: number;
-  thirdMoment: number;
+  sum: number;
+  squares: number;
+  cubes: number;
 }
 
-function momentsOf({ totals, chances }: Distribution, start: number, end: number): Moments {
-  let chance = 0;
-  let sum = 0;
-  for (let i = start; i < end; i++) {
-    chance += chances[i] ?? 0;
-    sum += (chances[i] ?? 0) * (totals[i] ?? 0);
-  }
-  const mean = sum / chance;
-
-  let squares = 0;
-  let cubes = 0;
-  for (let i = start; i < end; i++) {
-    const offset = (totals[i] ?? 0) - mean;
-    const square = (chances[i] ?? 0) * offset * offset;
-    squares += square;
-    cubes += square * offset;
-  }
-  return { chance, mean, variance: squares / chance, thirdMoment: cubes / chance };
-}
-
-/** Adds the two totals that have exactly these moments: a two-point Gaussian quadrature. */
-function addMatchingPair(to: DistributionBuilder, moments: Moments) {
-  const { chance, mean, variance, thirdMoment } = moments;
+/** Adds the two totals that have exactly the run's moments: a two-point Gaussian quadrature. */
+function addMatchingPair(to: DistributionBuilder, { origin, chance, sum, squares, cubes }: Run) {
+  const shift = sum / chance;
+  const mean = origin + shift;
+  const variance = squares / chance - shift * shift;
   if (variance < NEGLIGIBLE_VARIANCE) return to.add(mean, chance);
 
+  const thirdMoment = cubes / chance - shift * (3 * variance + shift * shift);
   const lean = thirdMoment / (2 * variance);
   const reach = Math.sqrt(variance + lean * lean);
   const lowerShare = (reach + lean) / (2 * reach);

@@ -52,15 +52,17 @@ function resolution(added: number, count: number) {
 
 /** Each total either stays or grows by the risk's amount: a merge of two sorted lists. */
 function addRisk({ totals, chances }: Distribution, risk: Risk, merged: DistributionBuilder) {
-  merged.restart(2 * totals.length);
+  const { amount, chance: lossChance } = risk;
+  const count = totals.length;
+  merged.restart(2 * count);
   let spared = 0;
   let struck = 0;
-  while (struck < totals.length) {
-    const ifSpared = spared < totals.length ? (totals[spared] ?? 0) : Infinity;
-    const ifStruck = (totals[struck] ?? 0) + risk.amount;
+  while (struck < count) {
+    const ifSpared = spared < count ? (totals[spared] ?? 0) : Number.MAX_VALUE;
+    const ifStruck = (totals[struck] ?? 0) + amount;
     let chance = 0;
-    if (ifSpared <= ifStruck) chance += (chances[spared++] ?? 0) * (1 - risk.chance);
-    if (ifStruck <= ifSpared) chance += (chances[struck++] ?? 0) * risk.chance;
+    if (ifSpared <= ifStruck) chance += (chances[spared++] ?? 0) * (1 - lossChance);
+    if (ifStruck <= ifSpared) chance += (chances[struck++] ?? 0) * lossChance;
     if (chance > NEGLIGIBLE_CHANCE) merged.add(Math.min(ifSpared, ifStruck), chance);
   }
   return merged.build();

@@ -1,4 +1,6 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Text } from "react-native-paper";
 import { useOnline } from "../api/connection";
 import { Button } from "./Button";
@@ -17,6 +19,9 @@ export interface Confirmation {
   onConfirm: () => unknown;
 }
 
+// A question often follows a sheet, and iOS shows no modal while another is still leaving.
+const IOS_DELAY_MS = 150;
+
 export function ConfirmDialog({
   title,
   message,
@@ -30,12 +35,20 @@ export function ConfirmDialog({
   const { t } = useTranslation("ui");
   const available = useOnline() || worksOffline;
   const { busy, failure, start } = useTask();
+  const [waiting, setWaiting] = useState(Platform.OS === "ios");
+
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setWaiting(false), IOS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [waiting]);
 
   async function proceed() {
     await onConfirm();
     onClose();
   }
 
+  if (waiting) return null;
   return (
     <Dialog title={title} onClose={() => busy || onClose()}>
       <Text variant="bodyLarge">{message}</Text>

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { toApiError } from "../api/apiError";
 import { space } from "../theme/metrics";
 import { Celebration } from "./Celebration";
@@ -8,9 +8,6 @@ import { FeedbackContext, type Feedback } from "./feedback";
 import { Toast } from "./Toast";
 
 const SHOWN_FOR_MS = { toast: 5000, celebration: 1800 };
-
-// A question often follows a sheet, and iOS shows no modal while another is still leaving.
-const QUESTION_DELAY_MS = Platform.OS === "ios" ? 150 : 0;
 
 export function FeedbackProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<{ kind: keyof typeof SHOWN_FOR_MS; text: string }>();
@@ -21,7 +18,7 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
       toast: (text) => setMessage({ kind: "toast", text }),
       toastError: (error) => setMessage({ kind: "toast", text: toApiError(error).message }),
       celebrate: (text) => setMessage({ kind: "celebration", text }),
-      confirm: (question) => void setTimeout(() => setConfirmation(question), QUESTION_DELAY_MS),
+      confirm: setConfirmation,
     }),
     [],
   );

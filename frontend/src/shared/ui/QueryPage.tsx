@@ -1,13 +1,13 @@
-import { Page } from "./Page";
+import { Page, type PageProps } from "./Page";
 import { QueryView, type QueryViewProps } from "./QueryView";
 
 export function QueryPage<Data>({
   query,
-  narrow,
   children,
-}: QueryViewProps<Data> & { narrow?: boolean }) {
+  ...page
+}: QueryViewProps<Data> & Omit<PageProps, "onRefresh">) {
   return (
-    <Page narrow={narrow} onRefresh={query.refetch}>
+    <Page {...page} onRefresh={query.refetch}>
       <QueryView query={query}>{children}</QueryView>
     </Page>
   );

@@ -6,6 +6,7 @@ export interface Feedback {
   toastError: (error: unknown) => void;
   /** Marks the end of something that mattered, such as paying or voting. */
   celebrate: (text: string) => void;
+  /** The words stay as given. For a figure that can change meanwhile, draw a `ConfirmDialog`. */
   confirm: (confirmation: Confirmation) => void;
 }
 

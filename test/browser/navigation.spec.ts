@@ -1,6 +1,7 @@
-import { formingPool } from "../support/pools";
+import { activePool, formingPool } from "../support/pools";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
+import { expectLegible, setTextScale } from "./support/legibility";
 import { button, chooseFromMenu, field, heading, shown } from "./support/steps";
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
@@ -52,6 +53,25 @@ test("the browser's back button leads home from a section of the menu", async ({
   await page.goBack();
   await expect(heading(page, "My Pools")).toBeVisible();
   await expect(page.getByRole("navigation")).toBeHidden();
+});
+
+test("at 200% on a small phone, a long name, German tabs and large amounts stay whole", async ({
+  server,
+  open,
+}) => {
+  const name = "Instrumentenkasse des Blasorchesters Oberammergau-Mitte 1884";
+  const dear = { currency: "KWD", coverCap: 5_000_000, declaredValue: 5_000_000 };
+  const { pool, organizer } = await activePool(server, { name, ...dear });
+  const page = await open(organizer, `pools/${pool.id}`, {
+    viewport: { width: 320, height: 568 },
+    locale: "de-DE",
+  });
+  await expect(heading(page, name)).toBeVisible();
+  await expect(shown(page, "26.000,000").first()).toBeVisible();
+  await expectLegible(page);
+
+  await setTextScale(page, 2);
+  await expect(shown(page, "Schaden melden")).toHaveCSS("font-size", "30px");
 });
 
 test("an address that leads nowhere offers the way home", async ({ server, open }) => {

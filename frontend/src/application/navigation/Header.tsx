@@ -3,13 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { MODEST_TEXT_SCALE, space } from "../../shared/theme/metrics";
+import { MODEST_TEXT } from "../../shared/theme/fonts";
+import { barHeight, space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { IconButton } from "../../shared/ui/IconButton";
 import { Inline } from "../../shared/ui/Inline";
 import { OfflineBanner } from "./OfflineBanner";
 
-const BAR_HEIGHT = 60;
+/** A title is never cut off. One that a phone must wrap, such as a pool's name, is set smaller. */
+const LONGEST_LARGE_TITLE = 24;
 
 interface HeaderProps {
   title?: string;
@@ -26,9 +28,8 @@ export function Header({ title, left, right }: HeaderProps) {
           {left}
           <Text
             role="heading"
-            variant="titleLarge"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+            variant={title.length > LONGEST_LARGE_TITLE ? "titleMedium" : "titleLarge"}
+            {...MODEST_TEXT}
             style={[styles.title, !left && styles.alone]}
           >
             {title}
@@ -48,7 +49,8 @@ export function BackButton({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: BAR_HEIGHT,
+    minHeight: barHeight.header,
+    paddingVertical: space.xs,
     paddingHorizontal: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },

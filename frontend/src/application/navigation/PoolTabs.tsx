@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGetPoolQuery } from "../../features/pools/api";
 import { discussionTab } from "../../screens/discussion";
@@ -12,12 +13,14 @@ import {
   type PoolTabRoutes,
   type ScreenProps,
 } from "../../shared/routes/navigation";
+import { MODEST_TEXT } from "../../shared/theme/fonts";
+import { barHeight, radius } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { Icon } from "../../shared/ui/Icon";
+import { UnbrokenText } from "../../shared/ui/UnbrokenText";
 
 const Tabs = createBottomTabNavigator<PoolTabRoutes>();
 
-const BAR_HEIGHT = 60;
 const CONTENT = { ...overviewTab, ...membersTab, ...discussionTab };
 const ICONS = { Overview: "overview", Members: "members", Discussion: "discussion" } as const;
 
@@ -33,7 +36,7 @@ function PoolTab({ poolId, route, navigation }: PoolTabProps & { poolId: string 
 
 export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
   const { t } = useTranslation();
-  const { colors, fonts } = useAppTheme();
+  const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   const { poolId } = route.params;
   const title = useGetPoolQuery({ id: poolId }).currentData?.name ?? t("poolTabs.pool");
@@ -48,10 +51,9 @@ export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarActiveTintColor: colors.onPrimaryContainer,
-        tabBarActiveBackgroundColor: colors.primaryContainer,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: fonts.labelMedium,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelPosition: "below-icon",
+        tabBarIconStyle: styles.pill,
+        tabBarStyle: { height: barHeight.tabs + bottom },
       }}
     >
       {POOL_TABS.map((name) => (
@@ -59,8 +61,17 @@ export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
           key={name}
           name={name}
           options={{
-            tabBarLabel: t(`poolTabs.${name}`),
-            tabBarIcon: ({ color }) => <Icon name={ICONS[name]} color={color} />,
+            tabBarLabel: ({ color }) => (
+              <UnbrokenText variant="labelMedium" {...MODEST_TEXT} style={{ color }}>
+                {t(`poolTabs.${name}`)}
+              </UnbrokenText>
+            ),
+            tabBarIcon: ({ color, focused }) => (
+              <View style={[styles.pill, focused && { backgroundColor: colors.primaryContainer }]}>
+                <Icon name={ICONS[name]} color={color} />
+              </View>
+            ),
+            tabBarAccessibilityLabel: t(`poolTabs.${name}`),
           }}
         >
           {(props) => <PoolTab {...props} poolId={poolId} />}
@@ -69,3 +80,14 @@ export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: {
+    width: 60,
+    height: 30,
+    marginVertical: 3,
+    borderRadius: radius.round,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

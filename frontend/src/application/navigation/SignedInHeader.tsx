@@ -39,5 +39,5 @@ export function SignedInHeader({ route, options, navigation }: NativeStackHeader
 }
 
 const styles = StyleSheet.create({
-  badge: { position: "absolute", top: 0, end: 0, pointerEvents: "none" },
+  badge: { position: "absolute", bottom: "50%", start: "50%", pointerEvents: "none" },
 });

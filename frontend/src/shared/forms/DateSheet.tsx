@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useFormat } from "../i18n/useFormat";
+import { MODEST_TEXT } from "../theme/fonts";
 import { space, TOUCH_TARGET } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Button } from "../ui/Button";
@@ -34,7 +35,11 @@ export function DateSheet({ title, date, min, max, onPick, onClose }: Props) {
   // The calendar fades the month's name, which leaves a muted colour too faint.
   const theme = useAppTheme();
   const legible = useMemo(
-    () => ({ ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } }),
+    () => ({
+      ...theme,
+      ...MODEST_TEXT.theme,
+      colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+    }),
     [theme],
   );
 

@@ -8,5 +8,4 @@ export const TOUCH_TARGET = 44;
 
 export const CONTROL_HEIGHT = 48;
 
-/** How far the system's text size enlarges what is large already, or would cover an icon. */
-export const MODEST_TEXT_SCALE = 1.3;
+export const barHeight = { header: 60, tabs: 68 } as const;

@@ -1,28 +1,7 @@
-import { Platform } from "react-native";
-import { configureFonts, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
+import { fonts } from "./fonts";
 import { radius } from "./metrics";
 import { palettes, type Scheme } from "./palettes";
-
-const fontFamily = Platform.select({
-  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-  ios: "System",
-  default: "sans-serif",
-});
-
-const scale = configureFonts({ config: { fontFamily, letterSpacing: 0 } });
-
-const fonts: typeof scale = {
-  ...scale,
-  headlineLarge: { ...scale.headlineLarge, fontWeight: "700", letterSpacing: -0.5 },
-  headlineMedium: { ...scale.headlineMedium, fontWeight: "700", letterSpacing: -0.4 },
-  headlineSmall: { ...scale.headlineSmall, fontWeight: "700", letterSpacing: -0.3 },
-  titleLarge: { ...scale.titleLarge, fontWeight: "600", fontSize: 20, lineHeight: 26 },
-  titleMedium: { ...scale.titleMedium, fontWeight: "600", lineHeight: 22 },
-  titleSmall: { ...scale.titleSmall, fontWeight: "600" },
-  labelLarge: { ...scale.labelLarge, fontWeight: "600" },
-  labelMedium: { ...scale.labelMedium, fontWeight: "600" },
-  labelSmall: { ...scale.labelSmall, fontWeight: "600" },
-};
 
 // Written out whole, because importing Paper's own themes would bundle all of Paper.
 function createTheme(scheme: Scheme) {

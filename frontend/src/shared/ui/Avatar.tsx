@@ -1,4 +1,5 @@
 import { Text } from "react-native-paper";
+import { MODEST_TEXT } from "../theme/fonts";
 import { useAppTheme } from "../theme/theme";
 import { Icon } from "./Icon";
 import { initials } from "./initials";
@@ -10,7 +11,7 @@ export function Avatar({ name }: { name: string | null }) {
   return (
     <Tile tone={letters ? "primary" : "neutral"} round>
       {letters ? (
-        <Text aria-hidden variant="titleSmall" allowFontScaling={false} style={{ color }}>
+        <Text aria-hidden variant="titleSmall" {...MODEST_TEXT} style={{ color }}>
           {letters}
         </Text>
       ) : (

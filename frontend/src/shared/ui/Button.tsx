@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  label: { flexShrink: 1, fontSize: 15, textAlign: "center" },
+  label: { flexShrink: 1, textAlign: "center" },
 });

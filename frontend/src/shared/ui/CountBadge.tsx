@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { MODEST_TEXT_SCALE, radius, space } from "../theme/metrics";
+import { MODEST_TEXT } from "../theme/fonts";
+import { radius, space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 
 const HIGHEST_SHOWN = 99;
@@ -11,7 +12,7 @@ export function CountBadge({ count }: { count: number }) {
   return (
     <Text
       variant="labelMedium"
-      maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+      {...MODEST_TEXT}
       style={[styles.badge, { backgroundColor: colors.tertiary, color: colors.onTertiary }]}
     >
       {count > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : count}

@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import { Divider, Text } from "react-native-paper";
-import { MODEST_TEXT_SCALE, space } from "../theme/metrics";
+import { Divider } from "react-native-paper";
+import { space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Card } from "./Card";
 import { Muted } from "./Muted";
+import { UnbrokenText } from "./UnbrokenText";
 
 interface Figure {
   label: string;
@@ -22,13 +23,9 @@ export function Figures({ headline, figures, children }: PropsWithChildren<Props
     <Card>
       <View accessible>
         <Muted>{headline.label}</Muted>
-        <Text
-          variant="headlineLarge"
-          maxFontSizeMultiplier={MODEST_TEXT_SCALE}
-          style={{ color: colors.primary }}
-        >
+        <UnbrokenText variant="headlineLarge" style={{ color: colors.primary }}>
           {headline.value}
-        </Text>
+        </UnbrokenText>
         {headline.note ? <Muted>{headline.note}</Muted> : null}
       </View>
       <Divider />
@@ -36,7 +33,7 @@ export function Figures({ headline, figures, children }: PropsWithChildren<Props
         {figures.map(({ label, value }) => (
           <View key={label} accessible style={styles.figure}>
             <Muted small>{label}</Muted>
-            <Text variant="titleMedium">{value}</Text>
+            <UnbrokenText variant="titleMedium">{value}</UnbrokenText>
           </View>
         ))}
       </View>

@@ -1,12 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
-import {
-  Platform,
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { growingWithText, typeScale } from "../theme/fonts";
 import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 
@@ -27,6 +21,11 @@ const browserStyle = Platform.select<object>({
   web: { fieldSizing: "content", outlineStyle: "none" },
 });
 
+function heightOf(lines: number) {
+  const text = lines * typeScale.bodyLarge.lineHeight;
+  return growingWithText(text + 2 * space.md, text);
+}
+
 export function Input({
   label,
   invalid,
@@ -36,11 +35,9 @@ export function Input({
   ...input
 }: InputProps) {
   const { colors, dark, fonts } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
 
   const { fontFamily, fontSize, lineHeight } = fonts.bodyLarge;
-  const heightOf = (count: number) => count * lineHeight * fontScale + 2 * space.md;
   const restingColor = focused ? colors.primary : colors.outline;
   return (
     <View style={[styles.field, { backgroundColor: colors.surface }]}>

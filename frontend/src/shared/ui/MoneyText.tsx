@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useFormat } from "../i18n/useFormat";
 import { useAppTheme } from "../theme/theme";
 import { Muted } from "./Muted";
+import { UnbrokenText } from "./UnbrokenText";
 
 const DIRECTIONS = {
   in: { sign: "+", tone: "positive" },
@@ -23,12 +23,12 @@ export function MoneyText({ amount, currency, direction, caption }: Props) {
   const resting = amount === 0 ? colors.onSurfaceVariant : colors.onSurface;
   return (
     <View style={styles.money}>
-      <Text
+      <UnbrokenText
         variant="titleMedium"
         style={[styles.amount, { color: moving ? tones[moving.tone].main : resting }]}
       >
         {moving ? moving.sign + money(Math.abs(amount), currency) : money(amount, currency)}
-      </Text>
+      </UnbrokenText>
       {caption ? <Muted small>{caption}</Muted> : null}
     </View>
   );

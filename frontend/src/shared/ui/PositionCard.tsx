@@ -4,6 +4,7 @@ import { Text } from "react-native-paper";
 import Svg, { Circle } from "react-native-svg";
 import { radius, space } from "../theme/metrics";
 import { useAppTheme, type Tone } from "../theme/theme";
+import { Heading } from "./Heading";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { Inline } from "./Inline";
@@ -47,9 +48,7 @@ export function PositionCard({
           {badge}
         </Inline>
         <Stack gap={space.xs} aria-live="polite">
-          <Text role="heading" aria-level={2} variant="titleLarge" style={{ color }}>
-            {title}
-          </Text>
+          <Heading color={color}>{title}</Heading>
           {detail ? (
             <Text variant="bodyMedium" style={{ color }}>
               {detail}

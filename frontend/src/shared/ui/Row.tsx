@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { growingWithText } from "../theme/fonts";
 import { space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Inline } from "./Inline";
@@ -56,8 +57,9 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: "row", gap: space.md, padding: space.lg },
-  body: { flex: 1, justifyContent: "center" },
+  content: { flexDirection: "row", flexWrap: "wrap", gap: space.md, padding: space.lg },
+  // Large text moves below whatever leads the row.
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: growingWithText(120), justifyContent: "center" },
   // With less room than this for the title, whatever trails it moves below.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: growingWithText(130) },
 });

@@ -1,15 +1,13 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { columnWidth, radius, space } from "../theme/metrics";
+import { barHeight, columnWidth, radius, space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Entrance } from "./Entrance";
 
-const TAB_BAR_HEIGHT = 64;
-
 export function Toast({ text }: { text: string }) {
   const { colors } = useAppTheme();
-  const marginBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  const marginBottom = useSafeAreaInsets().bottom + barHeight.tabs;
   return (
     <Entrance
       motion="rise"

@@ -1,4 +1,3 @@
-import { createServer } from "node:http";
 import { fileURLToPath } from "node:url";
 import { allJobs } from "./allJobs";
 import { allRoutes } from "./allRoutes";
@@ -10,6 +9,7 @@ import { connectDatabase } from "./shared/database/connection";
 import { migrate } from "./shared/database/migrate";
 import { createApp } from "./shared/http/app";
 import { listen, stopListening } from "./shared/http/listening";
+import { serve } from "./shared/http/server";
 import { createWorker } from "./shared/jobs/worker";
 import { createLog } from "./shared/logging";
 import { createRateLimits } from "./shared/rateLimits";
@@ -18,9 +18,6 @@ import type { Settings } from "./shared/settings";
 // These hold from src/ and from the bundle in dist/ alike.
 export const MIGRATIONS_DIR = fileURLToPath(new URL("../migrations", import.meta.url));
 const WEB_APP_DIR = fileURLToPath(new URL("../../frontend/dist", import.meta.url));
-
-// Longer than a proxy keeps an idle connection, so that the proxy is the one to close it.
-const KEEP_ALIVE_MS = 125_000;
 
 /** Migrates the database and puts the server together. The entry point then starts its parts. */
 export async function compose(settings: Settings, services: Services) {
@@ -38,8 +35,7 @@ export async function compose(settings: Settings, services: Services) {
     catchUpPool,
   };
 
-  const app = createApp(context, allRoutes, WEB_APP_DIR);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const httpServer = serve(createApp(context, allRoutes, WEB_APP_DIR));
   const realtime = await startRealtime(context, httpServer);
   const worker = createWorker(context, allJobs);
 

@@ -42,7 +42,7 @@ function readArguments<Shape extends z.ZodRawShape>(
 const withDatabase = <Result>(work: (db: Queryable) => Promise<Result>) =>
   withConnection(readVariables(databaseVariables, process.env).DATABASE_URL, async (connection) => {
     const db = queriesOn(connection);
-    if (await db.run("SELECT WHERE to_regclass('loss_rates') IS NULL")) {
+    if (await db.count("SELECT WHERE to_regclass('loss_rates') IS NULL")) {
       throw new SetupProblem(
         "This database has no Rainpot tables yet. Start the server once first.",
       );

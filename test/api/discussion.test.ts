@@ -136,7 +136,7 @@ describe("a socket", () => {
 
     const failing = inTransaction(server.context, async (tx) => {
       publish(tx, { type: "pool.changed", poolId });
-      tx.collect(() => Promise.reject(new Error("after the notice")), null);
+      tx.beforeCommit(() => Promise.reject(new Error("after the notice")));
     });
     await expect(failing).rejects.toThrow("after the notice");
     await inTransaction(server.context, async (tx) =>

@@ -117,7 +117,7 @@ describe.each(rounds)("two processes, round %i, %s", (_round, start) => {
 
     expect(outcomes).toEqual(["done", "done"]);
     expect(await bankStatement(olga)).toEqual([-52_000]);
-    expect(await server.db.run("SELECT FROM mandates WHERE user_id = $1", [olga.id])).toBe(1);
+    expect(await server.db.count("SELECT FROM mandates WHERE user_id = $1", [olga.id])).toBe(1);
     expect(await olga.getPool(pool)).toMatchObject({ paidMembers: 1, fundBalance: 52_000 });
   });
 

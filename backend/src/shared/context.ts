@@ -33,7 +33,7 @@ export interface Context extends Services {
 }
 
 /** Writes all that a transaction collected of one kind, in one statement. */
-export type BatchWriter<Entry> = (tx: Transaction, entries: Entry[]) => Promise<unknown>;
+export type BatchWriter<Entry> = (db: Queryable, entries: Entry[]) => Promise<void>;
 
 export interface Transaction extends Queryable {
   context: Context;
@@ -43,5 +43,7 @@ export interface Transaction extends Queryable {
   at(instant: Date): Transaction;
   /** Hands the entry to `writer` just before the commit. */
   collect<Entry>(writer: BatchWriter<Entry>, entry: Entry): void;
+  /** For a last check, which travels with those batches. If it fails, all is rolled back. */
+  beforeCommit(step: () => Promise<void>): void;
   onCommit(listener: () => void): void;
 }

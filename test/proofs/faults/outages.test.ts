@@ -76,7 +76,7 @@ test("without its photo folder the server refuses uploads, takes payments, and r
   await rename(`${server.uploadDir}-away`, server.uploadDir);
   for (const url of [photoUrls[0], (await upload()).url])
     expect((await fetch(url)).status).toBe(200);
-  expect(await server.db.run("SELECT FROM photos WHERE owner_id = $1", [organizer.id])).toBe(2);
+  expect(await server.db.count("SELECT FROM photos WHERE owner_id = $1", [organizer.id])).toBe(2);
 });
 
 /** Backs the test server up as an operator would, and restores that to a new place. */

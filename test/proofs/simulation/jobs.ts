@@ -15,7 +15,7 @@ export function jobRunner(context) {
   const options = { logger: queueLogger(context.log), noHandleSignals: true };
 
   async function fetchNew() {
-    const queued = await context.db.run(
+    const queued = await context.db.count(
       `SELECT FROM graphile_worker.reschedule_jobs(
          ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = ANY($1)), run_at => now())`,
       [MONEY_JOBS.map((job) => job.name)],

@@ -26,7 +26,7 @@ export async function confirmPassword(
 
 /** Refuses if the password was changed, or the account deleted, since `old` was read. */
 export async function replacePassword(tx: Transaction, old: Credentials, passwordHash: string) {
-  const replaced = await tx.run(
+  const replaced = await tx.count(
     "UPDATE users SET password_hash = $3 WHERE id = $1 AND password_hash = $2",
     [old.userId, old.passwordHash, passwordHash],
   );

@@ -33,7 +33,7 @@ function checkLogin(
 
 // Otherwise a sign-in with the old password could slip in just after a reset has ended all others.
 const holdPassword = (tx: Transaction, { userId, passwordHash }: Credentials) =>
-  tx.run("SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE", [
+  tx.count("SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE", [
     userId,
     passwordHash,
   ]);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { eventTable, type ActivityParams, type ActivityType } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
+import type { Queryable } from "../../shared/database/queries";
 import { MAILING_PRIORITY } from "../../shared/jobs/job";
 import { publish } from "../realtime/publish";
 import { mailActivity } from "./jobs";
@@ -50,8 +51,8 @@ const STORE_AND_QUEUE_MAIL = `
   )
   SELECT FROM jobs, graphile_worker.add_jobs(jobs.specs)`;
 
-const storeEntries = (tx: Transaction, entries: object[]) =>
-  tx.run(STORE_AND_QUEUE_MAIL, [JSON.stringify(entries)]);
+const storeEntries = (db: Queryable, entries: object[]) =>
+  db.run(STORE_AND_QUEUE_MAIL, [JSON.stringify(entries)]);
 
 /** Adds news to people's feeds, and queues its mail, if the transaction commits. */
 export function recordActivity<Type extends ActivityType>(tx: Transaction, news: News<Type>) {

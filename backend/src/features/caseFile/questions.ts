@@ -7,7 +7,7 @@ import { lockClaimAsJuror } from "../jury/seat";
 
 export async function askQuestion(tx: Transaction, claimId: string, userId: string, body: string) {
   const { claim } = await lockClaimAsJuror(tx, claimId, userId);
-  const added = await tx.run(
+  const added = await tx.count(
     `INSERT INTO claim_questions (claim_id, asked_by, body, created_at)
      SELECT $1, $2, $3, $4
      WHERE (SELECT count(*) FROM claim_questions WHERE claim_id = $1 AND asked_by = $2) < $5`,

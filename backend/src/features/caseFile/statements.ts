@@ -3,15 +3,16 @@ import { isUndecided } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { recordActivity } from "../activity/record";
-import { lockOwnClaim, type ClaimRow } from "../claims/claimRow";
+import type { ClaimRow } from "../claims/claimRow";
 import { addEvidence } from "../claims/evidence";
+import { lockOwnClaim } from "../claims/lock";
 import { aboutClaim, publishClaimChange } from "../claims/news";
-import { holdersOf, seatsOf } from "../claims/seats";
+import { holdersOf } from "../claims/seats";
 import { attachPhotos } from "../photos/attach";
 
 /** On appeal, a question that the first jury left open can still be answered. */
 async function markAnswered(tx: Transaction, claim: ClaimRow, questionId: string) {
-  const answered = await tx.run(
+  const answered = await tx.count(
     `UPDATE claim_questions SET answered_at = $4
      WHERE id = $1 AND claim_id IN ($2, $3) AND answered_at IS NULL`,
     [questionId, claim.id, claim.appealOf, tx.now],
@@ -35,7 +36,7 @@ export async function addStatement(
   userId: string,
   { body, questionId, photoUrls }: { body: string; questionId?: string; photoUrls: string[] },
 ) {
-  const { pool, claim } = await lockOwnClaim(tx, claimId, userId);
+  const { pool, claim, seats } = await lockOwnClaim(tx, claimId, userId);
   if (!isUndecided(claim.status)) throw new Refusal("claim_settled");
   if (questionId) await markAnswered(tx, claim, questionId);
   else await checkRoomForStatement(tx, claim);
@@ -47,7 +48,7 @@ export async function addStatement(
   );
   await addEvidence(tx, claim, await attachPhotos(tx, userId, photoUrls), statement.id);
 
-  const sitting = (await seatsOf(tx, claimId)).filter((seat) => !seat.recused);
+  const sitting = seats.filter((seat) => !seat.recused);
   const to = claim.status === "escalated" ? [pool.organizerId] : holdersOf(sitting);
   recordActivity(tx, { ...aboutClaim(claim, {}), type: "evidence_added", to });
   publishClaimChange(tx, claim);

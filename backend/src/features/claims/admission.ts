@@ -4,16 +4,18 @@ import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { lockUser } from "../accounts/lock";
 
-export async function ownCoveredItem(
-  tx: Transaction,
-  poolId: string,
-  itemId: string,
-  userId: string,
-) {
-  const item = await tx.first<{ declaredValue: number; coveredFrom: Date | null }>(
+interface OwnItem {
+  declaredValue: number;
+  coveredFrom: Date | null;
+}
+
+export const findOwnItem = (tx: Transaction, poolId: string, itemId: string, userId: string) =>
+  tx.first<OwnItem>(
     "SELECT declared_value, covered_from FROM items WHERE id = $1 AND pool_id = $2 AND owner_id = $3",
     [itemId, poolId, userId],
   );
+
+export function requireCovered(item: OwnItem | undefined) {
   if (!item) throw new Refusal("not_the_claimant", { field: "itemId" });
   if (!item.coveredFrom) throw new Refusal("item_not_covered", { field: "itemId" });
   return { declaredValue: item.declaredValue, coveredFrom: item.coveredFrom };

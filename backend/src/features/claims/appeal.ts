@@ -3,10 +3,12 @@ import { union } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { attachPhotos } from "../photos/attach";
-import { ownCoveredItem } from "./admission";
+import { findOwnItem, requireCovered } from "./admission";
 import { benchAfter } from "./bench";
-import { claimsOfItem, lockOwnClaim } from "./claimRow";
+import { claimsOfItem } from "./claimRow";
 import { openHearing, type Submission } from "./hearing";
+import { lockOwnClaim } from "./lock";
+import { paidMemberIds } from "./seats";
 import { FILED_PHOTO_IDS } from "./view";
 
 const FIRST_SUBMISSION = `
@@ -27,7 +29,8 @@ export async function appealClaim(
   // Another claim on the item may have been filed, or even approved, since the denial.
   const history = await claimsOfItem(tx, claim.itemId);
   if (history.some(({ status }) => isUndecided(status))) throw new Refusal("claim_already_open");
-  const left = coverLeft(await ownCoveredItem(tx, pool.id, claim.itemId, userId), history);
+  const item = requireCovered(await findOwnItem(tx, pool.id, claim.itemId, userId));
+  const left = coverLeft(item, history);
   if (left === 0) {
     throw new Refusal("amount_above_cover", { params: { coverLeft: 0, currency: pool.currency } });
   }
@@ -40,5 +43,9 @@ export async function appealClaim(
     appealOf: claimId,
     appealReason: input.reason,
   };
-  return openHearing(tx, pool, appeal, await benchAfter(tx, history, claimId));
+  const bench = await benchAfter(tx, history, claimId);
+  return openHearing(tx, pool, appeal, {
+    paidMemberIds: await paidMemberIds(tx, pool.id),
+    ...bench,
+  });
 }

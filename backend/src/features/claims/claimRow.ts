@@ -1,7 +1,5 @@
 import type { ClaimState } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
-import { Refusal } from "../../shared/refusal";
-import { lockPoolAsMember } from "../poolAccess/lock";
 
 /** A claim without its texts. It holds the tally, so it is never sent as it is. */
 export interface ClaimRow {
@@ -32,25 +30,6 @@ export const CLAIM_COLUMNS = `
   c.status, c.juror_count, c.approvals, c.denials, c.vote_deadline, c.reminded, c.extended_at,
   c.escalated_at, c.decided_at, c.bars_refiling, c.appeal_of,
   (SELECT appeal.id FROM claims appeal WHERE appeal.appeal_of = c.id) AS appeal_id`;
-
-/** Locks the claim's pool, and reads the claim as it stands once all that was due has run. */
-export async function lockClaimAsMember(tx: Transaction, claimId: string, userId: string) {
-  const home = await tx.first<{ poolId: string }>("SELECT pool_id FROM claims WHERE id = $1", [
-    claimId,
-  ]);
-  if (!home) throw new Refusal("access_denied");
-  const pool = await lockPoolAsMember(tx, home.poolId, userId);
-  const claim = await tx.one<ClaimRow>(`SELECT ${CLAIM_COLUMNS} FROM claims c WHERE c.id = $1`, [
-    claimId,
-  ]);
-  return { pool, claim };
-}
-
-export async function lockOwnClaim(tx: Transaction, claimId: string, userId: string) {
-  const locked = await lockClaimAsMember(tx, claimId, userId);
-  if (locked.claim.claimantId !== userId) throw new Refusal("not_the_claimant");
-  return locked;
-}
 
 export const claimsOfItem = (tx: Transaction, itemId: string) =>
   tx.rows<ClaimRow>(

@@ -3,18 +3,26 @@ import { claimRoom, MAX_CLAIMS_PER_ITEM, takesClaims, whyNoClaims } from "@rainp
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { attachPhotos } from "../photos/attach";
-import { lockPoolAsMember } from "../poolAccess/lock";
-import { checkIncidentDate, checkSharedDay, ownCoveredItem } from "./admission";
+import { lockAndRead } from "../poolAccess/lock";
+import { checkIncidentDate, checkSharedDay, findOwnItem, requireCovered } from "./admission";
 import { benchAfter } from "./bench";
 import { claimsOfItem } from "./claimRow";
 import { openHearing } from "./hearing";
+import { paidMemberIds } from "./seats";
 
 export async function fileClaim(tx: Transaction, poolId: string, userId: string, input: NewClaim) {
-  const pool = await lockPoolAsMember(tx, poolId, userId);
+  const [pool, [ownItem, history, paidIds]] = await lockAndRead(
+    tx,
+    { by: "pool", id: poolId, userId },
+    () =>
+      Promise.all([
+        findOwnItem(tx, poolId, input.itemId, userId),
+        claimsOfItem(tx, input.itemId),
+        paidMemberIds(tx, poolId),
+      ]),
+  );
   if (!takesClaims(pool, tx.now)) throw new Refusal(whyNoClaims(pool.status));
-  const item = await ownCoveredItem(tx, poolId, input.itemId, userId);
-  const history = await claimsOfItem(tx, input.itemId);
-  const room = claimRoom(item, history, pool, tx.now);
+  const room = claimRoom(requireCovered(ownItem), history, pool, tx.now);
 
   if (room.openClaimId) throw new Refusal("claim_already_open", { field: "itemId" });
   if (history.length >= MAX_CLAIMS_PER_ITEM) {
@@ -29,5 +37,6 @@ export async function fileClaim(tx: Transaction, poolId: string, userId: string,
 
   const photoIds = await attachPhotos(tx, userId, input.photoUrls);
   const bench = await benchAfter(tx, history, null);
-  return openHearing(tx, pool, { ...input, claimantId: userId, photoIds }, bench);
+  const submission = { claimantId: userId, photoIds, ...input };
+  return openHearing(tx, pool, submission, { paidMemberIds: paidIds, ...bench });
 }

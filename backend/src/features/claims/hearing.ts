@@ -10,7 +10,7 @@ import { CLAIM_COLUMNS, type ClaimRow } from "./claimRow";
 import { addEvidence } from "./evidence";
 import { aboutClaim, publishClaimChange } from "./news";
 import { viewClaim } from "./queries";
-import { appoint, paidMemberIds } from "./seats";
+import { appoint } from "./seats";
 import { countVotes } from "./verdict";
 
 export interface Submission {
@@ -56,11 +56,10 @@ export async function openHearing(
   tx: Transaction,
   pool: PoolRow,
   submission: Submission,
-  bench: Bench,
+  bench: Bench & { paidMemberIds: string[] },
 ) {
   const { claimantId } = submission;
-  const draw = { ...bench, claimantId, paidMemberIds: await paidMemberIds(tx, pool.id) };
-  const jurorIds = drawJury(draw, tx.context.randomBelow);
+  const jurorIds = drawJury({ claimantId, ...bench }, tx.context.randomBelow);
   const claim = await insertClaim(tx, pool.id, submission, jurorIds.length);
   await addEvidence(tx, claim, submission.photoIds);
   await changeReserve(tx, pool.id, claim.amountRequested);

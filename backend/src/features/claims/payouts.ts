@@ -1,10 +1,10 @@
 import { allocatePayouts } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
-import { loadPool } from "../poolAccess/poolRow";
+import type { PoolRow } from "../poolAccess/poolRow";
 import { sendTransfers } from "../transfers/send";
 import { publishClaimChange } from "./news";
 
-interface ShortClaim {
+interface ShortClaim extends Pick<PoolRow, "fundBalance" | "reserved"> {
   claimId: string;
   userId: string;
   shortfall: number;
@@ -13,13 +13,15 @@ interface ShortClaim {
 /** To be called, with the pool locked, whenever its fund grows or its reserve shrinks. */
 export async function payApprovedClaims(tx: Transaction, poolId: string) {
   const short = await tx.rows<ShortClaim>(
-    `SELECT id AS claim_id, claimant_id AS user_id, full_payout - payout AS shortfall
-     FROM claims WHERE pool_id = $1 AND payout < full_payout
-     ORDER BY decided_at, position`,
+    `SELECT c.id AS claim_id, c.claimant_id AS user_id, c.full_payout - c.payout AS shortfall,
+            p.fund_balance, p.reserved
+     FROM claims c JOIN pools p ON p.id = c.pool_id
+     WHERE c.pool_id = $1 AND c.payout < c.full_payout
+     ORDER BY c.decided_at, c.position`,
     [poolId],
   );
-  if (short.length === 0) return;
-  const payouts = allocatePayouts(await loadPool(tx, poolId), short);
+  const [fund] = short;
+  const payouts = fund ? allocatePayouts(fund, short) : [];
   if (payouts.length === 0) return;
 
   await tx.run(

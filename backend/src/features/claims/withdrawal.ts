@@ -2,7 +2,7 @@ import { isUndecided } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { recordActivity } from "../activity/record";
-import { lockOwnClaim } from "./claimRow";
+import { lockOwnClaim } from "./lock";
 import { aboutClaim } from "./news";
 import { viewClaim } from "./queries";
 import { releaseHold } from "./verdict";

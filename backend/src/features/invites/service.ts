@@ -65,7 +65,7 @@ export async function revokeInvite(
   inviteId: string,
 ) {
   const pool = await lockPoolAsMember(tx, poolId, userId);
-  const revoked = await tx.run(
+  const revoked = await tx.count(
     `UPDATE invites SET revoked_at = coalesce(revoked_at, $3), email = NULL
      WHERE id = $1 AND pool_id = $2 AND $4::uuid IN (created_by, $5)`,
     [inviteId, poolId, tx.now, userId, pool.organizerId],

@@ -45,7 +45,7 @@ export const markUnpaid = (
   chargeId: string,
   { failed, poolIsForming }: { failed: boolean; poolIsForming: boolean },
 ) =>
-  tx.run(
+  tx.count(
     `UPDATE items
      SET charge_id = NULL, payment_failed = $2 AND (paid_at IS NULL OR $3),
          raised_value = CASE WHEN $3 THEN raised_value END,

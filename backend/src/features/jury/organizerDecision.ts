@@ -1,7 +1,7 @@
 import type { Decision } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { lockClaimAsMember } from "../claims/claimRow";
+import { lockClaimAsMember } from "../claims/lock";
 import { viewClaim } from "../claims/queries";
 import { passVerdict } from "../claims/verdict";
 

@@ -1,7 +1,6 @@
 import type { Decision } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { CLAIM_COLUMNS, type ClaimRow } from "../claims/claimRow";
 import { viewClaim } from "../claims/queries";
 import { countVotes } from "../claims/verdict";
 import { publish } from "../realtime/publish";
@@ -12,10 +11,7 @@ const RECORD_VOTE = `
     UPDATE jury_seats SET decision = $3, reason = $4, share_reason = $5
     WHERE claim_id = $1 AND juror_id = $2
   )
-  UPDATE claims c
-  SET approvals = approvals + ($3 = 'approve')::int, denials = denials + ($3 = 'deny')::int
-  WHERE id = $1
-  RETURNING ${CLAIM_COLUMNS}`;
+  UPDATE claims SET approvals = $6, denials = $7 WHERE id = $1`;
 
 export async function castVote(
   tx: Transaction,
@@ -23,20 +19,16 @@ export async function castVote(
   userId: string,
   { decision, reason, shareReason }: { decision: Decision; reason: string; shareReason: boolean },
 ) {
-  const { pool, hasVoted } = await lockClaimAsJuror(tx, claimId, userId);
+  const { pool, claim, hasVoted } = await lockClaimAsJuror(tx, claimId, userId);
   if (hasVoted) throw new Refusal("already_voted");
-  const claim = await tx.one<ClaimRow>(RECORD_VOTE, [
-    claimId,
-    userId,
-    decision,
-    reason,
-    shareReason,
-  ]);
+  claim[decision === "approve" ? "approvals" : "denials"]++;
+  const { approvals, denials } = claim;
+  await tx.run(RECORD_VOTE, [claimId, userId, decision, reason, shareReason, approvals, denials]);
   publish(tx, {
     type: "claim.vote_count",
     poolId: pool.id,
     claimId,
-    voteCount: claim.approvals + claim.denials,
+    voteCount: approvals + denials,
     jurorCount: claim.jurorCount,
   });
   await countVotes(tx, pool, claim);

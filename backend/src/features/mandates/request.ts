@@ -11,7 +11,7 @@ export async function requestMandate(tx: Transaction, userId: string, returnPath
      WHERE id = $1`,
     [userId],
   );
-  const requested = await tx.run(
+  const requested = await tx.count(
     "INSERT INTO mandates (user_id, return_path) VALUES ($1, $2) ON CONFLICT DO NOTHING",
     [userId, returnPath],
   );

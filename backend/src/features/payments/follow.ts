@@ -7,33 +7,33 @@ import { mandateInUse } from "../mandates/queries";
 import type { Progress } from "../paymentProvider/followUp";
 import { followOrder } from "../paymentProvider/order";
 import { lockPool } from "../poolAccess/lock";
-import { findPendingCharge, type Charge } from "./charge";
+import { findPendingCharge, pendingChargesOf, type Charge } from "./charge";
 import { dropCharge, recordAnswer } from "./settle";
 
 /** A confirmation does not wait longer for its mandate, or one could approve it after a loss. */
 const APPROVAL_DAYS = 14;
 
 /** Takes a pending charge as far as the provider's answers allow. Any step may be run twice. */
-export async function followCharge(context: Context, chargeId: string): Promise<Progress> {
-  const found = await findPendingCharge(context.db, chargeId);
-  const charge = found && !found.mandateId ? await awaitMandate(context, found) : found;
+async function follow(context: Context, pending: Charge): Promise<Progress> {
+  const charge = pending.mandateId ? pending : await awaitMandate(context, pending);
   if (!charge) return "ended";
-  const { membershipId, mandateId, amount, currency } = charge;
+  const { id: key, membershipId, mandateId, amount, currency } = charge;
   if (!mandateId) return "pending";
 
   return followOrder(context, {
     providerId: charge.providerId,
-    send: (service) => service.charge(membershipId, { mandateId, amount, currency, key: chargeId }),
+    send: (service) => service.charge(membershipId, { mandateId, amount, currency, key }),
     record: (tx, answer) => recordAnswer(tx, charge, answer),
   });
 }
 
+export async function followCharge(context: Context, chargeId: string) {
+  const charge = await findPendingCharge(context.db, chargeId);
+  return charge ? follow(context, charge) : "ended";
+}
+
 export async function followChargesOf(context: Context, userId: string) {
-  const charges = await context.db.rows<{ id: string }>(
-    "SELECT id FROM charges WHERE user_id = $1 AND status = 'pending' ORDER BY created_at DESC",
-    [userId],
-  );
-  for (const { id } of charges) await followCharge(context, id);
+  for (const charge of await pendingChargesOf(context.db, userId)) await follow(context, charge);
 }
 
 async function awaitMandate(context: Context, charge: Charge) {

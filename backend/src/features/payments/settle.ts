@@ -24,7 +24,7 @@ export async function recordAnswer(
   { status, providerId }: OrderAnswer,
 ) {
   const pool = await lockPool(tx, charge.poolId);
-  const recorded = await tx.run(
+  const recorded = await tx.count(
     "UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND status = 'pending'",
     [charge.id, status, providerId],
   );
@@ -58,7 +58,8 @@ async function acceptPremium(tx: Transaction, pool: PoolRow, charge: Charge) {
   if (returned > 0) {
     recordActivity(tx, { ...news, type: "payment_returned", params: { amount: returned } });
   }
-  await updateMember(tx, pool, charge);
+  await updateMember(tx, charge);
+  if (kept === 0) await lapseIfStillUnpaid(tx, pool, userId);
   if (pool.status === "active") await payApprovedClaims(tx, poolId);
 }
 
@@ -80,12 +81,12 @@ async function leaveUnpaid(tx: Transaction, pool: PoolRow, charge: Charge) {
   if (unpaid > 0 && coverBought(pool, tx.now, charge)) {
     recordActivity(tx, { type: "payment_failed", poolId, to: [userId], params: { amount } });
   }
-  await updateMember(tx, pool, charge);
+  await updateMember(tx, charge);
+  await lapseIfStillUnpaid(tx, pool, userId);
 }
 
-async function updateMember(tx: Transaction, pool: PoolRow, { poolId, userId }: Charge) {
+async function updateMember(tx: Transaction, { poolId, userId }: Charge) {
   await refreshStanding(tx, poolId, [userId]);
   await recountPaidMembers(tx, poolId);
-  await lapseIfStillUnpaid(tx, pool, userId);
   publish(tx, { type: "payment.changed", poolId }, [userId]);
 }

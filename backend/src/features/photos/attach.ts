@@ -11,7 +11,7 @@ export async function attachPhotos(tx: Transaction, userId: string, photoUrls: s
   if (photoUrls.length === 0) return [];
   const photoIds = compact(photoUrls.map(photoIdOf));
   // Marking them as used keeps a sweep that runs just now away from them.
-  const owned = await tx.run(
+  const owned = await tx.count(
     "UPDATE photos SET last_used_at = now() WHERE id = ANY($2) AND owner_id = $1",
     [userId, photoIds],
   );

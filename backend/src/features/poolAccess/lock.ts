@@ -1,29 +1,57 @@
+import { noop } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { isDue } from "./due";
-import { POOL_COLUMNS, POOL_OF_MEMBER, requireOrganizer, type PoolRow } from "./poolRow";
+import { POOL_COLUMNS, requireOrganizer, type PoolRow } from "./poolRow";
 
 const LOCK_POOL = `SELECT ${POOL_COLUMNS} FROM pools p WHERE p.id = $1 FOR NO KEY UPDATE`;
 
 // Locking the membership too makes PostgreSQL check it again after waiting for the pool.
-const LOCK_POOL_OF_MEMBER = `
-  SELECT ${POOL_COLUMNS} FROM ${POOL_OF_MEMBER} FOR NO KEY UPDATE OF p, m`;
+const lockForMember = (poolId: string) => `
+  SELECT ${POOL_COLUMNS} FROM pools p JOIN memberships m ON m.pool_id = p.id
+  WHERE p.id = ${poolId} AND m.user_id = $2 FOR NO KEY UPDATE OF p, m`;
 
-async function lockCaughtUp(tx: Transaction, sql: string, values: string[]) {
-  let pool = await tx.first<PoolRow>(sql, values);
+const LOCK_BY_ID_OF = {
+  pool: lockForMember("$1"),
+  claim: lockForMember("(SELECT pool_id FROM claims WHERE id = $1)"),
+};
+
+async function lockCaughtUp<Found>(
+  tx: Transaction,
+  sql: string,
+  values: string[],
+  read: () => Found,
+) {
+  const lockThenRead = () => Promise.all([tx.first<PoolRow>(sql, values), read()]);
+  let [pool, found] = await lockThenRead();
   if (pool && isDue(pool, tx.now)) {
     await tx.context.catchUpPool(tx, pool.id);
-    pool = await tx.first<PoolRow>(sql, values);
+    [pool, found] = await lockThenRead();
   }
   if (!pool) throw new Refusal("access_denied");
-  return pool;
+  return [pool, found] as const;
 }
 
 /** Every write to a pool starts with its lock, which also runs whatever has fallen due. */
-export const lockPool = (tx: Transaction, poolId: string) => lockCaughtUp(tx, LOCK_POOL, [poolId]);
+export async function lockPool(tx: Transaction, poolId: string) {
+  const [pool] = await lockCaughtUp(tx, LOCK_POOL, [poolId], noop);
+  return pool;
+}
 
-export const lockPoolAsMember = (tx: Transaction, poolId: string, userId: string) =>
-  lockCaughtUp(tx, LOCK_POOL_OF_MEMBER, [poolId, userId]);
+/**
+ * Sends `read` right behind the lock, which saves a round trip. It runs for outsiders too, and again
+ * if something had fallen due, so it must neither write nor refuse.
+ */
+export const lockAndRead = <Found>(
+  tx: Transaction,
+  { by, id, userId }: { by: keyof typeof LOCK_BY_ID_OF; id: string; userId: string },
+  read: () => Found,
+) => lockCaughtUp(tx, LOCK_BY_ID_OF[by], [id, userId], read);
+
+export async function lockPoolAsMember(tx: Transaction, poolId: string, userId: string) {
+  const [pool] = await lockAndRead(tx, { by: "pool", id: poolId, userId }, noop);
+  return pool;
+}
 
 export async function lockPoolAsOrganizer(tx: Transaction, poolId: string, userId: string) {
   const pool = await lockPoolAsMember(tx, poolId, userId);

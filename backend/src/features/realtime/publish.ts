@@ -1,12 +1,13 @@
 import type { SocketEvent } from "@rainpot/contract";
 import { chunk } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
+import type { Queryable } from "../../shared/database/queries";
 import { CHANNEL, packNotices, type Notice } from "./notices";
 
 const RECIPIENTS_PER_NOTICE = 100;
 
-const notify = (tx: Transaction, notices: Notice[]) =>
-  tx.run("SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload", [
+const notify = (db: Queryable, notices: Notice[]) =>
+  db.run("SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload", [
     CHANNEL,
     packNotices(notices),
   ]);

@@ -42,7 +42,7 @@ async function recordAnswer(
   const { transferId, poolId, userId, claimId, amount } = attempt;
   await lockPool(tx, poolId);
   // The key keeps a late answer about an earlier attempt away from its retry.
-  const recorded = await tx.run(
+  const recorded = await tx.count(
     `UPDATE transfers SET status = $3, provider_id = $4, paid_at = $5
      WHERE id = $1 AND attempt_key = $2 AND status = 'pending'`,
     [transferId, attempt.key, status, providerId, status === "paid" ? tx.now : null],

@@ -43,7 +43,7 @@ export async function sendTransfers(tx: Transaction, poolId: string, orders: Tra
 /** Only a transfer that the provider has reported as failed gets a new key, so none is sent twice. */
 export async function retryTransfer(tx: Transaction, userId: string, transferId: string) {
   requirePayments(tx.context);
-  const restarted = await tx.run(
+  const restarted = await tx.count(
     `UPDATE transfers
      SET status = 'pending', attempt_key = gen_random_uuid(), provider_id = NULL,
          mandate_id = (SELECT mandate_id FROM users WHERE id = $2)

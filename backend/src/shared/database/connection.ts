@@ -30,8 +30,8 @@ const optionsFor = (url: string): pg.ClientConfig => ({
   types,
 });
 
-export function openPool(url: string, max: number, log: Logger) {
-  const pool = new pg.Pool({ ...optionsFor(url), max, query_timeout: ANSWER_TIMEOUT_MS });
+export function openPool(url: string, options: pg.PoolConfig, log: Logger) {
+  const pool = new pg.Pool({ ...optionsFor(url), query_timeout: ANSWER_TIMEOUT_MS, ...options });
   // Without listeners, a cut connection would end the process.
   const noteLoss = (err: Error) => {
     if (!pool.ending) log.warn({ err }, "database connection lost");
@@ -40,8 +40,8 @@ export function openPool(url: string, max: number, log: Logger) {
 }
 
 export function connectDatabase(url: string, poolSize: number, log: Logger): Database {
-  const connections = openPool(url, poolSize, log);
-  const sideConnections = openPool(url, SIDE_CONNECTIONS, log);
+  const connections = openPool(url, { max: poolSize, pipeline: true }, log);
+  const sideConnections = openPool(url, { max: SIDE_CONNECTIONS }, log);
   return {
     ...queriesOn(connections),
     connections,

@@ -1,7 +1,7 @@
 import { camelCase, memoize } from "es-toolkit";
 import type pg from "pg";
 
-type Values = readonly unknown[];
+type Values = unknown[];
 
 /** Plain SQL in, rows with camelCase keys out. The SQL is a constant: values go in `$n`. */
 export interface Queryable {
@@ -9,13 +9,26 @@ export interface Queryable {
   first<Row>(sql: string, values?: Values): Promise<Row | undefined>;
   /** For a statement that always gives a row. */
   one<Row>(sql: string, values?: Values): Promise<Row>;
-  /** Gives the number of rows changed. */
-  run(sql: string, values?: Values): Promise<number>;
+  /** The number of rows found or changed. */
+  count(sql: string, values?: Values): Promise<number>;
+  /** In a transaction it does not wait for the answer, and a failure shows at the next that does. */
+  run(sql: string, values?: Values): Promise<void>;
 }
+
+export type Send = (sql: string, values?: Values) => Promise<pg.QueryArrayResult<unknown[]>>;
 
 // PostgreSQL parses and plans a named statement once per connection.
 let statementCount = 0;
-const statementName = memoize<(sql: string) => string>(() => `rainpot_${++statementCount}`);
+const statementOf = memoize((text: string): pg.QueryArrayConfig => ({
+  name: `rainpot_${++statementCount}`,
+  text,
+  rowMode: "array",
+}));
+
+export const sendOver =
+  (connection: pg.Pool | pg.ClientBase): Send =>
+  (sql, values) =>
+    connection.query(statementOf(sql), values);
 
 // A row that starts as a copy of a blank one is built twice as fast as one that grows key by key.
 const shapeOf = memoize(
@@ -26,15 +39,7 @@ const shapeOf = memoize(
   { getCacheKey: ({ sql }) => sql },
 );
 
-export function queriesOn(connection: pg.Pool | pg.ClientBase): Queryable {
-  const send = (text: string, values: Values = []) =>
-    connection.query<unknown[]>({
-      name: statementName(text),
-      text,
-      values: [...values],
-      rowMode: "array",
-    });
-
+export function queriesThrough(send: Send): Queryable {
   async function rows<Row>(sql: string, values?: Values) {
     const result = await send(sql, values);
     const { keys, blank } = shapeOf({ sql, fields: result.fields });
@@ -53,6 +58,10 @@ export function queriesOn(connection: pg.Pool | pg.ClientBase): Queryable {
       if (row === undefined) throw new Error(`Expected a row from: ${sql}`);
       return row;
     },
-    run: async (sql, values) => (await send(sql, values)).rowCount ?? 0,
+    count: async (sql, values) => (await send(sql, values)).rowCount ?? 0,
+    run: async (sql, values) => void (await send(sql, values)),
   };
 }
+
+export const queriesOn = (connection: pg.Pool | pg.ClientBase) =>
+  queriesThrough(sendOver(connection));

@@ -63,7 +63,7 @@ export async function findRecord(db: Queryable, key: RequestKey) {
 
 /** False if the key has a record already. One that is being written is waited for. */
 export async function addRecord(db: Queryable, key: RequestKey, answer: FirstAnswer = {}) {
-  const added = await db.run(
+  const added = await db.count(
     `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
      SELECT id, $2, $3, $4 FROM users WHERE id = $1 AND deleted_at IS NULL
      ON CONFLICT DO NOTHING`,
@@ -73,8 +73,8 @@ export async function addRecord(db: Queryable, key: RequestKey, answer: FirstAns
 }
 
 /**
- * Holds the sign-in open until the commit and adds the record, if there is a key, in one round
- * trip. False if the sign-in has ended or the key has a record already.
+ * Holds the sign-in open until the commit and adds the record, if there is a key. Refuses if the
+ * sign-in has ended or the key has a record already.
  */
 export async function confirmWrite(
   tx: Queryable,
@@ -83,16 +83,16 @@ export async function confirmWrite(
   answer: FirstAnswer,
 ) {
   const confirmed = key
-    ? await tx.run(
+    ? await tx.count(
         `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
          SELECT user_id, $2, $3, $4 FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE
          ON CONFLICT DO NOTHING`,
         [sessionId, key.keyHash, key.requestHash, seal(key, answer)],
       )
-    : await tx.run("SELECT FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE", [
+    : await tx.count("SELECT FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE", [
         sessionId,
       ]);
-  return confirmed === 1;
+  if (!confirmed) throw new Refusal("not_signed_in");
 }
 
 export const replaceAnswer = (db: Queryable, key: RequestKey, answer: FirstAnswer) =>

@@ -36,8 +36,8 @@ async function commitOnce(context: Context, route: WriteRoute, call: AnyCall, ke
     return await inTransaction(context, async (tx) => {
       const reply = await route.change(tx, call as never);
       const answer = { reply, isUnfinished: route.afterCommit !== undefined };
-      const isConfirmed = !call.sessionId || (await confirmWrite(tx, call.sessionId, key, answer));
-      if (!isConfirmed) throw new Refusal("not_signed_in");
+      const { sessionId } = call;
+      if (sessionId) tx.beforeCommit(() => confirmWrite(tx, sessionId, key, answer));
       return answer;
     });
   } catch (error) {

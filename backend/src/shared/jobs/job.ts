@@ -1,5 +1,6 @@
 import { addSeconds } from "date-fns/addSeconds";
 import type { Context, Transaction } from "../context";
+import type { Queryable } from "../database/queries";
 
 /** Background work that is retried until it returns, so it must be safe to run twice. */
 export interface Job<Payload = never> {
@@ -28,8 +29,8 @@ interface QueuedJob {
   priority?: number;
 }
 
-const addJobs = (tx: Transaction, jobs: QueuedJob[]) =>
-  tx.run(
+const addJobs = (db: Queryable, jobs: QueuedJob[]) =>
+  db.run(
     `SELECT FROM graphile_worker.add_jobs(
        ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)))`,
     [JSON.stringify(jobs)],

@@ -74,7 +74,11 @@ export function createWorker(context: Context, jobs: Job[]) {
   async function keepRunning(signal: AbortSignal) {
     const stopRequested = once(signal, "abort");
     while (!signal.aborted) {
-      const connections = openPool(context.settings.databaseUrl, JOBS_AT_ONCE, context.log);
+      const connections = openPool(
+        context.settings.databaseUrl,
+        { max: JOBS_AT_ONCE },
+        context.log,
+      );
       try {
         const runner = await startRunner(context, jobs, connections);
         const cutOff = once(runner.events, "worker:getJob:error");

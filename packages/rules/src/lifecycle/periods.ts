@@ -1,7 +1,7 @@
-import { TZDate } from "@date-fns/tz";
+import { TZDate, tzOffset } from "@date-fns/tz";
 import { addHours } from "date-fns/addHours";
+import { addMinutes } from "date-fns/addMinutes";
 import { addMonths } from "date-fns/addMonths";
-import { formatISO } from "date-fns/formatISO";
 import { min } from "date-fns/min";
 
 export const FORMING_DAYS = 30;
@@ -15,7 +15,7 @@ export const daysBefore = (instant: Date, days: number) => daysAfter(instant, -d
 
 /** The date, as YYYY-MM-DD, that a wall calendar in that zone shows at the instant. */
 export const calendarDay = (instant: Date, timeZone: string) =>
-  formatISO(new TZDate(instant, timeZone), { representation: "date" });
+  addMinutes(instant, tzOffset(timeZone, instant)).toISOString().slice(0, 10);
 
 export const formingDeadlineFrom = (createdAt: Date) => daysAfter(createdAt, FORMING_DAYS);
 

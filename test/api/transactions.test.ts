@@ -1,0 +1,66 @@
+import { beforeEach, expect, test } from "vitest";
+import { inTransaction } from "../../backend/src/shared/transaction";
+import { useServer } from "../support/server";
+
+const server = useServer();
+
+const ADD = "INSERT INTO marks VALUES ($1)";
+const marks = async () => (await server.db.rows("TABLE marks")).map(({ mark }) => mark);
+
+beforeEach(() =>
+  server.db.connections.query("DROP TABLE IF EXISTS marks; CREATE TABLE marks (mark int UNIQUE)"),
+);
+
+test("a read sees the writes that were not waited for", async () => {
+  const seen = await inTransaction(server.context, async (tx) => {
+    await tx.run(ADD, [1]);
+    await tx.run(ADD, [2]);
+    return tx.count("TABLE marks");
+  });
+  expect([seen, await marks()]).toEqual([2, [1, 2]]);
+});
+
+const unsendable = {
+  toPostgres() {
+    throw new Error("cannot be sent");
+  },
+};
+
+test.each([
+  ["PostgreSQL refuses", 1, "duplicate key"],
+  ["never reaches PostgreSQL", unsendable, "cannot be sent"],
+])("a write that %s undoes all, and gives its own error", async (_, value, message) => {
+  for (const goOn of [() => "done", (tx) => tx.run(ADD, [3]), (tx) => tx.rows("TABLE marks")]) {
+    const writing = inTransaction(server.context, async (tx) => {
+      await tx.run(ADD, [1]);
+      await tx.run(ADD, [value]);
+      return goOn(tx);
+    });
+    await expect(writing).rejects.toThrow(message);
+    expect(await marks()).toEqual([]);
+  }
+  await inTransaction(server.context, (tx) => tx.run(ADD, [4]));
+  expect(await marks()).toEqual([4]);
+});
+
+test("a transaction that has ended takes no more statements", async () => {
+  const ended = await inTransaction(server.context, async (tx) => tx);
+  await expect(ended.count(ADD, [1])).rejects.toThrow("has ended");
+  expect(await marks()).toEqual([]);
+});
+
+test("the loser of a deadlock starts over, although it had not waited for its write", async () => {
+  await server.db.run("INSERT INTO marks VALUES (1), (2)");
+  const LOCK = "SELECT FROM marks WHERE mark = $1 FOR UPDATE";
+  let tries = 0;
+  const lockBoth = (first, second) =>
+    inTransaction(server.context, async (tx) => {
+      await tx.count(LOCK, [first]);
+      tries++;
+      await expect.poll(() => tries).toBeGreaterThan(1);
+      await tx.run(LOCK, [second]);
+      await tx.run(ADD, [10 * first]);
+    });
+  await Promise.all([lockBoth(1, 2), lockBoth(2, 1)]);
+  expect([tries, (await marks()).sort((a, b) => a - b)]).toEqual([3, [1, 2, 10, 20]]);
+});

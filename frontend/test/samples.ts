@@ -62,6 +62,7 @@ export const sampleItem = (item = {}) => ({
   coveredUntil: null,
   coverUsedUp: false,
   hasOpenClaim: false,
+  openClaimId: null,
   can: { edit: true, delete: true },
   ...item,
 });

@@ -197,10 +197,18 @@ describe("once the pool has started", () => {
     await start();
     await decideByJury(await fileClaim(olga, pool, { amountRequested: 4_000 }), people);
     const rest = await fileClaim(olga, pool, { amountRequested: 6_000 });
-    expect(await olga.getItem({ id })).toMatchObject({ hasOpenClaim: true, coverUsedUp: false });
+    expect(await olga.getItem({ id })).toMatchObject({
+      hasOpenClaim: true,
+      openClaimId: claim.id,
+      coverUsedUp: false,
+    });
 
     await decideByJury(rest, people);
-    expect(await olga.getItem({ id })).toMatchObject({ hasOpenClaim: false, coverUsedUp: true });
+    expect(await olga.getItem({ id })).toMatchObject({
+      hasOpenClaim: false,
+      openClaimId: null,
+      coverUsedUp: true,
+    });
   });
 
   test("new cover waits 14 days, unless its payment was already under way", async () => {

@@ -8,7 +8,7 @@ import { readAsMember, readPoolAsMember, type PoolStamp } from "../poolAccess/re
 
 export type OwnItem = z.output<typeof item>;
 
-interface ItemRow extends Omit<OwnItem, "photoUrls" | "can">, PoolStamp {
+interface ItemRow extends Omit<OwnItem, "photoUrls" | "hasOpenClaim" | "can">, PoolStamp {
   photoIds: string[];
   poolIsForming: boolean;
 }
@@ -23,8 +23,8 @@ const OWN_ITEMS = `
               ELSE 'due' END AS payment_status,
          (SELECT coalesce(sum(c.amount_requested), 0) >= i.declared_value FROM claims c
           WHERE c.item_id = i.id AND c.status IN ('approved', 'paid')) AS cover_used_up,
-         EXISTS (SELECT FROM claims c
-                 WHERE c.item_id = i.id AND c.status IN ('in_review', 'escalated')) AS has_open_claim,
+         (SELECT c.id FROM claims c
+          WHERE c.item_id = i.id AND c.status IN ('in_review', 'escalated')) AS open_claim_id,
          p.currency, p.status = 'forming' AS pool_is_forming, p.next_due_at
   FROM items i JOIN pools p ON p.id = i.pool_id
   WHERE i.owner_id = $1`;
@@ -37,6 +37,7 @@ const toItem = (
 ): OwnItem => ({
   ...row,
   photoUrls: photoUrls(settings, photoIds),
+  hasOpenClaim: row.openClaimId !== null,
   can: { edit: poolIsForming, delete: poolIsForming || !row.paidAt },
 });
 

@@ -40,6 +40,7 @@ export const item = z.object({
   coveredUntil: timestamp.nullable(),
   coverUsedUp: z.boolean().describe("Approved claims add up to the declared value."),
   hasOpenClaim: z.boolean(),
+  openClaimId: id.nullable(),
   can: z.object({ edit: z.boolean(), delete: z.boolean() }),
   createdAt: timestamp,
 });

@@ -199,7 +199,7 @@ describe("once the pool has started", () => {
     const rest = await fileClaim(olga, pool, { amountRequested: 6_000 });
     expect(await olga.getItem({ id })).toMatchObject({
       hasOpenClaim: true,
-      openClaimId: claim.id,
+      openClaimId: rest.id,
       coverUsedUp: false,
     });
 

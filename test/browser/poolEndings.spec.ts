@@ -44,7 +44,9 @@ test("check 10: of 1,000 in premiums with 300 paid out, a member who paid 100 ge
   await expect(shown(page, "Choir")).toBeVisible();
   await expect(shown(page, "Brass band")).toBeHidden();
   await button(page, "Finished pools (1)").click();
-  await page.getByRole("button", { name: /Brass band/ }).click();
+  const row = page.getByRole("button", { name: /Brass band/ });
+  await expect(row).toContainText(/Closed.*Fund.*€0\.00.*5 of 5.*Your refund.*€70\.00/);
+  await row.click();
   await button(page, "View the summary").click();
 
   await expect(figure(page, "Total premiums")).toContainText("€1,000.00");

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { MemberProgress } from "../../features/pools/MemberProgress";
 import { PoolStatusBadge } from "../../features/pools/PoolStatusBadge";
 import { useAppNavigation } from "../../shared/routes/navigation";
+import { Facts } from "../../shared/ui/Facts";
 import { IconTile } from "../../shared/ui/IconTile";
 import { Inline } from "../../shared/ui/Inline";
 import { MoneyText } from "../../shared/ui/MoneyText";
@@ -21,7 +22,8 @@ const SUBTITLES = {
 export function PoolRow({ pool }: { pool: ListedPool }) {
   const { t } = useTranslation("pools");
   const navigation = useAppNavigation();
-  const { currency, membership } = pool;
+  const { currency } = pool;
+  const refund = pool.membership.refundAmount ?? 0;
   const finished = isFinished(pool.status);
   return (
     <Row
@@ -33,15 +35,21 @@ export function PoolRow({ pool }: { pool: ListedPool }) {
       <Inline spread>
         <PoolStatusBadge status={pool.status} />
         <Inline wrap>
-          <Muted>{t(finished ? "figures.refund" : "figures.fund")}</Muted>
-          {finished ? (
-            <MoneyText amount={membership.refundAmount ?? 0} currency={currency} direction="in" />
-          ) : (
-            <MoneyText amount={pool.fundBalance} currency={currency} />
-          )}
+          <Muted>{t("figures.fund")}</Muted>
+          <MoneyText amount={pool.fundBalance} currency={currency} />
         </Inline>
       </Inline>
       <MemberProgress pool={pool} />
+      {refund > 0 && (
+        <Facts
+          facts={[
+            {
+              label: t("figures.refund"),
+              value: <MoneyText amount={refund} currency={currency} direction="in" />,
+            },
+          ]}
+        />
+      )}
     </Row>
   );
 }

@@ -1,7 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLeavePool } from "../../../features/members/useLeavePool";
-import { awaitsRenewal } from "../../../features/items/itemState";
 import { useGetServerInfoQuery } from "../../../features/account/api";
+import { awaitsRenewal } from "../../../features/items/itemState";
+import { LeaveDialog } from "../../../features/members/LeaveDialog";
 import { TermsCard } from "../../../features/terms/TermsCard";
 import { useFormat } from "../../../shared/i18n/useFormat";
 import { useAppNavigation } from "../../../shared/routes/navigation";
@@ -50,7 +51,7 @@ function Total({ pool, checkout, onPay }: StageProps) {
 export function PaymentDue({ pool, checkout, onPay }: StageProps) {
   const { t } = useTranslation("items");
   const navigation = useAppNavigation();
-  const leave = useLeavePool();
+  const [leaving, setLeaving] = useState(false);
   const renewing = awaitsRenewal(pool);
   return (
     <>
@@ -70,8 +71,9 @@ export function PaymentDue({ pool, checkout, onPay }: StageProps) {
       <TermsCard terms={pool.terms} />
       <Total pool={pool} checkout={checkout} onPay={onPay} />
       {renewing && pool.can.leave && (
-        <ActionButton kind="text" label={t("checkout.decline")} onPress={() => leave(pool)} />
+        <ActionButton kind="text" label={t("checkout.decline")} onPress={() => setLeaving(true)} />
       )}
+      {leaving && <LeaveDialog pool={pool} onClose={() => setLeaving(false)} />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { poolChanges, type Pool } from "@rainpot/contract/pools";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useUpdatePoolMutation } from "../../../features/members/api";
 import { PoolDescriptionField, PoolNameField } from "../../../features/pools/fields";
@@ -11,6 +10,7 @@ import { Card } from "../../../shared/ui/Card";
 import { useFeedback } from "../../../shared/ui/feedback";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { SwitchRow } from "../../../shared/ui/SwitchRow";
+import { DialogRow } from "./DialogRow";
 
 const nameAndDescription = poolChanges.pick({ name: true, description: true }).required();
 
@@ -60,17 +60,13 @@ function MembersMayInviteRow({ pool }: { pool: Pool }) {
 export function BasicsCard({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "errors"]);
   const navigation = useAppNavigation();
-  const [editing, setEditing] = useState(false);
   const { edit, editTerms, manageMembers } = pool.can;
   return (
     <Card title={t("about")}>
       {edit && (
-        <MenuRow
-          icon="edit"
-          title={t("details")}
-          subtitle={pool.name}
-          onPress={() => setEditing(true)}
-        />
+        <DialogRow icon="edit" title={t("details")} subtitle={pool.name}>
+          {(close) => <DetailsDialog pool={pool} onClose={close} />}
+        </DialogRow>
       )}
       <MenuRow
         icon="document"
@@ -79,7 +75,6 @@ export function BasicsCard({ pool }: { pool: Pool }) {
         onPress={() => navigation.navigate("PoolTerms", { poolId: pool.id })}
       />
       {manageMembers && <MembersMayInviteRow pool={pool} />}
-      {editing && <DetailsDialog pool={pool} onClose={() => setEditing(false)} />}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { Pool, PoolConsequences } from "@rainpot/contract/pools";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useListMembersInfiniteQuery } from "../../../features/members/api";
-import { useHandOver } from "../../../features/members/useHandOver";
+import { HandOverDialog } from "../../../features/members/HandOverDialog";
 import { useSearch } from "../../../features/members/useSearch";
 import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { Button } from "../../../shared/ui/Button";
@@ -14,14 +14,16 @@ import { QueryView } from "../../../shared/ui/QueryView";
 import { SearchBox } from "../../../shared/ui/SearchBox";
 import { Sheet } from "../../../shared/ui/Sheet";
 import { BlockedRow } from "./BlockedRow";
+import { DialogRow } from "./DialogRow";
 
 function SuccessorSheet({ pool, onClose }: { pool: Pool; onClose: () => void }) {
   const { t } = useTranslation(["poolSettings", "members", "ui"]);
   const nameOf = useMemberName();
-  const handOver = useHandOver(pool);
+  const [chosen, setChosen] = useState<Member>();
   const { typed, setTyped, search } = useSearch();
   const paid = useListMembersInfiniteQuery({ id: pool.id, query: { stage: "paid", search } });
   const candidates = pagedItems(paid.data).filter((member) => member.role !== "organizer");
+  if (chosen) return <HandOverDialog pool={pool} member={chosen} onClose={onClose} />;
 
   const toRow = (member: Member) => (
     <MenuRow
@@ -29,10 +31,7 @@ function SuccessorSheet({ pool, onClose }: { pool: Pool; onClose: () => void }) 
       icon="person"
       title={nameOf(member.displayName)}
       subtitle={t("handOver.joined", { when: member.joinedAt })}
-      onPress={() => {
-        onClose();
-        handOver(member);
-      }}
+      onPress={() => setChosen(member)}
     />
   );
   const nobody = <Muted centered>{t(search ? "ui:noMatch" : "handOver.nobody")}</Muted>;
@@ -63,18 +62,11 @@ export function HandOverRow({
   effect: PoolConsequences["handOver"];
 }) {
   const { t } = useTranslation(["poolSettings", "errors"]);
-  const [choosing, setChoosing] = useState(false);
   const title = t("handOver.action");
   if (effect.obstacle) return <BlockedRow title={title} reason={t(`errors:${effect.obstacle}`)} />;
   return (
-    <>
-      <MenuRow
-        icon="organizer"
-        title={title}
-        subtitle={t("handOver.hint")}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && <SuccessorSheet pool={pool} onClose={() => setChoosing(false)} />}
-    </>
+    <DialogRow icon="organizer" title={title} subtitle={t("handOver.hint")}>
+      {(close) => <SuccessorSheet pool={pool} onClose={close} />}
+    </DialogRow>
   );
 }

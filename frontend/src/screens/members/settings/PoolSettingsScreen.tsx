@@ -2,15 +2,15 @@ import type { Pool } from "@rainpot/contract/pools";
 import { isFinished } from "@rainpot/rules/lifecycle";
 import { useTranslation } from "react-i18next";
 import { useGetPoolConsequencesQuery } from "../../../features/members/api";
-import { useLeavePool } from "../../../features/members/useLeavePool";
+import { LeaveDialog } from "../../../features/members/LeaveDialog";
 import { useGetPoolQuery } from "../../../features/pools/api";
 import type { ScreenProps } from "../../../shared/routes/navigation";
 import { Card } from "../../../shared/ui/Card";
-import { MenuRow } from "../../../shared/ui/MenuRow";
 import { QueryPage } from "../../../shared/ui/QueryPage";
 import { QueryView } from "../../../shared/ui/QueryView";
 import { BasicsCard } from "./BasicsCard";
 import { BlockedRow } from "./BlockedRow";
+import { DialogRow } from "./DialogRow";
 import { HandOverRow } from "./HandOverRow";
 import { CancelRow, EndEarlyRow, StartRow } from "./periodActs";
 import { RenewalRow } from "./RenewalRow";
@@ -41,19 +41,19 @@ function OrganizerCard({ pool }: { pool: Pool }) {
 
 function MembershipCard({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "members", "errors"]);
-  const leave = useLeavePool();
   const title = t("members:leaving.action");
   const obstacle = pool.status === "forming" ? "errors:organizer_cannot_leave" : "leavingClosed";
   return (
     <Card title={t("membership")}>
       {pool.can.leave ? (
-        <MenuRow
+        <DialogRow
           icon="signOut"
           tone="negative"
           title={title}
           subtitle={t("members:leaving.hint")}
-          onPress={() => leave(pool)}
-        />
+        >
+          {(close) => <LeaveDialog pool={pool} onClose={close} />}
+        </DialogRow>
       ) : (
         <BlockedRow title={title} reason={t(obstacle)} />
       )}

@@ -1,16 +1,15 @@
 import type { Pool } from "@rainpot/contract/pools";
 import { renewalOpensAt } from "@rainpot/rules/lifecycle";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RenewalSheet } from "../../../features/members/RenewalSheet";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { BlockedRow } from "./BlockedRow";
+import { DialogRow } from "./DialogRow";
 
 export function RenewalRow({ pool }: { pool: Pool }) {
   const { t } = useTranslation(["poolSettings", "errors"]);
   const navigation = useAppNavigation();
-  const [offering, setOffering] = useState(false);
   const { renewalId, endAt, asOf, timeZone } = pool;
   const title = t("renewal.action");
   const renewed = t("errors:already_renewed");
@@ -30,14 +29,8 @@ export function RenewalRow({ pool }: { pool: Pool }) {
     );
   }
   return (
-    <>
-      <MenuRow
-        icon="renew"
-        title={title}
-        subtitle={t("renewal.hint")}
-        onPress={() => setOffering(true)}
-      />
-      {offering && <RenewalSheet pool={pool} onClose={() => setOffering(false)} />}
-    </>
+    <DialogRow icon="renew" title={title} subtitle={t("renewal.hint")}>
+      {(close) => <RenewalSheet pool={pool} onClose={close} />}
+    </DialogRow>
   );
 }

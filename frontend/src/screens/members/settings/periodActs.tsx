@@ -7,13 +7,30 @@ import {
   useStartPoolMutation,
 } from "../../../features/members/api";
 import { useAppNavigation } from "../../../shared/routes/navigation";
+import { ConfirmDialog, type Confirmation } from "../../../shared/ui/ConfirmDialog";
 import { useFeedback } from "../../../shared/ui/feedback";
-import { ActRow } from "./ActRow";
+import type { IconName } from "../../../shared/ui/icons";
 import { BlockedRow } from "./BlockedRow";
+import { DialogRow } from "./DialogRow";
 
 interface Props<Act extends keyof PoolConsequences> {
   pool: Pool;
   effect: PoolConsequences[Act];
+}
+
+interface ActProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  question: Confirmation;
+}
+
+function ActRow({ question, ...row }: ActProps) {
+  return (
+    <DialogRow {...row} tone={question.destructive ? "negative" : undefined}>
+      {(close) => <ConfirmDialog {...question} onClose={close} />}
+    </DialogRow>
+  );
 }
 
 export function StartRow({ pool: { id, currency, timeZone }, effect }: Props<"start">) {
@@ -60,15 +77,7 @@ export function CancelRow({ pool: { id, currency }, effect }: Props<"cancel">) {
       navigation.popTo("Pool", { poolId: id });
     },
   };
-  return (
-    <ActRow
-      icon="cancel"
-
-      title={title}
-      subtitle={t("cancel.hint")}
-      question={question}
-    />
-  );
+  return <ActRow icon="cancel" title={title} subtitle={t("cancel.hint")} question={question} />;
 }
 
 export function EndEarlyRow({ pool: { id, currency, timeZone }, effect }: Props<"endEarly">) {

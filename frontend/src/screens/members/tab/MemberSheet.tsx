@@ -1,8 +1,9 @@
 import type { Member } from "@rainpot/contract/members";
 import type { Pool } from "@rainpot/contract/pools";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useHandOver } from "../../../features/members/useHandOver";
-import { useRemoveMember } from "../../../features/members/useRemoveMember";
+import { HandOverDialog } from "../../../features/members/HandOverDialog";
+import { RemovalDialog } from "../../../features/members/RemovalDialog";
 import { useFormat } from "../../../shared/i18n/useFormat";
 import { useMemberName } from "../../../shared/i18n/useMemberName";
 import { Facts } from "../../../shared/ui/Facts";
@@ -51,27 +52,23 @@ function MemberFacts({
 export function MemberSheet({ pool, member, onClose }: Props) {
   const { t } = useTranslation("members");
   const nameOf = useMemberName();
-  const handOver = useHandOver(pool);
-  const remove = useRemoveMember(pool);
+  const [act, setAct] = useState<"handOver" | "removal">();
   const isOther = member.role !== "organizer";
 
-  const closeAnd = (act: (member: Member) => void) => () => {
-    onClose();
-    act(member);
-  };
-
+  if (act === "handOver") return <HandOverDialog pool={pool} member={member} onClose={onClose} />;
+  if (act === "removal") return <RemovalDialog pool={pool} member={member} onClose={onClose} />;
   return (
     <Sheet title={nameOf(member.displayName)} onClose={onClose}>
       <MemberFacts member={member} pool={pool} />
       {isOther && pool.can.handOver && member.paymentStatus === "paid" && (
-        <MenuRow icon="organizer" title={t("handOver.action")} onPress={closeAnd(handOver)} />
+        <MenuRow icon="organizer" title={t("handOver.action")} onPress={() => setAct("handOver")} />
       )}
       {isOther && pool.can.manageMembers && (
         <MenuRow
           icon="removeMember"
           tone="negative"
           title={t("removal.action")}
-          onPress={closeAnd(remove)}
+          onPress={() => setAct("removal")}
         />
       )}
     </Sheet>

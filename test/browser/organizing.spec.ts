@@ -13,7 +13,7 @@ test("the organizer sees who has not paid, reminds them once, and removes a memb
   open,
 }) => {
   const { pool, organizer, members } = await formingPool(server, { paid: 2, joined: 4 });
-  const [, , ben, cem] = members;
+  const [, ana, ben, cem] = members;
   await server.payments.setOutcome("failed", cem.email);
   await payForItem(cem, pool);
   const page = await open(organizer, `pools/${pool.id}/members`);
@@ -41,6 +41,8 @@ test("the organizer sees who has not paid, reminds them once, and removes a memb
     await page.keyboard.press("Enter");
   }
   await expect(dialog(page)).toContainText("Ana gets €520.00 back");
+  await payForItem(ana, pool);
+  await expect(dialog(page)).toContainText("Ana gets €1,040.00 back");
   await expectAccessible(page);
   await button(page, "Remove").click();
   await expect(heading(page, "4 more members needed")).toBeVisible();
@@ -81,6 +83,8 @@ test("the organizer edits a pool and cancels it, and the refunds named follow a 
   const anasPage = await open(ana, `pools/${pool.id}/settings`);
   await row(anasPage, "Leave the pool").click();
   await expect(dialog(anasPage)).toContainText("You get €520.00 back");
+  await payForItem(ana, pool);
+  await expect(dialog(anasPage)).toContainText("You get €1,040.00 back");
   await button(anasPage, "Leave").click();
   await expect(shown(anasPage, "No pools yet")).toBeVisible();
 
@@ -95,13 +99,16 @@ test("the organizer starts a pool short of its target, and ends it early", async
   open,
 }) => {
   const { pool, organizer } = await formingPool(server, { paid: 5, joined: 6, targetMembers: 8 });
-  const page = await open(organizer, `pools/${pool.id}/settings`);
+  const page = await open(organizer, `pools/${pool.id}`);
+  await heading(page, "Cover terms").scrollIntoViewIfNeeded();
+  await row(page, "Pool settings").click();
 
   await row(page, "Start now").click();
   await expect(dialog(page)).toContainText("with €2,600.00 in the fund");
   await expect(dialog(page)).toContainText("1 member has not paid yet");
   await button(page, "Start the pool").click();
   await expect(page).toHaveURL(`pools/${pool.id}`);
+  await expect(heading(page, /^Trumpet is covered/)).toBeInViewport();
 
   await page.goto(`pools/${pool.id}/settings`);
   await expect(shown(page, "You can renew from")).toBeVisible();

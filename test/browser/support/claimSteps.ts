@@ -28,7 +28,7 @@ export async function castVote(page, decision, reason) {
   await field(page, "Your reason").fill(reason);
   await button(page, decision === "approve" ? "Approve" : "Deny").click();
   await button(page, `Vote to ${decision}`).dblclick();
-  await expect(heading(page, "Your vote is locked")).toBeVisible();
+  await expect(heading(page, "Your vote is locked")).toBeInViewport();
 }
 
 export async function sendDialog(page, { opener, label, text, submit }) {

@@ -36,13 +36,15 @@ function TaskRow({ task }: { task: Task }) {
 }
 
 /** What only this person can do, most urgent first. Shows nothing while there is nothing to do. */
-export function NeedsYouCard() {
+export function NeedsYouCard({ only }: { only?: { poolId: string; kinds: Task["kind"][] } }) {
   const { t } = useTranslation("activity");
-  const { data } = useGetAttentionQuery();
-  if (!data?.tasks.length) return null;
+  const tasks = useGetAttentionQuery().data?.tasks.filter(
+    ({ poolId, kind }) => !only || (poolId === only.poolId && only.kinds.includes(kind)),
+  );
+  if (!tasks?.length) return null;
   return (
     <Card title={t("needsYou.title")}>
-      {data.tasks.map((task) => (
+      {tasks.map((task) => (
         <TaskRow key={`${task.kind} ${task.claimId ?? task.poolId}`} task={task} />
       ))}
     </Card>

@@ -1,32 +1,38 @@
 import { isUndecided } from "@rainpot/rules/claims";
 import { useTranslation } from "react-i18next";
+import { NeedsYouCard } from "../../../features/activity/NeedsYouCard";
 import { useGetClaimQuery } from "../../../features/claims/api";
 import { TermsCard } from "../../../features/terms/TermsCard";
 import type { ScreenProps } from "../../../shared/routes/navigation";
 import { Card } from "../../../shared/ui/Card";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { QueryPage } from "../../../shared/ui/QueryPage";
+import { useTopOnChange } from "../../../shared/ui/useTopOnChange";
 import { CaseCard } from "./CaseCard";
 import { ClaimPosition } from "./ClaimPosition";
-import { DecisionCard } from "./DecisionCard";
 import { LockedVote } from "./LockedVote";
 import { ObservationsCard } from "./ObservationsCard";
 import { PayoutFigures } from "./PayoutFigures";
 import { QuestionsCard } from "./QuestionsCard";
 import { ReasonsCard } from "./ReasonsCard";
 import { TimelineCard } from "./TimelineCard";
-import { VoteCard } from "./VoteCard";
+import { VerdictCard } from "./VerdictCard";
 import { WithdrawButton } from "./WithdrawButton";
 
 export function ClaimScreen({ route, navigation }: ScreenProps<"Claim">) {
   const { claimId } = route.params;
   const { t } = useTranslation("claims");
   const query = useGetClaimQuery({ id: claimId });
+  const { vote, decide, withdraw } = query.data?.can ?? {};
+  const page = useTopOnChange([vote, decide, withdraw].join());
   return (
-    <QueryPage key={claimId} query={query}>
+    <QueryPage key={claimId} ref={page} query={query}>
       {(claim) => (
         <>
           <ClaimPosition claim={claim} />
+          {claim.myRole === "claimant" && claim.status === "approved" && (
+            <NeedsYouCard only={{ poolId: claim.poolId, kinds: ["retry_transfer"] }} />
+          )}
           {claim.myVote && <LockedVote vote={claim.myVote} />}
           {!claim.can.decide && <ReasonsCard claim={claim} />}
           <CaseCard claim={claim} />
@@ -34,9 +40,9 @@ export function ClaimScreen({ route, navigation }: ScreenProps<"Claim">) {
           {isUndecided(claim.status) && <ObservationsCard claim={claim} />}
           <QuestionsCard claim={claim} />
           <TermsCard terms={claim.terms} folded={!claim.can.vote && !claim.can.decide} />
-          {claim.can.vote && <VoteCard claim={claim} />}
+          {claim.can.vote && <VerdictCard claim={claim} kind="vote" />}
           {claim.can.decide && <ReasonsCard claim={claim} />}
-          {claim.can.decide && <DecisionCard claim={claim} />}
+          {claim.can.decide && <VerdictCard claim={claim} kind="decision" />}
           <TimelineCard entries={claim.timeline} />
           <Card>
             <MenuRow

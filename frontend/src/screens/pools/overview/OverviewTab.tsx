@@ -3,6 +3,7 @@ import type { Outlook } from "@rainpot/contract/outlook";
 import type { Pool } from "@rainpot/contract/pools";
 import { isFinished } from "@rainpot/rules/lifecycle";
 import { useTranslation } from "react-i18next";
+import { NeedsYouCard } from "../../../features/activity/NeedsYouCard";
 import { useListItemsQuery } from "../../../features/items/api";
 import { useGetOutlookQuery } from "../../../features/outlook/api";
 import { PoolOutlook } from "../../../features/outlook/PoolOutlook";
@@ -12,6 +13,7 @@ import { together } from "../../../shared/api/together";
 import type { PoolTabProps } from "../../../shared/routes/navigation";
 import { Notice } from "../../../shared/ui/Notice";
 import { QueryPage } from "../../../shared/ui/QueryPage";
+import { useTopOnChange } from "../../../shared/ui/useTopOnChange";
 import { AboutCard } from "../AboutCard";
 import { PeriodCard } from "../PeriodCard";
 import { lapsesAt, standingIn } from "../standing";
@@ -43,6 +45,9 @@ function Overview({ pool, items, outlook }: Props) {
           message={t("payBy", { date: payBy, timeZone: pool.timeZone })}
         />
       )}
+      <NeedsYouCard
+        only={{ poolId: pool.id, kinds: ["vote", "decide", "answer", "retry_transfer"] }}
+      />
       <RenewalNotice pool={pool} />
       <PeriodCard pool={pool}>
         {pool.can.invite && standing.step !== "invite" && (
@@ -62,8 +67,11 @@ export function OverviewTab({ route }: PoolTabProps) {
   const id = route.params.poolId;
   const query = together({ pool: useGetPoolQuery({ id }), mine: useListItemsQuery({ id }) });
   const outlook = useGetOutlookQuery({ id }).data;
+  const page = useTopOnChange(
+    query.data && standingIn(query.data.pool, query.data.mine.items).kind,
+  );
   return (
-    <QueryPage query={query}>
+    <QueryPage ref={page} query={query}>
       {({ pool, mine }) => (
         <Overview
           pool={pool}

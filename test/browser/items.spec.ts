@@ -143,6 +143,9 @@ test("editing a paid item moves the difference, and deleting it refunds the rest
   await expectAccessible(page);
   await button(page, "Delete item").click();
   await expect(shown(page, "you get its premium of €104.00 back")).toBeVisible();
+  const [item] = (await organizer.listItems({ id: pool.id })).items;
+  await organizer.updateItem({ id: item.id, declaredValue: 5000 });
+  await expect(shown(page, "you get its premium of €52.00 back")).toBeVisible();
   await button(page, "Delete").click();
   await expect(heading(page, "No items yet")).toBeVisible();
   expect(await fund()).toBe(0);

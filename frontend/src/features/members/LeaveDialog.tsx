@@ -11,7 +11,8 @@ export function LeaveDialog({ pool, onClose }: { pool: Pool; onClose: () => void
   const { toast } = useFeedback();
   const navigation = useAppNavigation();
   const [leavePool] = useLeavePoolMutation();
-  const { id, name, currency } = pool;
+  const { id, name, currency, earliestStartAt, asOf } = pool;
+  const isNextPeriod = earliestStartAt !== null && earliestStartAt > asOf;
   const { premiumPaid: amount, chargePending } = pool.membership;
   const refund = refundSentences(amount, chargePending)
     .map((sentence) => t(sentence, { amount, currency }))
@@ -20,13 +21,13 @@ export function LeaveDialog({ pool, onClose }: { pool: Pool; onClose: () => void
   async function leave() {
     await leavePool({ id }).unwrap();
     navigation.reset({ routes: [{ name: "MyPools" }] });
-    toast(t("done", { pool: name }));
+    toast(t(isNextPeriod ? "nextPeriod.done" : "done", { pool: name }));
   }
 
   return (
     <ConfirmDialog
-      title={t("title", { pool: name })}
-      message={`${refund}\n\n${t("consequence")}`}
+      title={t(isNextPeriod ? "nextPeriod.title" : "title", { pool: name })}
+      message={`${refund}\n\n${t(isNextPeriod ? "nextPeriod.consequence" : "consequence")}`}
       confirmLabel={t("confirm")}
       destructive
       onConfirm={leave}

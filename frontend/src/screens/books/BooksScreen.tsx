@@ -6,7 +6,7 @@ import { useAppNavigation, type ScreenProps } from "../../shared/routes/navigati
 import { EmptyState } from "../../shared/ui/EmptyState";
 import { Heading } from "../../shared/ui/Heading";
 import { PagedList } from "../../shared/ui/PagedList";
-import { QueryView } from "../../shared/ui/QueryView";
+import { QueryScreen } from "../../shared/ui/QueryScreen";
 import { DownloadsCard } from "./DownloadsCard";
 import { EntryRow } from "./EntryRow";
 import { FundHistoryCard } from "./FundHistoryCard";
@@ -48,7 +48,7 @@ export function BooksScreen({ route }: ScreenProps<"Books">) {
   const ledger = useListLedgerInfiniteQuery({ id });
   const refetch = () => Promise.all([totals.refetch(), ledger.refetch()]);
   return (
-    <QueryView query={{ ...totals, refetch }}>
+    <QueryScreen query={{ ...totals, refetch }}>
       {(books) => (
         <PagedList
           query={{ ...ledger, refetch }}
@@ -58,6 +58,6 @@ export function BooksScreen({ route }: ScreenProps<"Books">) {
           empty={<EmptyState picture="books" title={t("empty.title")} message={t("empty.pool")} />}
         />
       )}
-    </QueryView>
+    </QueryScreen>
   );
 }

@@ -8,7 +8,6 @@ import {
 import { useFormat } from "../../shared/i18n/useFormat";
 import { DateTile } from "../../shared/ui/DateTile";
 import { MoneyText } from "../../shared/ui/MoneyText";
-import { Muted } from "../../shared/ui/Muted";
 import { Row } from "../../shared/ui/Row";
 import { StatusBadge } from "../../shared/ui/StatusBadge";
 
@@ -34,11 +33,15 @@ export function EntryRow({ entry, party, currency, timeZone, note, onPress }: Pr
       title={party}
       subtitle={itemName ? `${name} · ${itemName}` : name}
       trailing={
-        <MoneyText amount={amount} currency={currency} direction={amount < 0 ? "out" : "in"} />
+        <MoneyText
+          amount={amount}
+          currency={currency}
+          direction={amount < 0 ? "out" : "in"}
+          caption={note}
+        />
       }
       onPress={onPress}
     >
-      {note ? <Muted small>{note}</Muted> : null}
       {status !== "paid" && (
         <StatusBadge
           icon={status}

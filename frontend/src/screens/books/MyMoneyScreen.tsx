@@ -12,7 +12,7 @@ import { EmptyState } from "../../shared/ui/EmptyState";
 import { Figures } from "../../shared/ui/Figures";
 import { Heading } from "../../shared/ui/Heading";
 import { PagedList } from "../../shared/ui/PagedList";
-import { QueryView } from "../../shared/ui/QueryView";
+import { QueryScreen } from "../../shared/ui/QueryScreen";
 import { EntryRow } from "./EntryRow";
 import { FailedTransfer } from "./FailedTransfer";
 
@@ -53,7 +53,7 @@ export function MyMoneyScreen({ navigation }: ScreenProps<"MyMoney">) {
   const statement = useListStatementInfiniteQuery();
   const refetch = () => Promise.all([totals.refetch(), statement.refetch()]);
   return (
-    <QueryView query={{ ...totals, refetch }}>
+    <QueryScreen query={{ ...totals, refetch }}>
       {(summary) => (
         <PagedList
           query={{ ...statement, refetch }}
@@ -78,6 +78,6 @@ export function MyMoneyScreen({ navigation }: ScreenProps<"MyMoney">) {
           }
         />
       )}
-    </QueryView>
+    </QueryScreen>
   );
 }

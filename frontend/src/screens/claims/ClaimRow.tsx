@@ -12,7 +12,8 @@ import { ClaimBadges } from "./ClaimBadges";
 export function ClaimRow({ claim, source }: { claim: Claim; source: string }) {
   const { t } = useTranslation("claims");
   const navigation = useAppNavigation();
-  const deadline = claim.voteDeadline;
+  const { vote, decide } = claim.can;
+  const deadline = decide ? claim.decisionDeadline : claim.voteDeadline;
   return (
     <Row
       leading={<Thumbnail url={claim.photoUrls[0]} />}
@@ -25,11 +26,15 @@ export function ClaimRow({ claim, source }: { claim: Claim; source: string }) {
           caption={t(claim.payout === null ? "money.requested" : "money.payout")}
         />
       }
-      highlighted={claim.can.vote || claim.can.decide}
+      highlighted={vote || decide}
       onPress={() => navigation.navigate("Claim", { claimId: claim.id })}
     >
-      {claim.can.vote ? (
-        <StatusBadge tone="accent" icon="clock" label={t("jury.voteBy", { deadline })} />
+      {vote || decide ? (
+        <StatusBadge
+          tone="accent"
+          icon="clock"
+          label={t(vote ? "jury.voteBy" : "jury.decideBy", { deadline })}
+        />
       ) : (
         <>
           <ClaimBadges claim={claim} />

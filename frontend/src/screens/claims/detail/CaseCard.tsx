@@ -51,7 +51,7 @@ export function CaseCard({ claim }: { claim: ClaimDetail }) {
           policeReference ? { label: t("facts.policeReference"), value: policeReference } : null,
         ]}
       />
-      <EarlierClaims claims={claim.earlierClaims} currency={currency} />
+      <EarlierClaims claim={claim} />
     </Card>
   );
 }

@@ -35,8 +35,9 @@ export function ClaimScreen({ route, navigation }: ScreenProps<"Claim">) {
           )}
           {claim.myVote && <LockedVote vote={claim.myVote} />}
           {!claim.can.decide && <ReasonsCard claim={claim} />}
+          {claim.payout !== null && <PayoutFigures claim={claim} />}
           <CaseCard claim={claim} />
-          <PayoutFigures claim={claim} />
+          {claim.payout === null && <PayoutFigures claim={claim} />}
           {isUndecided(claim.status) && <ObservationsCard claim={claim} />}
           <QuestionsCard claim={claim} />
           <TermsCard terms={claim.terms} folded={!claim.can.vote && !claim.can.decide} />

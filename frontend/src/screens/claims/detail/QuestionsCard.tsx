@@ -31,7 +31,9 @@ export function QuestionsCard({ claim }: { claim: ClaimDetail }) {
           statement={statement}
         />
       ))}
-      <Muted small>{t(can.answer ? "questions.onlyYou" : "questions.whoReads")}</Muted>
+      <Muted small>
+        {t(claim.myRole === "claimant" ? "questions.onlyYou" : "questions.whoReads")}
+      </Muted>
       {can.ask && <AskButton claimId={claim.id} />}
       {can.answer && <StatementButton claimId={claim.id} />}
     </Card>

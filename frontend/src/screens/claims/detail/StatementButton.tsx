@@ -10,6 +10,7 @@ import { PhotoField } from "../../../features/photos/PhotoField";
 import { FormDialogButton } from "../../../shared/forms/FormDialogButton";
 import { TextField } from "../../../shared/forms/TextField";
 import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
+import { useFeedback } from "../../../shared/ui/feedback";
 
 interface Props {
   claimId: string;
@@ -19,6 +20,7 @@ interface Props {
 
 export function StatementButton({ claimId, question }: Props) {
   const { t } = useTranslation("claims");
+  const { toast } = useFeedback();
   const [addStatement] = useAddCaseStatementMutation();
   const form = useSchemaForm(newCaseStatement, {
     questionId: question?.id,
@@ -37,7 +39,10 @@ export function StatementButton({ claimId, question }: Props) {
       message={question?.body}
       submitLabel={t(`${kind}.submit`)}
       form={form}
-      onSubmit={(body) => addStatement({ id: claimId, body }).unwrap()}
+      onSubmit={async (body) => {
+        await addStatement({ id: claimId, body }).unwrap();
+        toast(t(`${kind}.done`));
+      }}
     >
       <TextField
         control={form.control}

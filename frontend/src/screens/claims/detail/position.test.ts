@@ -38,6 +38,11 @@ describe("where a claim stands", () => {
     );
   });
 
+  test("a partial payout is not said to be on its way, since it may have arrived", () => {
+    const short = claim({ status: "approved", payout: 90, partial: true, myRole: "claimant" });
+    expect(headlineOf(short)).toBe("approvedInPart");
+  });
+
   test("the organizer is addressed about their deadline, and others are told of it", () => {
     expect(detailOf(claim({ status: "escalated", can: { decide: true } }))).toBe("decide");
     expect(detailOf(claim({ status: "escalated" }))).toBe("escalated");

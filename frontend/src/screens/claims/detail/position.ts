@@ -21,9 +21,11 @@ export function toneOf(claim: ClaimDetail) {
 
 /** Which sentence tells the reader where the claim stands. */
 export function headlineOf(claim: ClaimDetail) {
-  const { status, myRole, payout } = claim;
+  const { status, myRole, payout, partial } = claim;
   if (status !== "approved" && status !== "paid") return taskOf(claim) ?? status;
   if (payout === 0) return "approvedUnfunded";
+  // A claim stays approved for as long as it is short, even when its first part has arrived.
+  if (status === "approved" && partial) return "approvedInPart";
   return myRole === "claimant" ? (`${status}ToMe` as const) : status;
 }
 

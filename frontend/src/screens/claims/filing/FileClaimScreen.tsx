@@ -1,45 +1,60 @@
+import type { ClaimOptions } from "@rainpot/contract/claims";
 import { useTranslation } from "react-i18next";
 import { useGetClaimOptionsQuery } from "../../../features/claims/api";
-import type { ScreenProps } from "../../../shared/routes/navigation";
+import { BackToPool } from "../../../features/pools/BackToPool";
+import { useAppNavigation, type ScreenProps } from "../../../shared/routes/navigation";
 import { Button } from "../../../shared/ui/Button";
 import { EmptyState } from "../../../shared/ui/EmptyState";
 import { QueryPage } from "../../../shared/ui/QueryPage";
 import { BlockedItems } from "./BlockedItems";
 import { ClaimForm } from "./ClaimForm";
 
-export function FileClaimScreen({ route, navigation }: ScreenProps<"FileClaim">) {
-  const { poolId, itemId } = route.params;
+function NothingToClaim({ poolId, options }: { poolId: string; options: ClaimOptions }) {
   const { t } = useTranslation(["claims", "errors"]);
+  const navigation = useAppNavigation();
+  const { items, obstacle } = options;
+  if (items.length > 0) {
+    return (
+      <EmptyState picture="claim" title={t("filing.notNow")}>
+        <BlockedItems items={items} />
+        <BackToPool poolId={poolId} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      picture="item"
+      title={t("filing.nothingTitle")}
+      message={obstacle ? t(`errors:${obstacle}`) : t("filing.noItems")}
+    >
+      <Button
+        kind="secondary"
+        label={t("filing.toItems")}
+        onPress={() => navigation.popTo("MyItems", { poolId })}
+      />
+    </EmptyState>
+  );
+}
+
+export function FileClaimScreen({ route }: ScreenProps<"FileClaim">) {
+  const { poolId, itemId } = route.params;
   const query = useGetClaimOptionsQuery({ id: poolId });
   return (
     <QueryPage query={query}>
-      {({ items, obstacle, currency, terms }) => {
+      {(options) => {
+        const { items, currency, terms } = options;
         const claimable = items.filter((item) => !item.obstacle);
+        if (claimable.length === 0) return <NothingToClaim poolId={poolId} options={options} />;
         return (
           <>
-            {items.length === 0 && (
-              <EmptyState
-                picture="item"
-                title={t("filing.nothingTitle")}
-                message={obstacle ? t(`errors:${obstacle}`) : t("filing.noItems")}
-              >
-                <Button
-                  kind="secondary"
-                  label={t("filing.toItems")}
-                  onPress={() => navigation.popTo("MyItems", { poolId })}
-                />
-              </EmptyState>
-            )}
             <BlockedItems items={items} />
-            {claimable.length > 0 && (
-              <ClaimForm
-                poolId={poolId}
-                currency={currency}
-                terms={terms}
-                items={claimable}
-                itemId={itemId}
-              />
-            )}
+            <ClaimForm
+              poolId={poolId}
+              currency={currency}
+              terms={terms}
+              items={claimable}
+              itemId={itemId}
+            />
           </>
         );
       }}

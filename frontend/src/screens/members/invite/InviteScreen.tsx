@@ -13,7 +13,7 @@ import { Loading } from "../../../shared/ui/Loading";
 import { MenuRow } from "../../../shared/ui/MenuRow";
 import { pagedItems } from "../../../shared/ui/pagedItems";
 import { PagedList } from "../../../shared/ui/PagedList";
-import { QueryView } from "../../../shared/ui/QueryView";
+import { QueryScreen } from "../../../shared/ui/QueryScreen";
 import { Section } from "../../../shared/ui/Section";
 import { InviteRow } from "./InviteRow";
 import { NewInviteDialog } from "./NewInviteDialog";
@@ -70,11 +70,13 @@ function WaysToInvite({ pool, invites, listIsFresh }: Props) {
 
 export function InviteScreen({ route }: ScreenProps<"Invite">) {
   const { poolId: id } = route.params;
+  const { t } = useTranslation("invites");
   const poolQuery = useGetPoolQuery({ id });
   const invites = useListInvitesInfiniteQuery({ id });
+  const listed = pagedItems(invites.data);
   const listIsFresh = invites.isSuccess && !invites.isFetching;
   return (
-    <QueryView query={poolQuery}>
+    <QueryScreen query={poolQuery}>
       {(pool) => (
         <PagedList
           query={invites}
@@ -82,17 +84,16 @@ export function InviteScreen({ route }: ScreenProps<"Invite">) {
           renderItem={(invite) => <InviteRow invite={invite} timeZone={pool.timeZone} />}
           header={
             pool.can.invite ? (
-              <WaysToInvite
-                pool={pool}
-                invites={pagedItems(invites.data)}
-                listIsFresh={listIsFresh}
-              />
+              <WaysToInvite pool={pool} invites={listed} listIsFresh={listIsFresh} />
             ) : (
-              <InvitingClosed pool={pool} />
+              <>
+                <InvitingClosed pool={pool} />
+                {listed.length > 0 && <Section title={t("list.title")} />}
+              </>
             )
           }
         />
       )}
-    </QueryView>
+    </QueryScreen>
   );
 }

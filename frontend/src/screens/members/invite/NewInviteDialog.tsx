@@ -1,13 +1,16 @@
 import { newInvite } from "@rainpot/contract/invites";
 import type { Pool } from "@rainpot/contract/pools";
+import { formatInviteCode } from "@rainpot/rules/invites";
 import { useTranslation } from "react-i18next";
 import { useCreateInviteMutation } from "../../../features/invites/api";
 import { FormDialog } from "../../../shared/forms/FormDialog";
 import { NumberField } from "../../../shared/forms/NumberField";
 import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
+import { useFeedback } from "../../../shared/ui/feedback";
 
 export function NewInviteDialog({ pool, onClose }: { pool: Pool; onClose: () => void }) {
   const { t } = useTranslation("invites");
+  const { toast } = useFeedback();
   const [createInvite] = useCreateInviteMutation();
   const form = useSchemaForm(newInvite, {});
   return (
@@ -15,7 +18,10 @@ export function NewInviteDialog({ pool, onClose }: { pool: Pool; onClose: () => 
       title={t("create.title")}
       form={form}
       submitLabel={t("create.submit")}
-      onSubmit={(body) => createInvite({ id: pool.id, body }).unwrap()}
+      onSubmit={async (body) => {
+        const { code } = await createInvite({ id: pool.id, body }).unwrap();
+        toast(t("create.done", { code: formatInviteCode(code) }));
+      }}
       onClose={onClose}
     >
       <NumberField

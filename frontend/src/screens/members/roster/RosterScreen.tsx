@@ -8,6 +8,7 @@ import { useAppNavigation, type ScreenProps } from "../../../shared/routes/navig
 import { Button } from "../../../shared/ui/Button";
 import { Notice } from "../../../shared/ui/Notice";
 import { QueryPage } from "../../../shared/ui/QueryPage";
+import { useTopOnChange } from "../../../shared/ui/useTopOnChange";
 import type { CheckedList } from "./batch";
 import { ListContents } from "./ListContents";
 import { FileSource, PasteSource } from "./ListSources";
@@ -30,6 +31,7 @@ export function RosterScreen({ route }: ScreenProps<"Roster">) {
   const { data: me } = useGetMeQuery();
   const [list, setList] = useState<CheckedList>();
   const [lastText, setLastText] = useState("");
+  const page = useTopOnChange(list);
   const unverified = me?.emailVerified === false;
 
   function showPasted(checked: CheckedList, text: string) {
@@ -55,9 +57,8 @@ export function RosterScreen({ route }: ScreenProps<"Roster">) {
     </>
   );
 
-  // The key makes each step begin at the top of its page.
   return (
-    <QueryPage key={list ? "preview" : "source"} query={poolQuery}>
+    <QueryPage ref={page} query={poolQuery}>
       {(pool) =>
         pool.can.manageMembers ? (
           <>

@@ -9,6 +9,7 @@ import { Loading } from "../../../shared/ui/Loading";
 import { Page } from "../../../shared/ui/Page";
 import { QueryPage } from "../../../shared/ui/QueryPage";
 import { CodeForm } from "./CodeForm";
+import { JoinBar } from "./JoinBar";
 import { Offer } from "./Offer";
 
 function InvitationPage({ code, onAnotherCode }: { code: string; onAnotherCode: () => void }) {
@@ -31,10 +32,12 @@ function InvitationPage({ code, onAnotherCode }: { code: string; onAnotherCode: 
       </Page>
     );
   }
+  if (joinedPoolId) return <Loading />;
   return (
-    <QueryPage query={query}>
-      {(invitation) => (joinedPoolId ? <Loading /> : <Offer invitation={invitation} />)}
-    </QueryPage>
+    <>
+      <QueryPage query={query}>{(invitation) => <Offer invitation={invitation} />}</QueryPage>
+      {query.data && <JoinBar invitation={query.data} />}
+    </>
   );
 }
 

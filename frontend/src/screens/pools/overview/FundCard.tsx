@@ -1,5 +1,6 @@
 import type { Outlook } from "@rainpot/contract/outlook";
 import type { Pool } from "@rainpot/contract/pools";
+import { isFinished } from "@rainpot/rules/lifecycle";
 import { compact } from "es-toolkit/array/compact";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../shared/i18n/useFormat";
@@ -20,7 +21,10 @@ export function FundCard({ pool, outlook }: { pool: Pool; outlook: Outlook | und
     : outlook && figure(t("figures.projectedSurplus"), outlook.expectedSurplus);
   return (
     <Figures
-      headline={figure(t("figures.fund"), pool.fundBalance)}
+      headline={{
+        ...figure(t("figures.fund"), pool.fundBalance),
+        note: isFinished(pool.status) ? t("figures.emptied") : undefined,
+      }}
       figures={compact([
         figure(t("figures.payouts"), pool.paidOut),
         pool.reserved > 0 && figure(t("figures.reserved"), pool.reserved),

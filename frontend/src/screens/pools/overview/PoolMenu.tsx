@@ -1,7 +1,7 @@
 import type { Item } from "@rainpot/contract/items";
 import type { Pool } from "@rainpot/contract/pools";
 import { useTranslation } from "react-i18next";
-import { isCovered } from "../../../features/items/itemState";
+import { itemState } from "../../../features/items/itemState";
 import { useFormat } from "../../../shared/i18n/useFormat";
 import { useAppNavigation } from "../../../shared/routes/navigation";
 import { Card } from "../../../shared/ui/Card";
@@ -18,7 +18,7 @@ export function PoolMenu({ pool, items, nextStep }: Props) {
   const { t } = useTranslation("pools");
   const { number } = useFormat();
   const navigation = useAppNavigation();
-  const mayFile = pool.status === "active" && items.some((item) => isCovered(item, pool));
+  const mayFile = items.some((item) => itemState(item, pool) === "covered");
 
   const rowTo = (to: Destination, value?: string) => (
     <MenuRow

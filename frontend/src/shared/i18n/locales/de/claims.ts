@@ -40,12 +40,14 @@ export const claims: typeof en = {
       "Für jeden Schadenfall werden bis zu {{jurors}} Mitglieder ausgelost. Trifft es dich, sagen wir Bescheid, und du hast {{hours}} Stunden für deine Stimme.",
     toPools: "Zu meinen Pools",
     voteBy: "Abstimmen bis {{deadline, moment}}",
+    decideBy: "Entscheiden bis {{deadline, moment}}",
     endsAt: "Abstimmung bis {{deadline, moment}}",
     progress: "Bisher {{voteCount}} von {{jurorCount}} Stimmen",
     turnout: "{{voteCount}} von {{jurorCount}} Stimmen abgegeben",
   },
   filing: {
     nothingTitle: "Nichts zu melden",
+    notNow: "Zurzeit kannst du nichts Neues melden",
     noItems: "Du hast in diesem Pool keinen bezahlten Gegenstand.",
     toItems: "Zu meinen Gegenständen",
     obstacle: {
@@ -83,6 +85,7 @@ export const claims: typeof en = {
     escalated: "Dieser Fall liegt bei der Organisator:in",
     approved: "Anerkannt, mit {{payout, money}} Auszahlung",
     approvedToMe: "Anerkannt: Der Pool überweist dir {{payout, money}}",
+    approvedInPart: "Anerkannt, mit bisher {{payout, money}} Auszahlung",
     approvedUnfunded: "Anerkannt, aber im Topf ist kein Geld frei",
     paid: "Anerkannt, {{payout, money}} wurden ausgezahlt",
     paidToMe: "Anerkannt, du hast {{payout, money}} erhalten",
@@ -137,9 +140,16 @@ export const claims: typeof en = {
     permanent: "Nach dem Senden lässt sich nichts mehr ändern oder löschen.",
   },
   earlier: {
-    none: "Von diesem Mitglied gibt es hier keine früheren Fälle.",
-    title_one: "Ein früherer Fall dieses Mitglieds",
-    title_other: "{{count}} frühere Fälle dieses Mitglieds",
+    mine: {
+      none: "Du hast in diesem Pool keine früheren Fälle.",
+      title_one: "Dein früherer Fall",
+      title_other: "Deine {{count}} früheren Fälle",
+    },
+    theirs: {
+      none: "Von diesem Mitglied gibt es hier keine früheren Fälle.",
+      title_one: "Ein früherer Fall dieses Mitglieds",
+      title_other: "{{count}} frühere Fälle dieses Mitglieds",
+    },
     sameItem: "Derselbe Gegenstand",
   },
   observations: {
@@ -174,12 +184,14 @@ export const claims: typeof en = {
     title: "Die Jury fragt",
     label: "Deine Antwort",
     submit: "Antwort senden",
+    done: "Deine Antwort ist bei der Jury.",
   },
   addition: {
     action: "Nachweis ergänzen",
     title: "Deine Meldung ergänzen",
     label: "Was möchtest du ergänzen?",
     submit: "Ergänzung senden",
+    done: "Dein Schadenfall ist ergänzt.",
   },
   verdict: { reason: "Deine Begründung", approve: "Anerkennen", deny: "Ablehnen" },
   vote: {

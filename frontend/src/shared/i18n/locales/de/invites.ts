@@ -54,6 +54,7 @@ export const invites: typeof en = {
     days: "Für wie viele Tage",
     daysHint: "Lass das Feld leer, dann gilt er bis zum {{deadline, day}}.",
     submit: "Code erstellen",
+    done: "Du kannst {{code}} jetzt teilen",
   },
   revoke: {
     action: "Zurückziehen",

@@ -88,6 +88,12 @@ export const members: typeof en = {
       "Deine Gegenstände in diesem Pool werden gelöscht, und für eine Rückkehr brauchst du eine Einladung.",
     confirm: "Austreten",
     done: "Du bist aus {{pool}} ausgetreten",
+    nextPeriod: {
+      title: "Auf die nächste Laufzeit verzichten?",
+      consequence:
+        "Dein jetziger Schutz läuft bis zu seinem Ende weiter. Willst du doch verlängern, brauchst du eine Einladung.",
+      done: "Dein Schutz wird nicht verlängert",
+    },
   },
   handOver: {
     action: "Organisation übergeben",

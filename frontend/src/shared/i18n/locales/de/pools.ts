@@ -27,6 +27,7 @@ export const pools: typeof en = {
   },
   figures: {
     fund: "Topf",
+    emptied: "Alles wurde aus- oder zurückgezahlt.",
     premiums: "Beiträge gesamt",
     payouts: "Auszahlungen",
     reserved: "Für offene Fälle reserviert",

@@ -32,12 +32,14 @@ export const claims = {
       "For each claim, up to {{jurors}} members are drawn by lot. If you are drawn, we let you know, and you have {{hours}} hours to vote.",
     toPools: "Go to My Pools",
     voteBy: "Vote by {{deadline, moment}}",
+    decideBy: "Decide by {{deadline, moment}}",
     endsAt: "Voting ends {{deadline, moment}}",
     progress: "{{voteCount}} of {{jurorCount}} votes are in",
     turnout: "{{voteCount}} of {{jurorCount}} jurors voted",
   },
   filing: {
     nothingTitle: "Nothing to claim for",
+    notNow: "No new claim for now",
     noItems: "You have no paid item in this pool.",
     toItems: "See my items",
     obstacle: {
@@ -75,6 +77,7 @@ export const claims = {
     escalated: "This claim has gone to the organizer",
     approved: "Approved, with a payout of {{payout, money}}",
     approvedToMe: "Approved: the pool is sending you {{payout, money}}",
+    approvedInPart: "Approved, with a payout of {{payout, money}} so far",
     approvedUnfunded: "Approved, but the fund has no money free",
     paid: "Approved, and {{payout, money}} was paid out",
     paidToMe: "Approved, and {{payout, money}} was paid to you",
@@ -126,9 +129,16 @@ export const claims = {
     permanent: "Once sent, it cannot be changed or removed.",
   },
   earlier: {
-    none: "This member has no earlier claims in this pool.",
-    title_one: "One earlier claim by this member",
-    title_other: "{{count}} earlier claims by this member",
+    mine: {
+      none: "You have no earlier claims in this pool.",
+      title_one: "Your earlier claim",
+      title_other: "Your {{count}} earlier claims",
+    },
+    theirs: {
+      none: "This member has no earlier claims in this pool.",
+      title_one: "One earlier claim by this member",
+      title_other: "{{count}} earlier claims by this member",
+    },
     sameItem: "The same item",
   },
   observations: {
@@ -156,12 +166,19 @@ export const claims = {
     label: "Your question",
     submit: "Send question",
   },
-  answer: { action: "Answer", title: "The jury asks", label: "Your answer", submit: "Send answer" },
+  answer: {
+    action: "Answer",
+    title: "The jury asks",
+    label: "Your answer",
+    submit: "Send answer",
+    done: "Your answer is with the jury.",
+  },
   addition: {
     action: "Add evidence",
     title: "Add to your claim",
     label: "What would you like to add?",
     submit: "Add to claim",
+    done: "Added to your claim.",
   },
   verdict: { reason: "Your reason", approve: "Approve", deny: "Deny" },
   vote: {

@@ -51,6 +51,7 @@ export const invites = {
     days: "How many days it lasts",
     daysHint: "Leave empty to keep it open until {{deadline, day}}.",
     submit: "Create code",
+    done: "{{code}} is ready to share",
   },
   revoke: {
     action: "Revoke",

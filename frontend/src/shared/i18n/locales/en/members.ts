@@ -85,6 +85,12 @@ export const members = {
     consequence: "Your items in this pool are deleted, and you need an invite to come back.",
     confirm: "Leave",
     done: "You left {{pool}}",
+    nextPeriod: {
+      title: "Go without the next period?",
+      consequence:
+        "Your current cover runs on until it ends. To renew after all, you need an invite.",
+      done: "Your cover will not be renewed",
+    },
   },
   handOver: {
     action: "Make organizer",

@@ -24,6 +24,7 @@ export const pools = {
   },
   figures: {
     fund: "Fund",
+    emptied: "Everything has been paid out or refunded.",
     premiums: "Total premiums",
     payouts: "Payouts",
     reserved: "Reserved for open claims",

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from "vitest";
-import { enqueue, NotYet } from "../../backend/src/shared/jobs/job";
+import { enqueue, MAILING_PRIORITY, NotYet } from "../../backend/src/shared/jobs/job";
 import { rescueJobs } from "../../backend/src/shared/jobs/rescue";
-import { createWorker } from "../../backend/src/shared/jobs/worker";
+import { createWorker, GIVE_WAY_MS } from "../../backend/src/shared/jobs/worker";
 import { inTransaction } from "../../backend/src/shared/transaction";
 import { administer } from "../../dev/database";
 import { useServer } from "../support/server";
@@ -94,6 +94,18 @@ test("a job that a live worker holds is left to it", async () => {
   await eventually(() =>
     expect(afterRescue).toMatchObject({ attempts: 1, lockedBy: expect.any(String) }),
   );
+});
+
+test("while requests queue for the database, a mailing pauses but is still sent", async () => {
+  const job = { name: "mailing", priority: MAILING_PRIORITY, run: vi.fn(async () => Date.now()) };
+  const queueing = vi.spyOn(server.db.connections, "waitingCount", "get").mockReturnValue(1);
+  onTestFinished(() => queueing.mockRestore());
+  await queue(job);
+  const startedAt = Date.now();
+  workOn(job);
+
+  await eventually(() => expect(job.run).toHaveResolved());
+  expect(job.run.mock.settledResults[0].value).toBeGreaterThanOrEqual(startedAt + GIVE_WAY_MS);
 });
 
 test("jobs and requests carry on after every database connection is cut", async () => {

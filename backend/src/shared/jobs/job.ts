@@ -19,7 +19,7 @@ export interface Job<Payload = never> {
 /** Has a job run again later, although nothing has gone wrong. */
 export class NotYet extends Error {}
 
-/** Mail to a whole club gives way to payments and to codes that someone is waiting for. */
+/** Mail to a whole club gives way to requests, payments and codes that someone is waiting for. */
 export const MAILING_PRIORITY = 10;
 
 interface QueuedJob {

@@ -6,17 +6,24 @@ import type pg from "pg";
 import type { Context } from "../context";
 import { openPool } from "../database/connection";
 import { withoutAddresses } from "../logging";
-import { NotYet, type Job } from "./job";
+import { MAILING_PRIORITY, NotYet, type Job } from "./job";
 import { queueLogger } from "./queueLogger";
 import { rescueJobs } from "./rescue";
 
 const JOBS_AT_ONCE = 4;
 const RESTART_AFTER_MS = 1000;
+export const GIVE_WAY_MS = 500;
+
+/** While requests queue for the database, mailings slow down. They never stop. */
+async function giveWay({ db }: Context, priority: number) {
+  if (priority >= MAILING_PRIORITY && db.connections.waitingCount > 0) await delay(GIVE_WAY_MS);
+}
 
 const taskOf =
   (context: Context, job: Job): Task =>
-  (payload, { job: queued }) =>
-    job.run(context, payload as never).catch((err: unknown) => {
+  async (payload, { job: queued }) => {
+    await giveWay(context, queued.priority);
+    await job.run(context, payload as never).catch((err: unknown) => {
       if (differenceInDays(new Date(), queued.created_at) >= (job.giveUpAfterDays ?? Infinity)) {
         context.log.error({ err, job: job.name }, "job given up");
         return;
@@ -26,6 +33,7 @@ const taskOf =
       // The queue stores this message.
       throw new Error(withoutAddresses(String(err)));
     });
+  };
 
 export const queueOptions = (context: Context, jobs: Job[]) => ({
   taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(context, job)])),

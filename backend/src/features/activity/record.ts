@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { eventTable, type ActivityParams, type ActivityType } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
 import type { Queryable } from "../../shared/database/queries";
@@ -25,9 +24,11 @@ type News<Type extends ActivityType> = NewsDetails<Type> &
 // Given a join to users, PostgreSQL would read them all, as it cannot tell how few entries there are.
 const STORE_AND_QUEUE_MAIL = `
   WITH entries AS (
-    SELECT * FROM json_to_recordset($1) AS entry (
-      id uuid, type text, "poolId" uuid, "recipientId" uuid, "except" uuid, "actorId" uuid,
-      "memberId" uuid, "itemId" uuid, params jsonb, path text, "createdAt" timestamptz, policy text)
+    SELECT gen_random_uuid() AS id, "recipientId", news.*
+    FROM json_to_recordset($1) AS news (
+      type text, "poolId" uuid, "to" uuid[], "except" uuid, "actorId" uuid, "memberId" uuid,
+      "itemId" uuid, params jsonb, path text, "createdAt" timestamptz, policy text
+    ), unnest("to") AS "recipientId"
   ), stored AS (
     INSERT INTO activity (id, type, pool_id, recipient_id, hidden_from_id, actor_id, member_id,
                           item_id, params, path, created_at)
@@ -58,15 +59,13 @@ const storeEntries = (db: Queryable, entries: object[]) =>
 export function recordActivity<Type extends ActivityType>(tx: Transaction, news: News<Type>) {
   const { to, params = {} as ActivityParams[Type], ...details }: NewsDetails<Type> = news;
   const { poolId, type } = details;
-  const entry = {
-    ...details,
+  tx.collect(storeEntries, {
+    to: to ?? [null],
     params,
     path: eventTable[type].path(Object.assign({ poolId }, params)),
     policy: eventTable[type].mail?.policy,
     createdAt: tx.now,
-  };
-  for (const recipientId of to ?? [null]) {
-    tx.collect(storeEntries, { ...entry, id: randomUUID(), recipientId });
-  }
+    ...details,
+  });
   publish(tx, { type: "activity.created", poolId }, to);
 }

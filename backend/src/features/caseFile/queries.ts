@@ -1,5 +1,6 @@
 import type { ClaimDetail, Decision, EarlierClaim, TimelineEntry } from "@rainpot/contract";
 import type { Context } from "../../shared/context";
+import { listOf } from "../../shared/database/json";
 import { shownStatus, VIEW_COLUMNS, VIEW_SOURCE, type ClaimViewRow } from "../claims/view";
 import { readAsMember } from "../poolAccess/read";
 
@@ -32,8 +33,6 @@ export interface CaseFileRow extends ClaimViewRow {
   }[];
   matches: { photoId: string; itemId: string | null; claimId: string | null }[];
 }
-
-const listOf = (select: string) => `array_to_json(ARRAY(SELECT entry FROM (${select}) entry))`;
 
 const EARLIER_CLAIMS = `
   SELECT earlier.id, thing.name AS "itemName", earlier.type, earlier.incident_date AS "incidentDate",

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { ClaimType } from "@rainpot/contract";
 import { drawJury, firstVoteDeadline, fullPayout, upcomingClaimStep } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
@@ -6,7 +7,7 @@ import { changeReserve } from "../ledger/reserve";
 import { wakePoolAt } from "../poolAccess/due";
 import type { PoolRow } from "../poolAccess/poolRow";
 import type { Bench } from "./bench";
-import { CLAIM_COLUMNS, type ClaimRow } from "./claimRow";
+import type { ClaimRow } from "./claimRow";
 import { addEvidence } from "./evidence";
 import { aboutClaim, publishClaimChange } from "./news";
 import { viewClaim } from "./queries";
@@ -26,28 +27,55 @@ export interface Submission {
   appealReason?: string;
 }
 
-const insertClaim = (tx: Transaction, poolId: string, submission: Submission, jurorCount: number) =>
-  tx.one<ClaimRow>(
-    `INSERT INTO claims AS c (
-       pool_id, item_id, claimant_id, type, incident_date, description, police_reference,
-       amount_requested, full_payout, appeal_of, appeal_reason, juror_count, created_at, vote_deadline)
-     VALUES ($1, $2, $3, $4, $5, $6, nullif($7, ''), $8, $9, $10, $11, $12, $13, $14)
-     RETURNING ${CLAIM_COLUMNS}`,
+const newClaim = (
+  poolId: string,
+  { itemId, claimantId, amountRequested, appealOf }: Submission,
+  jurorCount: number,
+  now: Date,
+): ClaimRow => ({
+  id: randomUUID(),
+  poolId,
+  itemId,
+  claimantId,
+  amountRequested,
+  fullPayout: fullPayout(amountRequested),
+  createdAt: now,
+  status: "in_review",
+  jurorCount,
+  approvals: 0,
+  denials: 0,
+  voteDeadline: firstVoteDeadline(now),
+  reminded: false,
+  extendedAt: null,
+  escalatedAt: null,
+  decidedAt: null,
+  barsRefiling: false,
+  appealOf: appealOf ?? null,
+  appealId: null,
+});
+
+const insertClaim = (tx: Transaction, claim: ClaimRow, submission: Submission) =>
+  tx.run(
+    `INSERT INTO claims (
+       id, pool_id, item_id, claimant_id, amount_requested, full_payout, created_at, juror_count,
+       vote_deadline, appeal_of, type, incident_date, description, police_reference, appeal_reason)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, nullif($14, ''), $15)`,
     [
-      poolId,
-      submission.itemId,
-      submission.claimantId,
+      claim.id,
+      claim.poolId,
+      claim.itemId,
+      claim.claimantId,
+      claim.amountRequested,
+      claim.fullPayout,
+      claim.createdAt,
+      claim.jurorCount,
+      claim.voteDeadline,
+      claim.appealOf,
       submission.type,
       submission.incidentDate,
       submission.description,
       submission.policeReference,
-      submission.amountRequested,
-      fullPayout(submission.amountRequested),
-      submission.appealOf,
       submission.appealReason,
-      jurorCount,
-      tx.now,
-      firstVoteDeadline(tx.now),
     ],
   );
 
@@ -60,7 +88,8 @@ export async function openHearing(
 ) {
   const { claimantId } = submission;
   const jurorIds = drawJury({ claimantId, ...bench }, tx.context.randomBelow);
-  const claim = await insertClaim(tx, pool.id, submission, jurorIds.length);
+  const claim = newClaim(pool.id, submission, jurorIds.length, tx.now);
+  await insertClaim(tx, claim, submission);
   await addEvidence(tx, claim, submission.photoIds);
   await changeReserve(tx, pool.id, claim.amountRequested);
   recordActivity(tx, {

@@ -21,12 +21,13 @@ export const seatsOf = (tx: Transaction, claimId: string) =>
 export const holdersOf = (seats: Seat[]) => seats.map((seat) => seat.jurorId);
 
 export async function paidMemberIds(tx: Transaction, poolId: string) {
-  const members = await tx.rows<{ userId: string }>(
-    `SELECT user_id FROM memberships
-     WHERE pool_id = $1 AND payment_status = 'paid' ORDER BY join_order`,
+  const { userIds } = await tx.one<{ userIds: string[] }>(
+    `SELECT to_json(ARRAY(
+       SELECT user_id FROM memberships
+       WHERE pool_id = $1 AND payment_status = 'paid' ORDER BY join_order)) AS user_ids`,
     [poolId],
   );
-  return members.map((member) => member.userId);
+  return userIds;
 }
 
 export async function appoint(tx: Transaction, claim: ClaimRow, jurorIds: string[]) {

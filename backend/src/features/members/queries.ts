@@ -1,14 +1,15 @@
-import type { member, memberQuery } from "@rainpot/contract";
+import type { Member, memberQuery } from "@rainpot/contract";
 import type { z } from "zod";
 import type { Context } from "../../shared/context";
+import { isoInstant, listOf } from "../../shared/database/json";
 import { readCursor, serialKey, toPage } from "../../shared/database/paging";
 import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
-import { readCaughtUp, readPoolAsMember, type PoolStamp } from "../poolAccess/read";
+import { readAsMember } from "../poolAccess/read";
 import { CHARGE_PENDING, MEMBER_ROLE } from "../pools/membership";
 
 const MEMBERS_PER_PAGE = 50;
 
-type MemberRow = z.output<typeof member> & PoolStamp & { joinOrder: number };
+type MemberRow = Member & { joinOrder: number };
 
 /** A `MemberStage`, from `memberships m`. */
 export const MEMBER_STAGE = `
@@ -19,8 +20,9 @@ const withoutCaseOrAccents = (text: string) =>
   `lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
 
 const MEMBERS = `
-  SELECT m.join_order, m.user_id, u.display_name, ${MEMBER_ROLE} AS role,
-    m.payment_status, m.joined_at,
+  SELECT m.join_order AS "joinOrder", m.user_id AS "userId", u.display_name AS "displayName",
+    ${MEMBER_ROLE} AS role, m.payment_status AS "paymentStatus",
+    ${isoInstant("m.joined_at")} AS "joinedAt",
     CASE WHEN p.organizer_id = $2 THEN json_build_object(
       'stage', ${MEMBER_STAGE},
       'emailVerified', u.email_verified_at IS NOT NULL,
@@ -40,8 +42,7 @@ const MEMBERS = `
   ORDER BY m.join_order LIMIT ${MEMBERS_PER_PAGE + 1}`;
 
 const PAGE_FOR_MEMBER = `
-  SELECT m.pool_id, p.next_due_at, page.* FROM ${POOL_OF_MEMBER}, LATERAL (${MEMBERS}) page
-  ORDER BY page.join_order`;
+  SELECT m.pool_id, p.next_due_at, ${listOf(MEMBERS)} AS members FROM ${POOL_OF_MEMBER}`;
 
 export async function listMembers(
   context: Context,
@@ -50,12 +51,12 @@ export async function listMembers(
   { cursor, search = "", stage }: z.output<typeof memberQuery>,
 ) {
   const after = readCursor(cursor, serialKey) ?? 0;
-  const rows = await readCaughtUp(context, () =>
-    context.db.rows<MemberRow>(PAGE_FOR_MEMBER, [poolId, userId, after, search, stage]),
+  const values = [poolId, userId, after, search, stage];
+  const { members } = await readAsMember<{ members: MemberRow[] }>(
+    context,
+    PAGE_FOR_MEMBER,
+    values,
   );
-  // No rows may mean no matches, or an outsider.
-  if (rows.length === 0) await readPoolAsMember(context, poolId, userId);
-
-  const page = toPage(rows, (row) => row.joinOrder, MEMBERS_PER_PAGE);
-  return { ...page, items: page.items.map(({ poolId, nextDueAt, joinOrder, ...shown }) => shown) };
+  const { items, nextCursor } = toPage(members, (row) => row.joinOrder, MEMBERS_PER_PAGE);
+  return { items: items.map(({ joinOrder, ...shown }) => shown), nextCursor };
 }

@@ -1,5 +1,5 @@
 import type { Readable } from "node:stream";
-import type { Endpoint, Language, ParamsOf, Parsed } from "@rainpot/contract";
+import type { Endpoint, Language, ParamsOf, Parsed, Wire } from "@rainpot/contract";
 import type { Request, Response } from "express";
 import type { Context, Transaction } from "../context";
 
@@ -23,10 +23,11 @@ export interface Download {
   fileName?: string;
 }
 
+/** A reply may hold its timestamps as dates, or as the text that they are sent as. */
 type Answer<E extends Endpoint> = E extends { download: string }
   ? Download
   : E extends { reply: object }
-    ? Parsed<E, "reply">
+    ? Parsed<E, "reply"> | Wire<E, "reply">
     : unknown;
 
 export interface PlainRoute {

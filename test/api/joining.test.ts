@@ -139,6 +139,18 @@ describe("members", () => {
     await ana.joinPool(await organizer.createInvite({ id: pool.id }));
   });
 
+  test("who are removed let nobody in by the links that they made", async () => {
+    const { pool, organizer, members, invite } = await formingPool(server, { joined: 2 });
+    const [, ana] = members;
+    await organizer.updatePool({ id: pool.id, membersMayInvite: true });
+    const hers = await ana.createInvite({ id: pool.id });
+    await organizer.removeMember({ id: pool.id, userId: ana.id });
+
+    const friend = await server.signUp();
+    await refused(friend.joinPool(hers), "invite_revoked");
+    expect(await friend.joinPool(invite)).toMatchObject({ poolId: pool.id });
+  });
+
   test("neither leave nor are removed once the pool has started", async () => {
     const { pool, organizer, members } = await activePool(server);
     await refused(members[1].leavePool(pool), "pool_started");

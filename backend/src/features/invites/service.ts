@@ -74,3 +74,11 @@ export async function revokeInvite(
   const to = uniq([userId, pool.organizerId]);
   recordActivity(tx, { type: "invite_revoked", poolId, actorId: userId, to });
 }
+
+/** Whoever is removed lets nobody else in. Invites that were mailed to named people stay. */
+export const revokeLinksOf = (tx: Transaction, poolId: string, userId: string) =>
+  tx.run(
+    `UPDATE invites SET revoked_at = $3
+     WHERE pool_id = $1 AND created_by = $2 AND NOT personal AND revoked_at IS NULL`,
+    [poolId, userId, tx.now],
+  );

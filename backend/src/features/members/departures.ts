@@ -1,6 +1,7 @@
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { recordActivity } from "../activity/record";
+import { revokeLinksOf } from "../invites/service";
 import { recountPaidMembers } from "../pools/activation";
 import { endMemberships, findMembership } from "../pools/membership";
 import { lockPoolTo } from "../pools/powers";
@@ -24,6 +25,7 @@ export async function removeMember(
   if (member.role === "organizer") throw new Refusal("organizer_cannot_leave");
 
   await endMemberships(tx, poolId, [memberId], "removed");
+  await revokeLinksOf(tx, poolId, memberId);
   await recountPaidMembers(tx, poolId);
   recordActivity(tx, { type: "member_removed", poolId, actorId: userId, memberId });
   recordActivity(tx, { type: "you_were_removed", poolId, actorId: userId, to: [memberId] });

@@ -26,6 +26,9 @@ const STYLES = {
 };
 type Style = keyof typeof STYLES;
 
+// With a list of features, even an empty one, a line is shaped whole and not word by word.
+const UNBROKEN = { lineBreak: false, features: [] };
+
 export interface Column {
   width: number;
   align?: "right";
@@ -78,21 +81,34 @@ export class Sheet {
       .stroke(color);
   }
 
+  /** Wrapping shapes every word several times over, so a cell that fits on a line goes without. */
+  private cell(text: string, { width, align }: Column) {
+    const box = { width: align ? width : width - COLUMN_GAP, align };
+    const spare = box.width - this.pdf.widthOfString(text, UNBROKEN);
+    return spare < 0 || text.includes("\n")
+      ? { text, width, indent: 0, options: box, height: this.pdf.heightOfString(text, box) }
+      : {
+          text,
+          width,
+          indent: align ? spare : 0,
+          options: UNBROKEN,
+          height: this.pdf.currentLineHeight(true),
+        };
+  }
+
   /** A table row, as high as its longest cell needs, and never split between pages. */
   row(columns: Column[], texts: string[], style: Style = "body") {
-    const cells = columns.map(({ width, align }, index) => ({
-      text: texts[index] ?? "",
-      width,
-      box: { width: align ? width : width - COLUMN_GAP, align },
-    }));
-    const heights = cells.map(({ text, box }) => this.use(style).heightOfString(text, box));
-    const height = Math.max(...heights) + 2 * ROW_PADDING;
+    this.use(style);
+    const cells = columns.map((column, index) => this.cell(texts[index] ?? "", column));
+    const height = Math.max(...cells.map((cell) => cell.height)) + 2 * ROW_PADDING;
     this.makeRoom(height);
 
     const top = this.pdf.y;
     let x = MARGIN;
-    for (const { text, width, box } of cells) {
-      this.use(style).text(text, x, top + ROW_PADDING, box);
+    // A new page has brought its footer's style.
+    this.use(style);
+    for (const { text, width, indent, options } of cells) {
+      this.pdf.text(text, x + indent, top + ROW_PADDING, options);
       x += width;
     }
     this.pdf.y = top + height;

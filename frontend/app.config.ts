@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: "1",
     supportsTablet: true,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -24,6 +24,22 @@
       #root {
         display: flex;
       }
+      /* Inside the edge, where no card or screen can cut it off, and in two colours for any ground. */
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid light-dark(#16202b, #ffffff);
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 3px light-dark(#ffffff, #0e141b);
+      }
+      /* A picture that fills its button would cover the ring. */
+      :root :focus-visible > * {
+        z-index: -1;
+      }
+      /* A switch's own input is transparent. */
+      div:has(> [role="switch"]:focus-visible) {
+        outline: 2px solid light-dark(#16202b, #ffffff);
+        outline-offset: 4px;
+        border-radius: 10px;
+      }
       #first-paint {
         margin: auto;
         color: light-dark(#1b5a9b, #a3c9ff);

@@ -1,5 +1,5 @@
 import { activePool, formingPool } from "../support/pools";
-import { expectAccessible } from "./support/accessibility";
+import { expectAccessible, expectFocusOrder } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { expectLegible, setTextScale } from "./support/legibility";
 import { button, chooseFromMenu, field, heading, shown } from "./support/steps";
@@ -40,12 +40,18 @@ test("a wide window keeps the menu beside a pool, and it asks before typing is l
   await expect(shown(page, "Brass band").first()).toBeVisible();
 });
 
-test("the browser's back button leads home from a section of the menu", async ({
+test("the menu works by keyboard, and the browser's back button leads home from a section", async ({
   server,
   open,
 }) => {
   const page = await open(await server.signUp("Kim"));
-  await chooseFromMenu(page, "Activity");
+  await button(page, "Open menu").focus();
+  await expectFocusOrder(page, "Enter", ["My Pools"]);
+  await expectFocusOrder(page, "Escape", ["Open menu"]);
+  await expectFocusOrder(page, "Enter", ["My Pools"]);
+  await button(page, "How it works").focus();
+  await expectFocusOrder(page, "Tab", ["Close menu"]);
+  await button(page, "Activity").press("Enter");
   await expect(page).toHaveURL("activity");
   await chooseFromMenu(page, "Profile");
   await expect(page).toHaveURL("profile");

@@ -5,6 +5,7 @@ import { useDispatch } from "react-redux";
 import { reportCrash } from "../features/crashReports/crashReports";
 import { restarted } from "../shared/api/session";
 import { openStartPage } from "../shared/platform/page";
+import { space } from "../shared/theme/metrics";
 import { useAppTheme } from "../shared/theme/theme";
 import { Button } from "../shared/ui/Button";
 import { EmptyState } from "../shared/ui/EmptyState";
@@ -21,10 +22,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
   }
 
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.centred}
-    >
+    <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={styles.page}>
       <EmptyState picture="broken" title={t("crash.title")} message={t("crash.text")}>
         <Button label={t("crash.restart")} onPress={restart} />
       </EmptyState>
@@ -47,4 +45,4 @@ export class CrashBoundary extends Component<PropsWithChildren, { crashed: boole
   }
 }
 
-const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({ page: { flexGrow: 1, padding: space.page } });

@@ -54,3 +54,13 @@ export async function tabTo(page, target) {
     expect(await target.evaluate((element) => element.matches(":focus"))).toBe(true);
   }).toPass({ intervals: [0], timeout: 20_000 });
 }
+
+/** Presses a key as often as there are names, and expects a visible focus on each of them in turn. */
+export async function expectFocusOrder(page, key, names) {
+  for (const name of names) {
+    await page.keyboard.press(key);
+    const focused = page.locator(":focus-visible");
+    await expect(focused).toHaveAccessibleName(name);
+    await expect(focused).toBeInViewport();
+  }
+}

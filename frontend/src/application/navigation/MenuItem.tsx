@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { radius, space } from "../../shared/theme/metrics";
+import { CONTROL_HEIGHT, radius, space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { CountBadge } from "../../shared/ui/CountBadge";
 import { Icon } from "../../shared/ui/Icon";
@@ -13,11 +13,10 @@ interface MenuItemProps {
   entry: MenuEntry;
   count: number;
   active: boolean;
-  focusable: boolean;
   onPress: () => void;
 }
 
-export function MenuItem({ entry, count, active, focusable, onPress }: MenuItemProps) {
+export function MenuItem({ entry, count, active, onPress }: MenuItemProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const name = t(`menu.${entry.name}`);
@@ -27,16 +26,15 @@ export function MenuItem({ entry, count, active, focusable, onPress }: MenuItemP
     <Touchable
       aria-label={count > 0 ? t("menu.withCount", { name, count }) : name}
       aria-current={active && "page"}
-      tabIndex={focusable ? 0 : -1}
       onPress={onPress}
       style={[styles.item, active && { backgroundColor: colors.primaryContainer }]}
     >
       <Inline gap={space.md} style={styles.content}>
         <Icon name={entry.icon} color={color} />
-        <Text variant="titleMedium" style={[styles.label, { color }]}>
+        <Text variant="labelLarge" style={[styles.label, { color }]}>
           {name}
         </Text>
-        {count > 0 && <CountBadge count={count} />}
+        <CountBadge count={count} />
       </Inline>
     </Touchable>
   );
@@ -45,8 +43,10 @@ export function MenuItem({ entry, count, active, focusable, onPress }: MenuItemP
 const styles = StyleSheet.create({
   item: { borderRadius: radius.control, marginBottom: space.xs },
   content: {
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
   },
   label: { flex: 1 },
 });

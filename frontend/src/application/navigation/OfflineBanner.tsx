@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { space } from "../../shared/theme/metrics";
 import { useOnline } from "../../shared/api/connection";
+import { useUserId } from "../../shared/api/session";
+import { MODEST_TEXT } from "../../shared/theme/fonts";
+import { space } from "../../shared/theme/metrics";
 import { useAppTheme } from "../../shared/theme/theme";
 import { Icon } from "../../shared/ui/Icon";
 import { Inline } from "../../shared/ui/Inline";
@@ -10,6 +12,7 @@ import { Inline } from "../../shared/ui/Inline";
 export function OfflineBanner() {
   const { t } = useTranslation();
   const { container, onContainer } = useAppTheme().tones.accent;
+  const userId = useUserId();
   if (useOnline()) return null;
 
   return (
@@ -20,8 +23,8 @@ export function OfflineBanner() {
       style={[styles.banner, { backgroundColor: container }]}
     >
       <Icon name="offline" color={onContainer} />
-      <Text variant="bodyMedium" style={[styles.text, { color: onContainer }]}>
-        {t("connection.offline")}
+      <Text variant="bodyMedium" {...MODEST_TEXT} style={[styles.text, { color: onContainer }]}>
+        {t(userId ? "connection.offline" : "connection.neededToSignIn")}
       </Text>
     </Inline>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { CountBadge } from "../../shared/ui/CountBadge";
 import { IconButton } from "../../shared/ui/IconButton";
 import { BackButton, Header } from "./Header";
-import { MENU_ENTRIES, useMenuCounts, useMenuStaysOpen } from "./menuEntries";
+import { isInMenu, useMenuCounts, useMenuStaysOpen } from "./menuEntries";
 
 function MenuButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
@@ -18,19 +18,16 @@ function MenuButton({ onPress }: { onPress: () => void }) {
         label={count > 0 ? t("openMenuWithNews", { count }) : t("openMenu")}
         onPress={onPress}
       />
-      {count > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <CountBadge count={count} />
-        </View>
-      )}
+      <View aria-hidden style={styles.badge}>
+        <CountBadge count={count} />
+      </View>
     </View>
   );
 }
 
 export function SignedInHeader({ route, options, navigation }: NativeStackHeaderProps) {
   const menuStaysOpen = useMenuStaysOpen();
-  const isInMenu = MENU_ENTRIES.some(({ name }) => name === route.name);
-  const left = isInMenu ? (
+  const left = isInMenu(route) ? (
     !menuStaysOpen && <MenuButton onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
   ) : (
     <BackButton onPress={() => navigation.goBack()} />
@@ -39,5 +36,5 @@ export function SignedInHeader({ route, options, navigation }: NativeStackHeader
 }
 
 const styles = StyleSheet.create({
-  badge: { position: "absolute", bottom: "50%", start: "50%", pointerEvents: "none" },
+  badge: { position: "absolute", bottom: "55%", end: 0, pointerEvents: "none" },
 });

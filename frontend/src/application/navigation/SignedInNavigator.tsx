@@ -5,15 +5,18 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { useRealtime } from "../../features/realtime/useRealtime";
 import { selectDestination } from "../../shared/api/session";
 import { addSignedInText } from "../../shared/i18n/signedInText";
+import { outOfReach } from "../../shared/platform/focus";
 import type { Routes } from "../../shared/routes/navigation";
 import { documentTitle } from "./documentTitle";
 import { Menu } from "./Menu";
-import { MENU_WIDTH, useMenuStaysOpen } from "./menuEntries";
+import { MENU_WIDTH, useMenuCoversScreen, useMenuStaysOpen } from "./menuEntries";
 import { PoolTabs } from "./PoolTabs";
 import { SignedInHeader } from "./SignedInHeader";
 import { signedInLinks, stateForPath } from "./signedInLinks";
@@ -45,6 +48,14 @@ function ScreenStack() {
   );
 }
 
+function BesideMenu({ children }: PropsWithChildren) {
+  return (
+    <View {...outOfReach(useMenuCoversScreen())} style={{ flex: 1 }}>
+      {children}
+    </View>
+  );
+}
+
 /** The stack sits inside the drawer, so that a wide window shows the menu beside every screen. */
 export default function SignedInNavigator({ theme }: { theme: Theme }) {
   const { t } = useTranslation();
@@ -71,6 +82,7 @@ export default function SignedInNavigator({ theme }: { theme: Theme }) {
             onOpen={(name) => container.dispatch(openSection(container.getRootState(), name))}
           />
         )}
+        screenLayout={({ children }) => <BesideMenu>{children}</BesideMenu>}
         screenOptions={{
           headerShown: false,
           drawerType: staysOpen ? "permanent" : "front",

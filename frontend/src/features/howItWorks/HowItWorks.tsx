@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { RULE_FIGURES } from "../../shared/i18n/ruleFigures";
 import { Card } from "../../shared/ui/Card";
-import { EmptyState } from "../../shared/ui/EmptyState";
 import { Notice } from "../../shared/ui/Notice";
+import { Picture } from "../../shared/ui/Picture";
+import { Timeline } from "../../shared/ui/Timeline";
+import { Welcome } from "../../shared/ui/Welcome";
 
 const STEPS = [
   { step: "gather", icon: "members" },
@@ -16,12 +17,16 @@ export function HowItWorks() {
   const { t } = useTranslation("auth");
   return (
     <>
-      <EmptyState picture="pot" title={t("how.intro")} />
-      {STEPS.map(({ step, icon }) => (
-        <Card key={step} icon={icon} title={t(`how.${step}.title`)}>
-          <Text variant="bodyLarge">{t(`how.${step}.text`, RULE_FIGURES)}</Text>
-        </Card>
-      ))}
+      <Welcome picture={<Picture name="pot" />} title={t("how.motto")} message={t("how.intro")} />
+      <Card>
+        <Timeline
+          steps={STEPS.map(({ step, icon }) => ({
+            icon,
+            title: t(`how.${step}.title`),
+            detail: t(`how.${step}.text`, RULE_FIGURES),
+          }))}
+        />
+      </Card>
       <Notice
         tone="accent"
         icon="warning"

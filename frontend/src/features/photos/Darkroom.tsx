@@ -36,7 +36,7 @@ export function Darkroom({
             <Heading level={3}>{title}</Heading>
           </Inline>
           {children}
-          <Inline gap={space.lg} style={styles.controls}>
+          <Inline wrap gap={space.lg} style={styles.controls}>
             {controls}
           </Inline>
         </View>

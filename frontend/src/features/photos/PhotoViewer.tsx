@@ -35,7 +35,7 @@ export function PhotoViewer({ title, urls, initialIndex, onClose }: Props) {
     gallery.current?.setIndex(next);
   }
 
-  const controls = (
+  const pager = (
     <>
       <IconButton
         icon="previous"
@@ -43,13 +43,20 @@ export function PhotoViewer({ title, urls, initialIndex, onClose }: Props) {
         disabled={index === 0}
         onPress={() => turnTo(index - 1)}
       />
-      <Text aria-live="polite">{t("position", { number: index + 1, total: urls.length })}</Text>
+      <Text variant="bodyMedium" aria-live="polite">
+        {t("position", { number: index + 1, total: urls.length })}
+      </Text>
       <IconButton
         icon="forward"
         label={t("next")}
         disabled={index === urls.length - 1}
         onPress={() => turnTo(index + 1)}
       />
+    </>
+  );
+  const controls = (
+    <>
+      {urls.length > 1 && pager}
       <IconButton
         icon={zoom}
         label={t(zoom)}

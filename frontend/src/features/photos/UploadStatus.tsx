@@ -18,7 +18,9 @@ export function UploadStatus({ upload, onRetry, onDrop }: Props) {
   return (
     <Notice tone="negative" title={t("notUploaded")} message={upload.failure}>
       <ButtonRow>
-        <ActionButton kind="outlined" icon="refresh" label={t("ui:retry")} onPress={onRetry} />
+        {!upload.unreadable && (
+          <ActionButton kind="outlined" icon="refresh" label={t("ui:retry")} onPress={onRetry} />
+        )}
         <Button kind="outlined" label={t("leaveOut")} onPress={onDrop} />
       </ButtonRow>
     </Notice>

@@ -10,6 +10,8 @@ export interface Upload {
   photo: LocalPhoto;
   progress: number;
   failure?: string;
+  /** Another try would fail in the same way. */
+  unreadable?: boolean;
 }
 
 /** The photos that are still on their way. One that fails stays until it is retried or dropped. */
@@ -26,7 +28,7 @@ export function useUploads(onUploaded: (url: string) => void) {
   async function send({ id, photo }: Upload) {
     update(id, { progress: 0, failure: undefined });
     const jpeg = await shrinkPhoto(photo).catch(() => undefined);
-    if (!jpeg) return update(id, { failure: t("unreadable") });
+    if (!jpeg) return update(id, { failure: t("unreadable"), unreadable: true });
     try {
       onUploaded(await uploadPhoto(jpeg, (progress) => update(id, { progress })));
       drop(id);

@@ -1,9 +1,8 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useListActivityInfiniteQuery } from "../../features/activity/api";
-import { useOpenPath } from "../../shared/routes/navigation";
-import { Button } from "../../shared/ui/Button";
 import { EmptyState } from "../../shared/ui/EmptyState";
+import { HomeButton } from "../../shared/ui/HomeButton";
 import { pagedItems } from "../../shared/ui/pagedItems";
 import { PagedList } from "../../shared/ui/PagedList";
 import { ActivityRow } from "./ActivityRow";
@@ -11,7 +10,6 @@ import { useNewEntries } from "./useNewEntries";
 
 export function ActivityFeedScreen() {
   const { t } = useTranslation("activity");
-  const openPath = useOpenPath();
   const feed = useListActivityInfiniteQuery();
   const isNew = useNewEntries(useMemo(() => pagedItems(feed.data), [feed.data]));
   return (
@@ -21,7 +19,7 @@ export function ActivityFeedScreen() {
       renderItem={(entry) => <ActivityRow entry={entry} isNew={isNew(entry)} />}
       empty={
         <EmptyState picture="bell" title={t("empty.title")} message={t("empty.message")}>
-          <Button kind="secondary" label={t("empty.action")} onPress={() => openPath("pools")} />
+          <HomeButton />
         </EmptyState>
       }
     />

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { space } from "../../shared/theme/metrics";
 import { Logo } from "../../shared/ui/Logo";
 import { Muted } from "../../shared/ui/Muted";
+import { UnbrokenText } from "../../shared/ui/UnbrokenText";
 
 const LOGO_SIZE = 80;
 
@@ -12,9 +12,9 @@ export function Brand() {
   return (
     <View style={styles.brand}>
       <Logo size={LOGO_SIZE} />
-      <Text role="heading" variant="displaySmall" style={styles.name}>
+      <UnbrokenText role="heading" variant="displaySmall" style={styles.name}>
         {t("appName")}
-      </Text>
+      </UnbrokenText>
       <Muted centered>{t("auth:tagline")}</Muted>
     </View>
   );

@@ -13,8 +13,9 @@ import { SubmitButton } from "../../shared/forms/SubmitButton";
 import { useSchemaForm } from "../../shared/forms/useSchemaForm";
 import { Button } from "../../shared/ui/Button";
 import { Card } from "../../shared/ui/Card";
-import { Muted } from "../../shared/ui/Muted";
 import { Page } from "../../shared/ui/Page";
+import { Picture } from "../../shared/ui/Picture";
+import { Welcome } from "../../shared/ui/Welcome";
 
 function AskForCode({ email, onSent }: { email: string; onSent: (email: string) => void }) {
   const { t } = useTranslation("auth");
@@ -27,8 +28,12 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
 
   return (
     <Form form={form} onSubmit={send}>
+      <Welcome
+        picture={<Picture name="lock" />}
+        title={t("signIn.forgot")}
+        message={t("reset.ask")}
+      />
       <Card>
-        <Muted>{t("reset.ask")}</Muted>
         <EmailField control={form.control} name="email" />
         <SubmitButton label={t("reset.send")} />
       </Card>
@@ -43,8 +48,12 @@ function ChoosePassword({ email, code, next }: { email: string; code: string; ne
 
   return (
     <Form form={form} onSubmit={resetPassword}>
+      <Welcome
+        picture={<Picture name={code ? "lock" : "mail"} />}
+        title={t(code ? "reset.lastStep" : "checkMail")}
+        message={t(code ? "reset.fromLink" : "reset.sent", { email })}
+      />
       <Card>
-        <Muted>{t(code ? "reset.fromLink" : "reset.sent", { email })}</Muted>
         <EmailField control={form.control} name="email" />
         <MailedCodeField control={form.control} name="code" />
         <NewPasswordField control={form.control} name="password" />

@@ -11,8 +11,9 @@ import { SubmitButton } from "../../shared/forms/SubmitButton";
 import { TextField } from "../../shared/forms/TextField";
 import { useSchemaForm } from "../../shared/forms/useSchemaForm";
 import { Card } from "../../shared/ui/Card";
-import { Muted } from "../../shared/ui/Muted";
+import { Logo } from "../../shared/ui/Logo";
 import { Page } from "../../shared/ui/Page";
+import { Welcome } from "../../shared/ui/Welcome";
 import { serverUrlFrom } from "./serverAddress";
 
 const addressInput = z.object({ address: z.string().min(1) });
@@ -45,9 +46,9 @@ export function ServerAddressScreen({ navigation }: AuthScreenProps<"ServerAddre
 
   return (
     <Page narrow>
+      <Welcome picture={<Logo />} title={t("server.find")} message={t("server.explanation")} />
       <Form form={form} onSubmit={choose} worksOffline>
         <Card>
-          <Muted>{t("server.explanation")}</Muted>
           <TextField
             control={form.control}
             name="address"

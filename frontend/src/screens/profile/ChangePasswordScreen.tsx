@@ -1,6 +1,6 @@
 import { accountEndpoints, passwordChangeInput } from "@rainpot/contract/accounts";
 import { useTranslation } from "react-i18next";
-import { NewPasswordField } from "../../features/account/fields";
+import { NewPasswordField, OwnEmailField } from "../../features/account/fields";
 import { request } from "../../shared/api/request";
 import type { ScreenProps } from "../../shared/routes/navigation";
 import { Form } from "../../shared/forms/Form";
@@ -28,6 +28,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
       <Form form={form} onSubmit={change}>
         <Card>
           <Muted>{t("password.explanation")}</Muted>
+          <OwnEmailField />
           <PasswordField
             control={form.control}
             name="currentPassword"

@@ -2,6 +2,7 @@ import { accountDeletionInput, type DeletionBlocker } from "@rainpot/contract/ac
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useListDeletionBlockersQuery } from "../../features/account/api";
+import { OwnEmailField } from "../../features/account/fields";
 import { useSignOut } from "../../features/account/useSession";
 import { useAppNavigation } from "../../shared/routes/navigation";
 import { FormDialog } from "../../shared/forms/FormDialog";
@@ -66,6 +67,7 @@ function PasswordDialog({ onClose }: { onClose: () => void }) {
       onSubmit={deleteAccount}
       onClose={onClose}
     >
+      <OwnEmailField />
       <PasswordField control={form.control} name="password" label={t("auth:fields.password")} />
     </FormDialog>
   );

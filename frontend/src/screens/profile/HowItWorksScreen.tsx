@@ -3,7 +3,7 @@ import { Page } from "../../shared/ui/Page";
 
 export function HowItWorksScreen() {
   return (
-    <Page>
+    <Page narrow>
       <HowItWorks />
     </Page>
   );

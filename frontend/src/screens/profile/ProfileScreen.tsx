@@ -15,7 +15,7 @@ export function ProfileScreen() {
   const { t } = useTranslation("profile");
   const me = useGetMeQuery();
   return (
-    <Page>
+    <Page narrow>
       <QueryView query={me}>
         {(user) => (
           <>

@@ -14,12 +14,13 @@ import { ActionButton } from "../../shared/ui/ActionButton";
 import { Button } from "../../shared/ui/Button";
 import { Card } from "../../shared/ui/Card";
 import { EmptyState } from "../../shared/ui/EmptyState";
-import { Muted } from "../../shared/ui/Muted";
+import { Picture } from "../../shared/ui/Picture";
 import { QueryPage } from "../../shared/ui/QueryPage";
 import { useFeedback } from "../../shared/ui/feedback";
+import { Welcome } from "../../shared/ui/Welcome";
 
 function CodeForm({ email, code }: { email: string; code: string }) {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "auth"]);
   const { toast } = useFeedback();
   const [verifyEmail] = useVerifyEmailMutation();
   const [requestCode] = useRequestEmailVerificationMutation();
@@ -32,8 +33,12 @@ function CodeForm({ email, code }: { email: string; code: string }) {
 
   return (
     <Form form={form} onSubmit={(body) => verifyEmail({ body }).unwrap()}>
+      <Welcome
+        picture={<Picture name="mail" />}
+        title={t("auth:checkMail")}
+        message={t("verify.ask", { email })}
+      />
       <Card>
-        <Muted>{t("verify.ask", { email })}</Muted>
         <MailedCodeField control={form.control} name="code" />
         <SubmitButton label={t("verify.submit")} />
         <ActionButton kind="text" label={t("verify.again")} onPress={sendAgain} />

@@ -1,17 +1,21 @@
 import { clamp } from "date-fns/clamp";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { useMemo, useState } from "react";
+import { useMemo, useState, type KeyboardEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useFormat } from "../i18n/useFormat";
+import { singleTabStop } from "../platform/focus";
 import { MODEST_TEXT } from "../theme/fonts";
 import { space, TOUCH_TARGET } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Button } from "../ui/Button";
 import { lazyPart } from "../ui/lazyPart";
+import { Muted } from "../ui/Muted";
 import { Sheet } from "../ui/Sheet";
+import { Stack } from "../ui/Stack";
+import { dayAfterKey } from "./calendarKeys";
 
 const MonthCalendar = lazyPart(() => import("./MonthCalendar"));
 
@@ -30,6 +34,9 @@ export function DateSheet({ title, date, min, max, onPick, onClose }: Props) {
   const { language, locale } = useFormat();
   const range = { start: parseISO(min), end: parseISO(max) };
   const [day, setDay] = useState(() => clamp(date ? parseISO(date) : new Date(), range));
+  const [usesKeys, setUsesKeys] = useState(false);
+  // The calendar turns to the chosen day's month only when it is drawn anew.
+  const [moves, setMoves] = useState(0);
   const picked = lightFormat(day, "yyyy-MM-dd");
 
   // The calendar fades the month's name, which leaves a muted colour too faint.
@@ -48,16 +55,47 @@ export function DateSheet({ title, date, min, max, onPick, onClose }: Props) {
     onClose();
   }
 
+  function onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    const next = dayAfterKey(event.key, day, range);
+    if (!next && event.key !== "Enter") return;
+    event.preventDefault();
+    if (!next) return pick();
+    event.currentTarget.focus();
+    setDay(next);
+    setMoves(moves + 1);
+  }
+
+  // Left to itself, the calendar makes a tab stop of each day and of its hidden list of years.
+  const keys = Platform.select<object>({
+    web: { tabIndex: 0, onKeyDown, onKeyUp: () => setUsesKeys(true) },
+  });
+
   return (
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<Button label={t("useDay", { day: picked })} onPress={pick} />}
+      footer={
+        <Stack aria-live="polite" gap={space.sm}>
+          {usesKeys && (
+            <Muted small centered>
+              {t("calendar.keys")}
+            </Muted>
+          )}
+          <Button label={t("useDay", { day: picked })} onPress={pick} />
+        </Stack>
+      }
     >
-      <View style={styles.frame}>
+      <View
+        ref={singleTabStop}
+        role="group"
+        aria-label={t("calendar.name")}
+        {...keys}
+        style={styles.frame}
+      >
         <View style={styles.calendar}>
           <ThemeProvider theme={legible}>
             <MonthCalendar
+              key={moves}
               language={language}
               locale={locale}
               day={day}

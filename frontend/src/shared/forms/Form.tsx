@@ -1,7 +1,9 @@
-import { useState, type PropsWithChildren } from "react";
+import { useRef, useState, type PropsWithChildren } from "react";
 import { FormProvider, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
+import type { View } from "react-native";
 import { toApiError } from "../api/apiError";
 import { useOnline } from "../api/connection";
+import { useFormElement } from "../platform/formElement";
 import { space } from "../theme/metrics";
 import { Stack } from "../ui/Stack";
 import { useTask } from "../ui/useTask";
@@ -25,6 +27,7 @@ export function Form<Values extends FieldValues, Output>({
   const [shownFields] = useState(() => new Set<string>());
   const [hold, setHold] = useState<string>();
   const [heldBack, setHeldBack] = useState(false);
+  const buttonRef = useRef<View>(null);
 
   function showRefusal(error: unknown) {
     const { message, fields } = toApiError(error);
@@ -41,17 +44,20 @@ export function Form<Values extends FieldValues, Output>({
     form.reset(form.getValues());
   }
 
-  function submit() {
+  function attempt() {
     setRefusal(undefined);
     setHeldBack(hold !== undefined);
     if (available && !hold) start(() => form.handleSubmit(send)().catch(showRefusal));
   }
 
+  const { ref, submit } = useFormElement(attempt);
   const failure = heldBack ? hold : refusal;
   return (
     <FormProvider {...form}>
-      <SubmissionContext value={{ submit, available, busy, failure, shownFields, setHold }}>
-        <Stack role="form" gap={space.lg}>
+      <SubmissionContext
+        value={{ submit, available, busy, failure, shownFields, setHold, buttonRef }}
+      >
+        <Stack ref={ref} role="form" gap={space.lg}>
           {children}
         </Stack>
       </SubmissionContext>

@@ -1,4 +1,6 @@
+import { use } from "react";
 import { Input, type InputProps } from "../ui/Input";
+import { KeepInSightContext } from "../ui/Scroller";
 import { FieldFrame } from "./FieldFrame";
 import { useSubmission } from "./submission";
 
@@ -6,12 +8,14 @@ type Props = InputProps & { aside?: string; hint?: string; error?: string };
 
 /** An input under its label. Enter sends the form, except where it starts a new line. */
 export function FramedInput({ aside, hint, error, ...input }: Props) {
-  const { submit } = useSubmission();
+  const { submit, buttonRef } = useSubmission();
+  const keepInSight = use(KeepInSightContext);
   return (
     <FieldFrame label={input.label} aside={aside} hint={hint} error={error}>
       <Input
         invalid={error !== undefined}
         onSubmitEditing={input.multiline ? undefined : submit}
+        onFocus={({ currentTarget }) => keepInSight(currentTarget, buttonRef.current)}
         blurOnSubmit={false}
         {...input}
       />

@@ -21,9 +21,9 @@ export function SubmitButton({
   disabled = false,
   ...button
 }: Omit<ButtonProps, "onPress" | "busy">) {
-  const { submit, available, busy, failure } = useSubmission();
+  const { submit, available, busy, failure, buttonRef } = useSubmission();
   return (
-    <Stack>
+    <Stack ref={buttonRef}>
       {failure ? <Notice tone="negative" message={failure} /> : <MarkedFields />}
       <Button {...button} busy={busy} disabled={disabled || !available} onPress={submit} />
     </Stack>

@@ -1,4 +1,5 @@
-import { createContext, use, useEffect } from "react";
+import { createContext, use, useEffect, type RefObject } from "react";
+import type { View } from "react-native";
 
 interface Submission {
   submit: () => void;
@@ -9,6 +10,7 @@ interface Submission {
   /** The names of the fields on screen, which are the only ones that can show a message. */
   shownFields: Set<string>;
   setHold: (reason: string | undefined) => void;
+  buttonRef: RefObject<View | null>;
 }
 
 export const SubmissionContext = createContext<Submission | null>(null);

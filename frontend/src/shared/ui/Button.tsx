@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useFocusAfterWork } from "../platform/focus";
 import { CONTROL_HEIGHT, radius, space } from "../theme/metrics";
 import { useAppTheme, type AppTheme } from "../theme/theme";
 import { Icon } from "./Icon";
@@ -43,8 +44,10 @@ export function Button({
   const theme = useAppTheme();
   const { fill, ink } = coloursOf(kind, disabled, theme);
   const borderColor = kind === "outlined" && !disabled ? theme.colors.outline : "transparent";
+  const ref = useFocusAfterWork(busy);
   return (
     <Touchable
+      ref={ref}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

@@ -30,10 +30,9 @@ const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
     width: "100%",
-    maxWidth: 400,
+    maxWidth: 360,
     alignSelf: "center",
     justifyContent: "center",
-    paddingHorizontal: space.page,
     paddingVertical: space.xl,
   },
 });

@@ -4,7 +4,7 @@ import { growingWithText, typeScale } from "../theme/fonts";
 import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 
-export interface InputProps extends Omit<TextInputProps, "style" | "onFocus"> {
+export interface InputProps extends Omit<TextInputProps, "style"> {
   ref?: Ref<TextInput>;
   label: string;
   invalid?: boolean;
@@ -18,7 +18,7 @@ const USUAL_LINES = { min: 3, max: 10 };
 
 // A phone's field grows unasked, and the outline below stands in for a browser's focus ring.
 const browserStyle = Platform.select<object>({
-  web: { fieldSizing: "content", outlineStyle: "none" },
+  web: { fieldSizing: "content", outlineStyle: "none", textOverflow: "ellipsis" },
 });
 
 function heightOf(lines: number) {
@@ -31,6 +31,7 @@ export function Input({
   invalid,
   lines = USUAL_LINES,
   adornment,
+  onFocus,
   onBlur,
   ...input
 }: InputProps) {
@@ -44,11 +45,16 @@ export function Input({
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        // A browser would offer what was typed to the next person who signs in.
+        autoComplete="off"
         keyboardAppearance={dark ? "dark" : "light"}
         cursorColor={colors.primary}
         placeholderTextColor={colors.onSurfaceVariant}
         textAlignVertical={input.multiline ? "top" : "center"}
-        onFocus={() => setFocused(true)}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);

@@ -2,11 +2,16 @@ import { useTranslation } from "react-i18next";
 import type { ApiError } from "../api/apiError";
 import { ActionButton } from "./ActionButton";
 import { EmptyState } from "./EmptyState";
+import { HomeButton } from "./HomeButton";
 
 export function LoadFailure({ failure, onRetry }: { failure: ApiError; onRetry: () => unknown }) {
   const { t } = useTranslation("ui");
   if (failure.status === 403) {
-    return <EmptyState picture="lock" title={t("denied.title")} message={t("denied.message")} />;
+    return (
+      <EmptyState picture="lock" title={t("denied.title")} message={t("denied.message")}>
+        <HomeButton />
+      </EmptyState>
+    );
   }
   const offline = failure.status === null;
   return (

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Backdrop } from "../platform/focus";
 import { columnWidth, radius, space } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { Entrance } from "./Entrance";
@@ -32,12 +33,7 @@ export function Panel({ docked, onPressOutside, children }: PropsWithChildren<Pr
       >
         {children}
       </Entrance>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onPressOutside}
-        style={StyleSheet.absoluteFill}
-      />
+      <Backdrop onPress={onPressOutside} />
     </View>
   );
 }

@@ -1,19 +1,22 @@
-import type { ComponentProps } from "react";
+import { createContext, type ComponentProps } from "react";
 import { KeyboardAwareScrollView } from "../platform/keyboard";
+import { useKeyboardClearance, type KeepInSight } from "./useKeyboardClearance";
 
-/** Enough for a field's hint or error and the button that follows it. */
-const ROOM_BELOW_CURSOR = 130;
+export const KeepInSightContext = createContext<KeepInSight>(() => {});
 
 export type ScrollerProps = ComponentProps<typeof KeyboardAwareScrollView>;
 
-/** Fills its parent, and scrolls the focused field clear of the keyboard. */
+/** Fills its parent, and scrolls the focused field and its form's button clear of the keyboard. */
 export function Scroller({ contentContainerStyle, ...scrollView }: ScrollerProps) {
+  const { clearance, keepInSight } = useKeyboardClearance();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={ROOM_BELOW_CURSOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[{ flexGrow: 1 }, contentContainerStyle]}
-      {...scrollView}
-    />
+    <KeepInSightContext value={keepInSight}>
+      <KeyboardAwareScrollView
+        bottomOffset={clearance}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[{ flexGrow: 1 }, contentContainerStyle]}
+        {...scrollView}
+      />
+    </KeepInSightContext>
   );
 }

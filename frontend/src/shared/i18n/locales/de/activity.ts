@@ -7,7 +7,6 @@ export const activity: typeof en = {
     title: "Noch ist nichts passiert",
     message:
       "Hier stehen Neuigkeiten aus deinen Pools: Beitritte, Schadenfälle, Aus- und Rückzahlungen.",
-    action: "Zu meinen Pools",
   },
   needsYou: {
     title: "Du bist gefragt",

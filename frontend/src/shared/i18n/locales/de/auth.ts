@@ -5,11 +5,13 @@ export const auth: typeof en = {
     "Ein gemeinsamer Topf für Regentage. Sichere Handys, Räder und Instrumente mit deinem Verein ab.",
   fields: {
     email: "E-Mail",
+    account: "Konto",
     password: "Passwort",
     newPassword: "Neues Passwort",
     passwordHint: "Mindestens {{min}} Zeichen.",
     name: "Dein Name",
     nameHint: "So sehen dich die anderen in deinen Pools.",
+    optionalNameHint: "Optional. So sehen dich die anderen in deinen Pools.",
     code: "Code",
   },
   signIn: {
@@ -20,19 +22,29 @@ export const auth: typeof en = {
     expired: "Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.",
     deleted: "Dein Konto und deine persönlichen Daten wurden gelöscht.",
   },
-  signUp: { title: "Registrieren", toSignIn: "Ich habe schon ein Konto" },
+  checkMail: "Schau in dein Postfach",
+  signUp: {
+    title: "Registrieren",
+    welcome: "Willkommen bei Rainpot",
+    purpose:
+      "Erstelle einen Pool für deinen Verein oder tritt einem bei. Du zahlst erst, wenn du etwas absicherst.",
+    invited: "Erstelle dein Konto, dann geht es direkt mit deiner Einladung weiter.",
+    toSignIn: "Ich habe schon ein Konto",
+  },
   reset: {
     title: "Passwort zurücksetzen",
     ask: "Gib die Adresse deines Kontos ein. Wir schicken dir einen Code.",
     send: "Code senden",
     sent: "Wenn es zu {{email}} ein Konto gibt, ist ein Code dorthin unterwegs. Gib ihn mit deinem neuen Passwort ein.",
     fromLink: "Wähle ein neues Passwort für {{email}}.",
+    lastStep: "Ein letzter Schritt",
     save: "Speichern und anmelden",
     again: "Neuen Code anfordern",
   },
   server: {
     title: "Serveradresse",
     current: "Server: {{host}}",
+    find: "Finde deinen Verein",
     explanation:
       "Die Pools deines Vereins liegen auf seinem Rainpot-Server. Gib dessen Adresse ein oder füge einen Einladungslink ein.",
     field: "Adresse",
@@ -43,11 +55,12 @@ export const auth: typeof en = {
   },
   invitation: {
     title: "Deine Einladung",
-    invitedTo: "Du bist zu {{name}} eingeladen",
+    invitedTo: "Du bist zu „{{name}}“ eingeladen",
+    refused: "Diese Einladung gilt nicht",
     payTitle: "Was du zahlst",
     pay: "Einen Beitrag für {{periodMonths}} Monate: {{premiumAtCap, money}} für einen Gegenstand im Wert von {{coverCap, money}}, für einen günstigeren weniger.",
     getTitle: "Was du bekommst",
-    get: "Geht dein Gegenstand verloren, wird er gestohlen oder beschädigt und stimmt eine Jury aus Mitgliedern zu, zahlt der Pool {{payoutPercent}} % des Schadens. Was am Ende übrig ist, bekommt ihr zurück.",
+    get: "Geht dein Gegenstand verloren, wird er gestohlen oder beschädigt und stimmt eine Jury aus Mitgliedern zu, zahlt der Pool {{payoutPercent}}\u00a0% des Schadens. Was am Ende übrig ist, bekommt ihr zurück.",
     riskTitle: "Was du riskierst",
     risk: "Deinen Beitrag, nie mehr. Das ist keine Versicherung: Reicht der Topf nicht, wird ein Schaden nur zum Teil oder gar nicht bezahlt.",
     signUp: "Registrieren und beitreten",
@@ -55,6 +68,7 @@ export const auth: typeof en = {
   },
   how: {
     title: "So funktioniert’s",
+    motto: "Ein Topf für den ganzen Verein",
     intro:
       "Ein Verein sichert die kleinen Wertsachen seiner Mitglieder aus einem gemeinsamen Topf ab.",
     gather: {
@@ -67,7 +81,7 @@ export const auth: typeof en = {
     },
     claim: {
       title: "Mitglieder entscheiden",
-      text: "Nach Verlust, Diebstahl oder Beschädigung stimmen bis zu {{jurySize}} ausgeloste Mitglieder geheim ab. Stimmen sie zu, bekommst du {{payoutPercent}} % des beantragten Betrags, soweit der Topf reicht.",
+      text: "Nach Verlust, Diebstahl oder Beschädigung stimmen bis zu {{jurySize}} ausgeloste Mitglieder geheim ab. Stimmen sie zu, bekommst du {{payoutPercent}}\u00a0% des beantragten Betrags, soweit der Topf reicht.",
     },
     refund: {
       title: "Der Rest kommt zurück",

@@ -4,6 +4,7 @@ export const shell: typeof en = {
   appName: "Rainpot",
   pageTitle: "{{title}} · Rainpot",
   back: "Zurück",
+  goHome: "Zu meinen Pools",
   openMenu: "Menü öffnen",
   openMenuWithNews: "Menü öffnen, {{count}} neu",
   closeMenu: "Menü schließen",
@@ -24,6 +25,7 @@ export const shell: typeof en = {
   },
   connection: {
     offline: "Du bist offline. Du kannst lesen, aber nichts ändern.",
+    neededToSignIn: "Du bist offline. Anmelden und Registrieren geht nur mit Verbindung.",
     noReply: "Der Server hat nicht geantwortet. Prüfe deine Verbindung und versuche es erneut.",
   },
   update: {
@@ -34,7 +36,6 @@ export const shell: typeof en = {
   notFound: {
     title: "Seite nicht gefunden",
     text: "Der Link ist vielleicht unvollständig oder veraltet.",
-    home: "Zu meinen Pools",
   },
   crash: {
     title: "Etwas ist schiefgegangen",

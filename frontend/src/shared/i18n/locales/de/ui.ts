@@ -16,6 +16,7 @@ export const ui: typeof en = {
   partMissing: "Dieser Teil ließ sich nicht laden. Öffne ihn erneut, sobald du online bist.",
   showMore: "Mehr anzeigen",
   useDay: "{{day, day}} übernehmen",
+  calendar: { name: "Kalender", keys: "Pfeiltasten wählen den Tag, Bild auf und ab den Monat." },
   denied: {
     title: "Zugriff verweigert",
     message:

@@ -4,7 +4,6 @@ export const activity = {
   empty: {
     title: "Nothing has happened yet",
     message: "News from your pools shows here: who joined, claims, payouts and refunds.",
-    action: "Go to My Pools",
   },
   needsYou: {
     title: "Needs you",

@@ -2,11 +2,13 @@ export const auth = {
   tagline: "A shared pot for rainy days. Cover phones, bikes and instruments with your club.",
   fields: {
     email: "E-mail",
+    account: "Account",
     password: "Password",
     newPassword: "New password",
     passwordHint: "At least {{min}} characters.",
     name: "Your name",
     nameHint: "The other members of your pools see it.",
+    optionalNameHint: "Optional. The other members of your pools see it.",
     code: "Code",
   },
   signIn: {
@@ -17,19 +19,28 @@ export const auth = {
     expired: "You have been signed out. Sign in again to carry on.",
     deleted: "Your account and your personal data have been deleted.",
   },
-  signUp: { title: "Sign up", toSignIn: "I already have an account" },
+  checkMail: "Check your mail",
+  signUp: {
+    title: "Sign up",
+    welcome: "Welcome to Rainpot",
+    purpose: "Start a pool for your club, or join one. You pay nothing until you cover an item.",
+    invited: "Create your account, and you are straight back at your invitation.",
+    toSignIn: "I already have an account",
+  },
   reset: {
     title: "Reset password",
     ask: "Enter the address of your account, and we will mail you a code.",
     send: "Send code",
     sent: "If {{email}} has an account, a code is on its way there. Enter it with your new password.",
     fromLink: "Choose a new password for {{email}}.",
+    lastStep: "One last step",
     save: "Save and sign in",
     again: "Ask for a new code",
   },
   server: {
     title: "Server address",
     current: "Server: {{host}}",
+    find: "Find your club",
     explanation:
       "Your club’s pools live on its Rainpot server. Enter its address, or paste an invite link.",
     field: "Address",
@@ -41,6 +52,7 @@ export const auth = {
   invitation: {
     title: "Your invitation",
     invitedTo: "You are invited to {{name}}",
+    refused: "This invite cannot be used",
     payTitle: "What you pay",
     pay: "One premium for {{periodMonths}} months: {{premiumAtCap, money}} for an item worth {{coverCap, money}}, and less for a cheaper one.",
     getTitle: "What you get",
@@ -52,6 +64,7 @@ export const auth = {
   },
   how: {
     title: "How it works",
+    motto: "One pot for the whole club",
     intro: "A club covers its members’ small belongings out of one shared fund.",
     gather: {
       title: "Gather your club",

@@ -2,6 +2,7 @@ export const shell = {
   appName: "Rainpot",
   pageTitle: "{{title}} · Rainpot",
   back: "Back",
+  goHome: "Go to My Pools",
   openMenu: "Open menu",
   openMenuWithNews: "Open menu, {{count}} new",
   closeMenu: "Close menu",
@@ -17,13 +18,13 @@ export const shell = {
   poolTabs: { pool: "Pool", Overview: "Overview", Members: "Members", Discussion: "Discussion" },
   connection: {
     offline: "You are offline. You can read what is saved, but not change anything.",
+    neededToSignIn: "You are offline. Signing in or up needs a connection.",
     noReply: "The server did not answer. Check your connection and try again.",
   },
   update: { ready: "A new version of Rainpot is ready.", apply: "Update", later: "Later" },
   notFound: {
     title: "Page not found",
     text: "The link may be incomplete or out of date.",
-    home: "Go to My Pools",
   },
   crash: {
     title: "Something went wrong",

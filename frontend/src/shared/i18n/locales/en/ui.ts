@@ -14,6 +14,7 @@ export const ui = {
   partMissing: "This part could not be loaded. Open it again once you are online.",
   showMore: "Show more",
   useDay: "Use {{day, day}}",
+  calendar: { name: "Calendar", keys: "Arrow keys choose the day, Page Up and Down the month." },
   denied: {
     title: "Access denied",
     message:

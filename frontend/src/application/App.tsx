@@ -1,9 +1,11 @@
+import { I18nextProvider } from "react-i18next";
 import { Provider } from "react-redux";
 import { KEY_PREFIX, persistStore } from "redux-persist";
 import { PersistGate } from "redux-persist/integration/react";
 import { baseApi } from "../shared/api/baseApi";
 import { selectUserId, session } from "../shared/api/session";
 import { watchConnection } from "../shared/api/watchConnection";
+import { i18n } from "../shared/i18n/i18n";
 import { reloadWhenAnotherTabStores } from "../shared/platform/page";
 import { Appearance } from "./Appearance";
 import { CrashBoundary } from "./CrashBoundary";
@@ -24,12 +26,14 @@ export function App() {
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
-        <Appearance>
-          <CrashBoundary>
-            <RootNavigator />
-          </CrashBoundary>
-          <UpdateOffer />
-        </Appearance>
+        <I18nextProvider i18n={i18n}>
+          <Appearance>
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
+            <UpdateOffer />
+          </Appearance>
+        </I18nextProvider>
       </PersistGate>
     </Provider>
   );

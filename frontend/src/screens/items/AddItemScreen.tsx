@@ -15,11 +15,16 @@ import { QueryPage } from "../../shared/ui/QueryPage";
 import { ItemFields } from "./ItemFields";
 import { PremiumCard } from "./PremiumCard";
 import { useGoToCheckout } from "./useGoToCheckout";
-import { useItemForm } from "./useItemForm";
+import { useItemForm, type ItemForm } from "./useItemForm";
+import { useItemQuote } from "./useItemQuote";
+
+function LivePremium({ form, pool }: { form: ItemForm; pool: Pool }) {
+  return <PremiumCard pool={pool} {...useItemQuote(form, pool)} />;
+}
 
 function NewItemForm({ pool }: { pool: Pool }) {
   const { t } = useTranslation("items");
-  const { form, value, quote } = useItemForm(pool, { name: "", photoUrls: [], serialNumber: "" });
+  const form = useItemForm(pool, { name: "", photoUrls: [], serialNumber: "" });
   const [addItem] = useAddItemMutation();
   const goToCheckout = useGoToCheckout(pool.id);
 
@@ -32,7 +37,7 @@ function NewItemForm({ pool }: { pool: Pool }) {
     <Form form={form} onSubmit={add}>
       <LeaveGuard />
       <ItemFields control={form.control} pool={pool} />
-      <PremiumCard pool={pool} value={value} quote={quote} />
+      <LivePremium form={form} pool={pool} />
       <SubmitButton label={t("save.andPay")} />
       <Muted small centered>
         {t("save.next")}

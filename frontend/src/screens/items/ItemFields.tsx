@@ -7,13 +7,7 @@ import { TextField } from "../../shared/forms/TextField";
 import { Card } from "../../shared/ui/Card";
 import type { ItemForm } from "./useItemForm";
 
-export function ItemFields({
-  control,
-  pool,
-}: {
-  control: ItemForm["form"]["control"];
-  pool: Pool;
-}) {
+export function ItemFields({ control, pool }: { control: ItemForm["control"]; pool: Pool }) {
   const { t } = useTranslation("items");
   return (
     <Card>

@@ -1,7 +1,7 @@
 import { quoteRequest, type Quote, type QuoteRequest } from "@rainpot/contract/outlook";
 import { MAX_TARGET_MEMBERS } from "@rainpot/rules/lifecycle";
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useGetQuoteQuery } from "../../../features/outlook/api";
@@ -46,7 +46,8 @@ function Target({ control, cover, quote }: TargetProps) {
   const members = useSettled(useWatch({ control, name: "targetMembers" })) ?? 0;
   const aimsHigher = members > quote.minMembers && members <= MAX_TARGET_MEMBERS;
   const atTarget = useGetQuoteQuery(aimsHigher ? { body: { ...cover, members } } : skipToken);
-  const start = aimsHigher && atTarget.isSuccess ? atTarget.data : quote;
+  // The chart follows the price, in steps that a keystroke can interrupt.
+  const start = useDeferredValue(aimsHigher && atTarget.isSuccess ? atTarget.data : quote);
   return (
     <StartOutlook start={start} basis={start}>
       <NumberField

@@ -12,6 +12,7 @@ import { LeaveGuard } from "../../shared/forms/LeaveGuard";
 import { useSubmission } from "../../shared/forms/submission";
 import { useField } from "../../shared/forms/useField";
 import { useSchemaForm } from "../../shared/forms/useSchemaForm";
+import { growingWithText } from "../../shared/theme/fonts";
 import { space } from "../../shared/theme/metrics";
 import { Button } from "../../shared/ui/Button";
 import { Column } from "../../shared/ui/Column";
@@ -33,15 +34,15 @@ function DraftField({ control }: { control: Control<Draft> }) {
   const length = characterCount(text);
   return (
     <FieldFrame
+      label={t("message")}
       error={error ?? failure}
       hint={length >= COUNTED_FROM ? t("length", { length, max: MAX_POST_LENGTH }) : undefined}
     >
-      <Inline style={styles.row}>
+      <Inline wrap style={styles.row}>
         <View style={styles.field}>
           <Input
             ref={setFocusTarget}
             label={t("message")}
-            placeholder={t("message")}
             value={text}
             onChangeText={onChange}
             invalid={error !== undefined}
@@ -82,6 +83,7 @@ export function Composer({ poolId }: { poolId: string }) {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.md, paddingBottom: space.md },
-  row: { alignItems: "flex-end" },
-  field: { flex: 1 },
+  row: { alignItems: "flex-end", justifyContent: "flex-end" },
+  // With less room than this for the field, the button moves below it.
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: growingWithText(140) },
 });

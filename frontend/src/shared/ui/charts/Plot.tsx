@@ -1,5 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { BarChart, LineChart } from "react-native-gifted-charts";
+import { typeScale } from "../../theme/fonts";
 import { radius, space } from "../../theme/metrics";
 import { useAppTheme, type Tone } from "../../theme/theme";
 
@@ -24,7 +25,7 @@ const LABEL_SIZE = 11;
 const BAR_SHARE = 0.7;
 
 function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
-  const { colors, tones, fonts } = useAppTheme();
+  const { colors, tones } = useAppTheme();
   // The scale has a fixed width, so enlarged labels would be cut off.
   const fontSize = LABEL_SIZE / useWindowDimensions().fontScale;
   const plotWidth = width - scale.width - space.sm;
@@ -59,7 +60,7 @@ function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
       yAxisThickness={0}
       yAxisLabelTexts={scale.labels}
       yAxisLabelWidth={scale.width}
-      yAxisTextStyle={{ ...fonts.bodySmall, fontSize, color: colors.onSurfaceVariant }}
+      yAxisTextStyle={{ ...typeScale.bodySmall, fontSize, color: colors.onSurfaceVariant }}
     />
   );
 }

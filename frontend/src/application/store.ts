@@ -43,6 +43,8 @@ export function createStore() {
         offlineCopy,
         baseApi.middleware,
       ),
+    // By default a reply is drawn inside an animation frame, which holds up a scroll in progress.
+    enhancers: (defaults) => defaults({ autoBatch: { type: "timer", timeout: 0 } }),
   });
   interceptRequests(store);
   return store;

@@ -16,6 +16,14 @@ async function post(page, text) {
   await expect(draft(page)).toHaveValue("");
 }
 
+async function scrollTo(page, text, step) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, step);
+    await expect(shown(page, text)).toBeInViewport({ timeout: 50 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 test("check 11: offline, Post is disabled and the banner shows", async ({ server, open }) => {
   const { pool, organizer } = await formingPool(server);
   await organizer.createPost({ id: pool.id, body: "Rehearsal moves to Tuesday." });
@@ -68,6 +76,9 @@ test("two browsers see each other's posts live, and catch up after a restart", a
   });
   try {
     const { pool, members } = await formingPool(server, { joined: 2 });
+    await inTransaction(server.context, async (tx) => {
+      for (let n = 1; n <= 70; n++) await createPost(tx, pool.id, pool.organizerId, `Note ${n}.`);
+    });
     const [olga, ana] = await Promise.all(
       members.map((person) => open(person, `pools/${pool.id}/discussion`, { server })),
     );
@@ -83,14 +94,21 @@ test("two browsers see each other's posts live, and catch up after a restart", a
     await button(olga, "Delete").click();
     await expect(shown(ana, "<b>hi</b>")).toHaveCount(0);
 
+    await scrollTo(ana, "Note 1.", 600);
+    const reads = [];
+    ana.on("response", (reply) => reply.url().includes("/posts") && reads.push(reply.url()));
     await server.stopServing();
     await inTransaction(restarted.context, (tx) =>
       createPost(tx, pool.id, pool.organizerId, "Sent while you were cut off"),
     );
     await restarted.listen();
 
-    await expect(shown(ana, "Sent while you were cut off")).toBeVisible();
     await expect(shown(olga, "Sent while you were cut off")).toBeVisible();
+    // Ana keeps her place on the fourth page, and reads the others only on her way back up.
+    await expect.poll(() => reads).not.toEqual([]);
+    await expect(shown(ana, "Note 1.")).toBeInViewport();
+    expect(reads[0]).toContain("cursor=");
+    await scrollTo(ana, "Sent while you were cut off", -600);
     await post(ana, "Back again");
     await expect(shown(olga, "Back again")).toBeVisible();
   } finally {

@@ -5,6 +5,7 @@ import "../features/activity/api";
 import "../features/pools/api";
 import "../features/posts/api";
 import { baseApi } from "../shared/api/baseApi";
+import { watchList } from "../shared/api/pagesInView";
 import { request } from "../shared/api/request";
 import { MAX_SAVED_CHARACTERS } from "../shared/api/savedReplies";
 import { signedIn, signedOut } from "../shared/api/session";
@@ -84,19 +85,38 @@ test("a write keeps its key until it is answered, whatever is sent meanwhile", a
   expect(later).not.toBe(lost);
 });
 
-test("a long thread is read again with one request", async () => {
+describe("a list of five pages", () => {
+  const originalArgs = { id: "p1" };
   const readPosts = (options) =>
-    store.dispatch(baseApi.endpoints.listPosts.initiate({ id: "p1" }, options));
-  const requests = replyWith({ "GET /pools/p1/posts": { items: [], nextCursor: "older" } });
-  await readPosts();
-  await readPosts({ direction: "forward" });
-  await readPosts({ direction: "forward" });
-  expect(requests).toHaveLength(3);
+    store.dispatch(baseApi.endpoints.listPosts.initiate(originalArgs, options));
+  const serve = (row) =>
+    replyWith({
+      "GET /pools/p1/posts": () => ({ items: [row, row], nextCursor: String(Math.random()) }),
+    });
 
-  store.dispatch(baseApi.util.invalidateTags([tags.posts("p1")]));
-  await jest.advanceTimersByTimeAsync(1000);
+  test.each([
+    ["at its top", [{ first: 0, last: 1 }], ["new"]],
+    ["half way down", [{ first: 5, last: 6 }], ["outdated", "outdated", "new", "new"]],
+    ["at its end", [{ first: 8, last: 20 }], [...Array(4).fill("outdated"), "new"]],
+    ["at two places", [0, 4].map((row) => ({ first: row, last: row })), ["new", "new", "new"]],
+    ["whole", [], Array(5).fill("new")],
+  ])("that is shown %s reads only that part again", async (_, places, expected) => {
+    serve("old");
+    await readPosts();
+    for (let page = 1; page < 5; page++) await readPosts({ direction: "forward" });
+    const stops = places.map((rows) =>
+      watchList({ endpointName: "listPosts", originalArgs, rowsNeeded: () => rows }),
+    );
 
-  expect(requests).toHaveLength(4);
+    const requests = serve("new");
+    store.dispatch(baseApi.util.invalidateTags([tags.posts("p1")]));
+    await jest.advanceTimersByTimeAsync(1000);
+    stops.forEach((stop) => stop());
+
+    const { pages } = baseApi.endpoints.listPosts.select(originalArgs)(store.getState()).data;
+    expect(pages.map((page) => (page.outdated ? "outdated" : page.items[0]))).toEqual(expected);
+    expect(requests).toHaveLength(expected.filter((page) => page === "new").length);
+  });
 });
 
 describe("saved replies", () => {

@@ -1,16 +1,13 @@
 import { postEndpoints, type Post } from "@rainpot/contract/posts";
 import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
-import { baseApi } from "../../shared/api/baseApi";
+import { baseApi, type ApiState } from "../../shared/api/baseApi";
 import { mutation, pagedQuery } from "../../shared/api/endpoints";
 import { tags } from "../../shared/api/tags";
 import { addPost, removePost, type Thread } from "./thread";
 
 const postsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    // A thread that has to be read again starts over from its newest page.
-    listPosts: pagedQuery(build, postEndpoints.listPosts, ({ id }) => [tags.posts(id)], {
-      refetchCachedPages: false,
-    }),
+    listPosts: pagedQuery(build, postEndpoints.listPosts, ({ id }) => [tags.posts(id)]),
     createPost: mutation(build, postEndpoints.createPost),
     deletePost: mutation(build, postEndpoints.deletePost),
   }),
@@ -18,11 +15,7 @@ const postsApi = baseApi.injectEndpoints({
 
 export const { useListPostsInfiniteQuery, useCreatePostMutation, useDeletePostMutation } = postsApi;
 
-export type CacheDispatch = ThunkDispatch<
-  Record<typeof baseApi.reducerPath, ReturnType<typeof postsApi.reducer>>,
-  unknown,
-  UnknownAction
->;
+export type CacheDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
 
 /**
  * Edits the cached thread, so that the reader keeps their place. A read that is under way may not

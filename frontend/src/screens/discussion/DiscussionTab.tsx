@@ -16,7 +16,7 @@ export function DiscussionTab({ route }: PoolTabProps) {
   const { t } = useTranslation("discussion");
   const userId = useUserId();
   const deletePost = useDeletePost();
-  // The socket keeps the thread fresh, and reading it again would lose the reader's place.
+  // The socket keeps the thread fresh.
   const thread = useListPostsInfiniteQuery({ id: poolId }, { refetchOnFocus: false });
   const canModerate = thread.data?.pages[0]?.can.moderate;
 

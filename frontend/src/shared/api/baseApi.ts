@@ -1,11 +1,11 @@
-import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
+import { createApi, type BaseQueryApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import { toApiError, type ApiError } from "./apiError";
 import { TAG_TYPES } from "./tags";
 
-export type BaseQuery = BaseQueryFn<() => Promise<unknown>, unknown, ApiError>;
+export type BaseQuery = BaseQueryFn<(context: BaseQueryApi) => Promise<unknown>, unknown, ApiError>;
 
-const baseQuery: BaseQuery = (send) =>
-  send().then(
+const baseQuery: BaseQuery = (send, context) =>
+  send(context).then(
     (data) => ({ data }),
     (error: unknown) => ({ error: toApiError(error) }),
   );
@@ -19,3 +19,5 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+export type ApiState = Record<typeof baseApi.reducerPath, ReturnType<typeof baseApi.reducer>>;

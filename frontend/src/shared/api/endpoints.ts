@@ -1,6 +1,7 @@
-import type { Endpoint, Page } from "@rainpot/contract/core";
-import type { EndpointBuilder } from "@reduxjs/toolkit/query/react";
-import type { BaseQuery } from "./baseApi";
+import type { Endpoint } from "@rainpot/contract/core";
+import type { BaseQueryApi, EndpointBuilder, InfiniteData } from "@reduxjs/toolkit/query/react";
+import type { ApiState, BaseQuery } from "./baseApi";
+import { pagesInView, type HeldPage } from "./pagesInView";
 import { request, type Args, type Reply } from "./request";
 import { tags, type Tag } from "./tags";
 
@@ -20,23 +21,46 @@ export const query = <E extends Endpoint>(
     providesTags: (reply, _error, args) => tagsOf(args, reply),
   });
 
-/** A list that is read page by page. Its first page is kept on the device. */
+type HeldList = InfiniteData<HeldPage, string>;
+
+/** The held copy of a page that the reader has scrolled past. */
+function passedPage({ getState, queryCacheKey = "" }: BaseQueryApi, cursor: string) {
+  const read = (getState() as ApiState).api.queries[queryCacheKey];
+  if (!read?.data) return undefined;
+  const { pages, pageParams } = read.data as HeldList;
+  return pages.slice(0, pagesInView(read, pages).first)[pageParams.indexOf(cursor)];
+}
+
+/**
+ * A list that is read page by page. Its first page is kept on the device. When it is read again,
+ * only the pages in view are: those below go, and those above stay to hold the reader's place.
+ */
 export const pagedQuery = <E extends Endpoint>(
   build: Build,
   endpoint: E,
   tagsOf: (args: Args<E>) => readonly Tag[],
-  options?: { refetchCachedPages: boolean },
 ) =>
   build.infiniteQuery<Reply<E>, Args<E>, string>({
     infiniteQueryOptions: {
-      ...options,
       initialPageParam: "",
-      getNextPageParam: (page) => (page as unknown as Page<unknown>).nextCursor,
+      getNextPageParam: (page) => (page as unknown as HeldPage).nextCursor,
     },
     query:
       ({ queryArg, pageParam }) =>
-      () =>
-        request(endpoint, queryArg, pageParam || undefined),
+      async (context) => {
+        const passed = passedPage(context, pageParam);
+        if (passed) return { ...passed, outdated: true };
+        return request(endpoint, queryArg, pageParam || undefined);
+      },
+    onQueryStarted(_args, lifecycle) {
+      const read = lifecycle.getCacheEntry();
+      if (!read.data || lifecycle.startReason === "nextPage") return;
+      const { last } = pagesInView(read, (read.data as HeldList).pages);
+      lifecycle.updateCachedData(({ pages, pageParams }) => {
+        pages.splice(last + 1);
+        pageParams.splice(last + 1);
+      });
+    },
     providesTags: (_pages, _error, args) => tagsOf(args),
   });
 

@@ -2,11 +2,11 @@ import type { Middleware, MiddlewareAPI, ThunkDispatch, UnknownAction } from "@r
 import { isAction } from "@reduxjs/toolkit";
 import type { InfiniteData, QueryCacheKey } from "@reduxjs/toolkit/query/react";
 import type { ApiError } from "./apiError";
-import { baseApi } from "./baseApi";
+import { baseApi, type ApiState } from "./baseApi";
 import { poolForgotten, replyForgotten, replySaved, selectSavedReply } from "./savedReplies";
 import { tags } from "./tags";
 
-type State = Parameters<typeof selectSavedReply>[0] & { api: ReturnType<typeof baseApi.reducer> };
+type State = Parameters<typeof selectSavedReply>[0] & ApiState;
 type Dispatch = ThunkDispatch<State, unknown, UnknownAction>;
 type Store = MiddlewareAPI<Dispatch, State>;
 

@@ -1,24 +1,21 @@
-import type { Page } from "@rainpot/contract/core";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { List, type ListProps } from "./List";
 import { pagedItems } from "./pagedItems";
 import { QueryPage } from "./QueryPage";
-import { isDenied, type Query } from "./QueryView";
+import { isDenied } from "./QueryView";
+import { usePaging, type PagedQuery } from "./usePaging";
 
-interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onEndReached"> {
-  query: Query<{ pages: Page<Item>[] }> & {
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage: () => unknown;
-  };
+interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onRowsInView"> {
+  query: PagedQuery<Item>;
 }
 
 export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
   const { t } = useTranslation("ui");
   // Never defer these: FlashList changes its own state while rendering, and fails if interrupted.
   const items = useMemo(() => pagedItems(query.data), [query.data]);
+  const onRowsInView = usePaging(query, items.length);
 
   if (!query.data || isDenied(query)) return <QueryPage query={query}>{() => null}</QueryPage>;
 
@@ -37,7 +34,7 @@ export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
       items={items}
       footer={query.hasNextPage ? more : footer}
       onRefresh={query.refetch}
-      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      onRowsInView={onRowsInView}
     />
   );
 }

@@ -38,7 +38,7 @@ export const outlook: typeof en = {
     lossRate:
       "{{lossRate, percent}} solcher Gegenstände gehen im Jahr verloren. Das ist geschätzt und kann bei euch anders sein.",
     totalLoss:
-      "Jeder Schaden zählt als Totalverlust und kostet {{payoutPercent}} % des restlichen Schutzes. Reparaturen kosten weniger, was euch zugutekommt.",
+      "Jeder Schaden zählt als Totalverlust und kostet {{payoutPercent}}\u00a0% des restlichen Schutzes. Reparaturen kosten weniger, was euch zugutekommt.",
     atStart:
       "Wer noch nicht bezahlt hat, bringt einen Gegenstand mit: im Durchschnittswert der bisher bezahlten oder, solange es keine gibt, im Höchstwert.",
     running:

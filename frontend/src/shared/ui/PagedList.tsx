@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { List, type ListProps } from "./List";
 import { pagedItems } from "./pagedItems";
-import { QueryPage } from "./QueryPage";
-import { isDenied } from "./QueryView";
+import { QueryScreen } from "./QueryScreen";
 import { usePaging, type PagedQuery } from "./usePaging";
 
 interface Props<Item> extends Omit<ListProps<Item>, "items" | "onRefresh" | "onRowsInView"> {
@@ -17,8 +16,6 @@ export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
   const items = useMemo(() => pagedItems(query.data), [query.data]);
   const onRowsInView = usePaging(query, items.length);
 
-  if (!query.data || isDenied(query)) return <QueryPage query={query}>{() => null}</QueryPage>;
-
   // Scrolling asks for the next page by itself. The button is for when that request failed.
   const more = (
     <Button
@@ -29,12 +26,16 @@ export function PagedList<Item>({ query, footer, ...list }: Props<Item>) {
     />
   );
   return (
-    <List
-      {...list}
-      items={items}
-      footer={query.hasNextPage ? more : footer}
-      onRefresh={query.refetch}
-      onRowsInView={onRowsInView}
-    />
+    <QueryScreen query={query}>
+      {() => (
+        <List
+          {...list}
+          items={items}
+          footer={query.hasNextPage ? more : footer}
+          onRefresh={query.refetch}
+          onRowsInView={onRowsInView}
+        />
+      )}
+    </QueryScreen>
   );
 }

@@ -46,9 +46,11 @@ export const MemberRow = memo(function MemberRow({ member, isReader, currency, o
     >
       <Inline spread>
         <StageBadge stage={details.stage} />
-        <Text variant="titleSmall">
-          {t("details.declared", { amount: details.declaredTotal, currency })}
-        </Text>
+        {details.declaredTotal > 0 && (
+          <Text variant="titleSmall">
+            {t("details.declared", { amount: details.declaredTotal, currency })}
+          </Text>
+        )}
       </Inline>
     </Row>
   );

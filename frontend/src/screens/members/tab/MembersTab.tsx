@@ -10,6 +10,7 @@ import { EmptyState } from "../../../shared/ui/EmptyState";
 import { KeyboardArea } from "../../../shared/ui/KeyboardArea";
 import { pagedItems } from "../../../shared/ui/pagedItems";
 import { PagedList } from "../../../shared/ui/PagedList";
+import { QueryScreen } from "../../../shared/ui/QueryScreen";
 import { QueryView } from "../../../shared/ui/QueryView";
 import { SearchBox } from "../../../shared/ui/SearchBox";
 import { FillingCard } from "./FillingCard";
@@ -96,8 +97,8 @@ function MemberList({ pool }: { pool: Pool }) {
 
 export function MembersTab({ route }: PoolTabProps) {
   return (
-    <QueryView query={useGetPoolQuery({ id: route.params.poolId })}>
+    <QueryScreen query={useGetPoolQuery({ id: route.params.poolId })}>
       {(pool) => <MemberList key={pool.membership.role} pool={pool} />}
-    </QueryView>
+    </QueryScreen>
   );
 }

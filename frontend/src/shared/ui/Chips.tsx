@@ -54,6 +54,6 @@ export function Chips<Value extends OptionValue>({
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   chip: { flexGrow: 1, maxWidth: "100%", borderWidth: 1, borderRadius: radius.control },
-  content: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, justifyContent: "center" },
+  content: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm, justifyContent: "center" },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,11 @@
-// These packages ship code that Node cannot load as it is.
-const UNCOMPILED = [
-  "@?react-native",
+// These ship Flow or count on Expo's Babel preset, so they are compiled as the app is.
+const FOR_BABEL = ["react-native/", "@react-native/", "@?expo"];
+
+// These only ship syntax that Node cannot load, which esbuild turns many times faster.
+const FOR_ESBUILD = [
+  "@?react-native-",
   "@react-navigation",
-  "@?expo",
-  "@sentry",
+  "@sentry/react-native",
   "@shopify",
   "@reduxjs",
   "lucide-react-native",
@@ -24,8 +26,12 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
-    setupFilesAfterEnv: ["<rootDir>/test/nativeModules.ts"],
-    transform: { "\\.mjs$": "babel-jest" },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
+    setupFilesAfterEnv: ["<rootDir>/test/nativeModules.ts", "<rootDir>/test/quietConsole.ts"],
+    // Time passes only while a test waits, so no timer changes the screen behind its back.
+    fakeTimers: { enableGlobally: true },
+    transform: {
+      [`/node_modules/(${FOR_ESBUILD.join("|")}).+\\.m?[jt]sx?$`]: "<rootDir>/test/esbuild.js",
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${[...FOR_BABEL, ...FOR_ESBUILD].join("|")})`],
   })),
 };

@@ -1,4 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
+import { Platform, ReactNativeVersion } from "react-native";
+
+// The preset claims version 1000, which libraries take for an old one.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -1,9 +1,10 @@
 import { accountEndpoints } from "@rainpot/contract/accounts";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { Linking } from "react-native";
 import { renderSignedIn, renderSignedOut } from "../../../test/render";
 import { NO_REPLY, replyWith } from "../../../test/replies";
+import { press, type } from "../../../test/steps";
 import { connectionRestored } from "../../shared/api/connection";
 import { request } from "../../shared/api/request";
 import { serverChosen } from "../../shared/api/session";
@@ -18,9 +19,6 @@ const SERVER = {
   paymentsEnabled: true,
   legalPages: [],
 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function openApp(link = null) {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);

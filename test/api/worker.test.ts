@@ -108,6 +108,21 @@ test("while requests queue for the database, a mailing pauses but is still sent"
   expect(job.run.mock.settledResults[0].value).toBeGreaterThanOrEqual(startedAt + GIVE_WAY_MS);
 });
 
+test("a job whose end cannot be recorded is run again, and leaves the queue", async () => {
+  const { connections } = server.db;
+  const block = () =>
+    connections.query(`
+      CREATE TABLE blocker (job_id bigint REFERENCES graphile_worker._private_jobs);
+      INSERT INTO blocker SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'unrecorded'`);
+  const unblock = () => connections.query("DROP TABLE blocker");
+  const job = { name: "unrecorded", run: vi.fn(unblock).mockImplementationOnce(block) };
+  await queue(job);
+  workOn(job);
+
+  await eventually(async () => expect(await queued(job)).toBeUndefined());
+  expect(job.run).toHaveBeenCalledTimes(2);
+});
+
 test("jobs and requests carry on after every database connection is cut", async () => {
   const cutConnections = () =>
     administer(server.environment.DATABASE_URL, (postgres, name) =>

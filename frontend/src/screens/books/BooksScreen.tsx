@@ -1,6 +1,7 @@
 import type { Books, LedgerEntry } from "@rainpot/contract/books";
 import { useTranslation } from "react-i18next";
 import { useGetBooksQuery, useListLedgerInfiniteQuery } from "../../features/books/api";
+import { BackToPool } from "../../features/pools/BackToPool";
 import { useMemberName } from "../../shared/i18n/useMemberName";
 import { useAppNavigation, type ScreenProps } from "../../shared/routes/navigation";
 import { EmptyState } from "../../shared/ui/EmptyState";
@@ -55,7 +56,11 @@ export function BooksScreen({ route }: ScreenProps<"Books">) {
           keyOf={({ position }) => String(position)}
           renderItem={(entry) => <LedgerRow entry={entry} books={books} />}
           header={books.lastPosition > 0 && <Summary books={books} poolId={id} />}
-          empty={<EmptyState picture="books" title={t("empty.title")} message={t("empty.pool")} />}
+          empty={
+            <EmptyState picture="books" title={t("empty.title")} message={t("empty.pool")}>
+              <BackToPool poolId={id} />
+            </EmptyState>
+          }
         />
       )}
     </QueryScreen>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useGetClaimOptionsQuery, useListClaimsInfiniteQuery } from "../../features/claims/api";
+import { BackToPool } from "../../features/pools/BackToPool";
 import { useMemberName } from "../../shared/i18n/useMemberName";
 import type { ScreenProps } from "../../shared/routes/navigation";
 import { space } from "../../shared/theme/metrics";
@@ -40,7 +41,9 @@ export function ClaimsScreen({ route, navigation }: ScreenProps<"Claims">) {
           picture="claim"
           title={t("list.emptyTitle")}
           message={options?.obstacle ? t(`errors:${options.obstacle}`) : t("list.emptyMessage")}
-        />
+        >
+          <BackToPool poolId={poolId} />
+        </EmptyState>
       }
     />
   );

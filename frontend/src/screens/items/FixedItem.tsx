@@ -1,6 +1,7 @@
 import type { Item } from "@rainpot/contract/items";
 import type { Pool } from "@rainpot/contract/pools";
 import { useTranslation } from "react-i18next";
+import { OpenClaimButton } from "../../features/claims/OpenClaimButton";
 import { itemState } from "../../features/items/itemState";
 import { PhotoStrip } from "../../features/photos/PhotoStrip";
 import { useFormat } from "../../shared/i18n/useFormat";
@@ -35,6 +36,7 @@ export function FixedItem({ item, pool }: { item: Item; pool: Pool }) {
         />
       </Card>
       <Notice tone="neutral" icon="lock" message={t("errors:item_locked")} />
+      {item.openClaimId ? <OpenClaimButton claimId={item.openClaimId} /> : null}
       {itemState(item, pool) === "covered" && (
         <Button
           icon="claim"

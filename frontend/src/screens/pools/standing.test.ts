@@ -5,6 +5,7 @@ import { lapsesAt, standingIn } from "./standing";
 const paid = sampleItem();
 const covered = sampleItem({ coveredFrom: RUNNING.startAt });
 const waiting = sampleItem({ coveredFrom: "2027-03-17T10:00:00.000Z" });
+const claimed = { ...covered, hasOpenClaim: true, openClaimId: "c1" };
 const usedUp = { ...covered, coverUsedUp: true };
 const UNPAID = { membership: { premiumPaid: 0 } };
 const LAST_WEEK = { ...RUNNING, asOf: "2028-02-25T10:00:00.000Z" };
@@ -24,7 +25,8 @@ test.each([
   ["a full renewal", { ...RENEWAL, paidMembers: 5 }, [paid], { date: RENEWAL.earliestStartAt }],
   ["cover for one of two items", RUNNING, [waiting, covered], { kind: "covered", count: 1 }],
   ["a waiting period", RUNNING, [waiting], { kind: "waiting", date: waiting.coveredFrom }],
-  ["an open claim", RUNNING, [{ ...covered, hasOpenClaim: true }], { kind: "claimOpen" }],
+  ["an open claim", RUNNING, [claimed], { kind: "claimOpen", claimId: "c1" }],
+  ["two open claims", RUNNING, [claimed, claimed], { kind: "claimOpen", step: "claims" }],
   ["an item claimed in full", RUNNING, [usedUp], { kind: "usedUp", step: "claims" }],
   ["its replacement", RUNNING, [usedUp, waiting], { kind: "waiting", date: waiting.coveredFrom }],
   ["no item after the start", RUNNING, [], { kind: "lateNoItem", step: "addItem" }],

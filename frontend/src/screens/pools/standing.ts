@@ -35,6 +35,8 @@ export type StandingKind =
 export interface Standing {
   kind: StandingKind;
   step?: Destination;
+  /** The claim to open, where that is the next step. */
+  claimId?: string;
   amount?: number;
   count?: number;
   name?: string;
@@ -73,7 +75,8 @@ function whileForming(pool: Pool): Standing {
   const awaitsLastPeriod = pool.earliestStartAt !== null && pool.earliestStartAt > pool.asOf;
   if (missing > 0) {
     const startsAtMinimum = pool.targetMembers === null && !awaitsLastPeriod;
-    return { kind: startsAtMinimum ? "gathering" : "gatheringMinimum", step, count: missing };
+    const kind = startsAtMinimum ? "gathering" : "gatheringMinimum";
+    return { kind, step, count: missing, date: pool.formingDeadline };
   }
   if (awaitsLastPeriod) return { kind: "renewed", step, date: pool.earliestStartAt };
   return {
@@ -85,6 +88,8 @@ function whileForming(pool: Pool): Standing {
 
 function whileActive(pool: Pool, items: Item[]): Standing {
   const claimed = items.filter((item) => item.hasOpenClaim);
+  const claimId = claimed.length === 1 && claimed[0]?.openClaimId;
+  if (claimId) return { kind: "claimOpen", claimId, ...naming(claimed) };
   if (claimed.length > 0) return { kind: "claimOpen", step: "claims", ...naming(claimed) };
   const covered = items.filter((item) => isCovered(item, pool));
   if (covered.length > 0) {

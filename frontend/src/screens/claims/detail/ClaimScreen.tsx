@@ -15,9 +15,9 @@ import { ObservationsCard } from "./ObservationsCard";
 import { PayoutFigures } from "./PayoutFigures";
 import { QuestionsCard } from "./QuestionsCard";
 import { ReasonsCard } from "./ReasonsCard";
+import { WithdrawButton } from "./steppingBack";
 import { TimelineCard } from "./TimelineCard";
 import { VerdictCard } from "./VerdictCard";
-import { WithdrawButton } from "./WithdrawButton";
 
 export function ClaimScreen({ route, navigation }: ScreenProps<"Claim">) {
   const { claimId } = route.params;

@@ -10,7 +10,7 @@ import { ActionButton } from "../../../shared/ui/ActionButton";
 import { ButtonRow } from "../../../shared/ui/ButtonRow";
 import { Card } from "../../../shared/ui/Card";
 import { Muted } from "../../../shared/ui/Muted";
-import { StandAsideButton } from "./StandAsideButton";
+import { StandAsideButton } from "./steppingBack";
 import { VerdictDialog, type Verdict, type VerdictProps } from "./VerdictDialog";
 
 export function VerdictCard({ claim, kind }: VerdictProps) {

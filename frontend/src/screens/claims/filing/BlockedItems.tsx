@@ -1,13 +1,11 @@
 import type { ClaimableItem } from "@rainpot/contract/claims";
 import { useTranslation } from "react-i18next";
-import { useAppNavigation } from "../../../shared/routes/navigation";
-import { Button } from "../../../shared/ui/Button";
+import { OpenClaimButton } from "../../../features/claims/OpenClaimButton";
 import { Notice } from "../../../shared/ui/Notice";
 
 /** Says what limits a new claim on an item, and leads to the earlier claim behind that. */
 export function BlockedItems({ items }: { items: ClaimableItem[] }) {
   const { t } = useTranslation("claims");
-  const navigation = useAppNavigation();
   return items.map((item) => {
     const claimId = item.openClaimId ?? item.appealableClaimId;
     if (!item.obstacle && !claimId) return null;
@@ -19,10 +17,10 @@ export function BlockedItems({ items }: { items: ClaimableItem[] }) {
         message={t(`filing.obstacle.${item.obstacle ?? "appealable"}`, { date: item.earliestDate })}
       >
         {claimId !== null && (
-          <Button
+          <OpenClaimButton
             kind="outlined"
-            label={t(item.openClaimId ? "filing.openClaim" : "filing.openToAppeal")}
-            onPress={() => navigation.navigate("Claim", { claimId })}
+            claimId={claimId}
+            label={item.openClaimId ? undefined : t("filing.openToAppeal")}
           />
         )}
       </Notice>

@@ -1,6 +1,7 @@
 import type { Invite } from "@rainpot/contract/invites";
 import type { Pool } from "@rainpot/contract/pools";
 import { formatInviteCode } from "@rainpot/rules/invites";
+import { memberGoal } from "@rainpot/rules/lifecycle";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
@@ -84,8 +85,9 @@ export function SharePanel({ pool, invite }: { pool: Pool; invite: Invite }) {
               expiresAt: invite.expiresAt,
               timeZone: pool.timeZone,
             })}{" "}
-            {t("share.caution")}
+            {t("share.closing", { goal: memberGoal(pool) })}
           </Muted>
+          <Muted>{t("share.caution")}</Muted>
         </Stack>
       </View>
     </Card>

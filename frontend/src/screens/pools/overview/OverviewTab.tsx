@@ -4,6 +4,7 @@ import type { Pool } from "@rainpot/contract/pools";
 import { isFinished } from "@rainpot/rules/lifecycle";
 import { useTranslation } from "react-i18next";
 import { NeedsYouCard } from "../../../features/activity/NeedsYouCard";
+import { OpenClaimButton } from "../../../features/claims/OpenClaimButton";
 import { useListItemsQuery } from "../../../features/items/api";
 import { useGetOutlookQuery } from "../../../features/outlook/api";
 import { PoolOutlook } from "../../../features/outlook/PoolOutlook";
@@ -37,6 +38,7 @@ function Overview({ pool, items, outlook }: Props) {
     <>
       <StandingCard standing={standing} pool={pool}>
         {standing.step && <StepButton to={standing.step} poolId={pool.id} />}
+        {standing.claimId !== undefined && <OpenClaimButton claimId={standing.claimId} />}
       </StandingCard>
       {payBy && (
         <Notice

@@ -29,7 +29,7 @@ export const books: typeof en = {
   failed: {
     title: "{{amount, money}} sind nicht bei dir angekommen",
     detail:
-      "{{entry}} aus {{poolName}}. Das Geld gehört weiter dir. Prüfe unten dein Konto und lass es dann noch einmal senden.",
+      "{{entry}} aus „{{poolName}}“. Das Geld gehört weiter dir. Prüfe unten dein Konto und lass es dann noch einmal senden.",
     retry: "Noch einmal senden",
     retried: "Die Überweisung wird noch einmal gesendet.",
   },

@@ -13,8 +13,10 @@ export const invites: typeof en = {
       "Mit dieser Einladung kann bis zum {{expiresAt, day}} noch {{count, number}} Person beitreten.",
     limits_other:
       "Mit dieser Einladung können bis zum {{expiresAt, day}} noch {{count, number}} Personen beitreten.",
+    closing:
+      "Der Beitritt endet früher, wenn {{goal, number}} Mitglieder bezahlt haben und der Pool startet.",
     caution:
-      "Teile sie nur in deiner Gruppe: Wer beitritt und bezahlt, kann für eine Jury ausgelost werden.",
+      "Teile die Einladung nur in deiner Gruppe: Wer beitritt und bezahlt, kann für eine Jury ausgelost werden.",
     message:
       "Mach mit bei „{{pool}}“ auf Rainpot. Wir zahlen in einen gemeinsamen Topf, der unsere Sachen absichert, und bekommen zurück, was übrig bleibt.\n\n{{url}}\nEinladungscode: {{code}}",
     link: "Link teilen",

@@ -27,7 +27,7 @@ export const members: typeof en = {
     resting: "Erinnerung gesendet",
     next: "Die nächste Erinnerung ist ab {{when, moment}} möglich.",
   },
-  search: { name: "Nach Namen suchen", address: "Nach Adresse suchen" },
+  search: { name: "Namen suchen", address: "Adresse suchen" },
   filter: {
     label: "Anzeigen",
     option: "{{name}} ({{count, number}})",
@@ -79,7 +79,7 @@ export const members: typeof en = {
   leaving: {
     action: "Aus dem Pool austreten",
     hint: "Mit voller Rückzahlung, bis der Pool startet",
-    title: "Aus {{pool}} austreten?",
+    title: "Aus „{{pool}}“ austreten?",
     refund: "Du bekommst {{amount, money}} zurück, deinen ganzen Beitrag.",
     pendingRefund:
       "Eine Zahlung von dir läuft noch. Geht sie durch, bekommst du sie vollständig zurück.",
@@ -87,7 +87,7 @@ export const members: typeof en = {
     consequence:
       "Deine Gegenstände in diesem Pool werden gelöscht, und für eine Rückkehr brauchst du eine Einladung.",
     confirm: "Austreten",
-    done: "Du bist aus {{pool}} ausgetreten",
+    done: "Du bist aus „{{pool}}“ ausgetreten",
     nextPeriod: {
       title: "Auf die nächste Laufzeit verzichten?",
       consequence:

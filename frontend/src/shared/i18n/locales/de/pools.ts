@@ -139,13 +139,17 @@ export const pools: typeof en = {
     },
     gathering: {
       title: "Du hast alles bezahlt",
-      detail_one: "Der Schutz beginnt, wenn ein weiteres Mitglied bezahlt hat.",
-      detail_other: "Der Schutz beginnt, wenn {{count, number}} weitere Mitglieder bezahlt haben.",
+      detail_one:
+        "Der Schutz beginnt, wenn ein weiteres Mitglied bezahlt hat. Klappt das nicht bis zum {{date, day}}, bekommst du deinen Beitrag zurück.",
+      detail_other:
+        "Der Schutz beginnt, wenn {{count, number}} weitere Mitglieder bezahlt haben. Klappt das nicht bis zum {{date, day}}, bekommst du deinen Beitrag zurück.",
     },
     gatheringMinimum: {
       title: "Du hast alles bezahlt",
-      detail_one: "Zur Mindestzahl fehlt noch ein zahlendes Mitglied.",
-      detail_other: "Zur Mindestzahl fehlen noch {{count, number}} zahlende Mitglieder.",
+      detail_one:
+        "Zur Mindestzahl fehlt noch ein zahlendes Mitglied. Klappt das nicht bis zum {{date, day}}, bekommst du deinen Beitrag zurück.",
+      detail_other:
+        "Zur Mindestzahl fehlen noch {{count, number}} zahlende Mitglieder. Klappt das nicht bis zum {{date, day}}, bekommst du deinen Beitrag zurück.",
     },
     minimumReached: {
       title: "Dein Schutz beginnt spätestens am {{date, day}}",

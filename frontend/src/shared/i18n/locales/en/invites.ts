@@ -11,7 +11,9 @@ export const invites = {
       "{{count, number}} more person can join with this invite, until {{expiresAt, day}}.",
     limits_other:
       "{{count, number}} more people can join with this invite, until {{expiresAt, day}}.",
-    caution: "Keep it within your group: anyone who joins and pays can be drawn for a jury.",
+    closing: "Joining ends sooner if {{goal, number}} members have paid and the pool starts.",
+    caution:
+      "Keep the invite within your group: anyone who joins and pays can be drawn for a jury.",
     message:
       "Join “{{pool}}” on Rainpot. We pay into a shared fund that covers our belongings, and get back what is left.\n\n{{url}}\nInvite code: {{code}}",
     link: "Share link",

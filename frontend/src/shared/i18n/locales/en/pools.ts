@@ -129,13 +129,17 @@ export const pools = {
     },
     gathering: {
       title: "You are paid up",
-      detail_one: "Cover starts when one more member has paid.",
-      detail_other: "Cover starts when {{count, number}} more members have paid.",
+      detail_one:
+        "Cover starts when one more member has paid. If too few pay by {{date, day}}, you get your premium back.",
+      detail_other:
+        "Cover starts when {{count, number}} more members have paid. If too few pay by {{date, day}}, you get your premium back.",
     },
     gatheringMinimum: {
       title: "You are paid up",
-      detail_one: "The pool needs one more paid member to reach its minimum.",
-      detail_other: "The pool needs {{count, number}} more paid members to reach its minimum.",
+      detail_one:
+        "The pool needs one more paid member to reach its minimum. If too few pay by {{date, day}}, you get your premium back.",
+      detail_other:
+        "The pool needs {{count, number}} more paid members to reach its minimum. If too few pay by {{date, day}}, you get your premium back.",
     },
     minimumReached: {
       title: "Your cover starts by {{date, day}}",

@@ -95,6 +95,12 @@ test("two browsers see each other's posts live, and catch up after a restart", a
     await expect(shown(ana, "<b>hi</b>")).toHaveCount(0);
 
     await scrollTo(ana, "Note 1.", 600);
+    await ana.getByRole("tab", { name: "Overview" }).click();
+    await shown(ana, "My items", { exact: true }).click();
+    await button(ana, "Back").click();
+    await ana.getByRole("tab", { name: "Discussion" }).click();
+    await expect(shown(ana, "Note 1.")).toBeInViewport();
+
     const reads = [];
     ana.on("response", (reply) => reply.url().includes("/posts") && reads.push(reply.url()));
     await server.stopServing();

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Freeze } from "react-freeze";
+import { Platform, StyleSheet } from "react-native";
 import type { Span } from "../api/pagesInView";
 import { space } from "../theme/metrics";
 import { Column } from "./Column";
@@ -59,30 +61,35 @@ export function List<Item>({
   const padding = usePagePadding();
   const refreshControl = useRefreshControl(onRefresh);
   const isListed = (rowKey: string) => items.some((item) => keyOf(item) === rowKey);
+  // In a browser a covered screen has no size. FlashList would find that all its rows fit into
+  // no height, draw every one of them and lose the reader's place.
+  const isCovered = !useIsFocused() && Platform.OS === "web";
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <Cell rowKey={keyOf(item)} isListed={isListed}>
-          {renderItem(item)}
-        </Cell>
-      )}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
-      ListEmptyComponent={<Column>{empty}</Column>}
-      viewabilityConfig={AT_FIRST_SIGHT}
-      onViewableItemsChanged={({ viewableItems }) => {
-        const rows = viewableItems.flatMap(({ index }) => index ?? []);
-        if (rows.length > 0) onRowsInView({ first: Math.min(...rows), last: Math.max(...rows) });
-      }}
-      drawDistance={DRAWN_BEYOND_SCREEN}
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      refreshControl={refreshControl}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
-    />
+    <Freeze freeze={isCovered}>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => (
+          <Cell rowKey={keyOf(item)} isListed={isListed}>
+            {renderItem(item)}
+          </Cell>
+        )}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+        ListEmptyComponent={<Column>{empty}</Column>}
+        viewabilityConfig={AT_FIRST_SIGHT}
+        onViewableItemsChanged={({ viewableItems }) => {
+          const rows = viewableItems.flatMap(({ index }) => index ?? []);
+          if (rows.length > 0) onRowsInView({ first: Math.min(...rows), last: Math.max(...rows) });
+        }}
+        drawDistance={DRAWN_BEYOND_SCREEN}
+        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        refreshControl={refreshControl}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+      />
+    </Freeze>
   );
 }
 

@@ -43,7 +43,8 @@ function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
       height={height}
       initialSpacing={space.sm}
       endSpacing={0}
-      spacing={(plotWidth - space.sm) / values.length}
+      // Both ends leave room for the dot.
+      spacing={(plotWidth - 2 * space.sm) / values.length}
       maxValue={scale.max}
       noOfSections={scale.labels.length - 1}
       color={colors.primary}

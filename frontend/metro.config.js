@@ -7,10 +7,10 @@ const { extra, version } = getConfig(__dirname).exp;
 // The web build writes these into a module that Metro caches, and would keep their old values.
 config.cacheVersion += JSON.stringify({ extra, version });
 
-// A module runs when it is first used, so the start pays only for what the first screen shows.
+// On the web a module runs when it is first used, so the start pays only for the first screen.
 // One that is imported for its side effect alone still runs at once.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
 });
 
 // Browsers compile a function in parentheses on another thread, while the script is still arriving.

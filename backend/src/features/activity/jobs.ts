@@ -1,6 +1,8 @@
 import { eventTable, sentenceValues, type EventMail, type Message } from "@rainpot/contract";
 import { compact } from "es-toolkit";
-import type { Job } from "../../shared/jobs/job";
+import type { Context } from "../../shared/context";
+import type { Queryable } from "../../shared/database/queries";
+import { MAILING_PRIORITY, type Job } from "../../shared/jobs/job";
 import { mailJob } from "../mail/mailJob";
 import { findEntryToMail } from "./queries";
 
@@ -17,23 +19,49 @@ const FOOTERS: Record<EventMail["policy"], Message> = {
   },
 };
 
-export const mailActivity = mailJob<{ activityId: string; userId: string }>(
-  "mail_activity",
-  async ({ db }, { activityId, userId }) => {
-    const entry = await findEntryToMail(db, activityId, userId);
-    const mail = entry && eventTable[entry.type].mail;
-    if (!mail) return undefined;
-    return {
-      to: entry.email,
-      language: entry.language,
-      timeZone: entry.timeZone,
-      values: sentenceValues(entry, entry.language),
-      subject: mail.subject,
-      paragraphs: compact([eventTable[entry.type].text, mail.advice]),
-      button: { label: mail.button ?? OPEN_APP, path: entry.path },
-      footer: FOOTERS[mail.policy],
-    };
-  },
-);
+async function writeLetter(
+  { db }: Context,
+  { activityId, userId }: { activityId: string; userId: string },
+) {
+  const entry = await findEntryToMail(db, activityId, userId);
+  const mail = entry && eventTable[entry.type].mail;
+  if (!mail || (mail.policy === "optional" && !entry.optionalMail)) return undefined;
+  return {
+    to: entry.email,
+    language: entry.language,
+    timeZone: entry.timeZone,
+    values: sentenceValues(entry, entry.language),
+    subject: mail.subject,
+    paragraphs: compact([eventTable[entry.type].text, mail.advice]),
+    button: { label: mail.button ?? OPEN_APP, path: entry.path },
+    footer: FOOTERS[mail.policy],
+  };
+}
+
+export const mailActivity = {
+  ...mailJob("mail_activity", writeLetter),
+  priority: MAILING_PRIORITY,
+};
+
+const QUEUE_FOR_MEMBERS = `
+  SELECT FROM (
+    SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+      'identifier', '${mailActivity.name}', 'priority', ${mailActivity.priority},
+      'payload', json_build_object('activityId', "activityId", 'userId', m.user_id)))) AS specs
+    FROM json_to_recordset($1) AS news ("activityId" uuid, "poolId" uuid, "actorId" uuid, "except" uuid)
+    JOIN memberships m ON m.pool_id = "poolId"
+    WHERE m.user_id IS DISTINCT FROM "actorId" AND m.user_id IS DISTINCT FROM "except"
+    HAVING count(*) > 0
+  ) jobs, graphile_worker.add_jobs(jobs.specs)`;
+
+interface PoolNews {
+  activityId: string;
+  poolId: string;
+  actorId?: string;
+  except?: string;
+}
+
+export const mailWholePools = (db: Queryable, news: PoolNews[]) =>
+  db.run(QUEUE_FOR_MEMBERS, [JSON.stringify(news)]);
 
 export const activityJobs: Job[] = [mailActivity];

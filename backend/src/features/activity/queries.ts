@@ -1,15 +1,19 @@
 import {
   id,
   MAX_UNREAD_COUNT,
-  type activityEntry,
+  type ActivityEntry,
   type Language,
   type SentenceParts,
 } from "@rainpot/contract";
-import type { z } from "zod";
-import { PAGE_SIZE, readCursor, toPage } from "../../shared/database/paging";
+import { isoInstant, objectOf } from "../../shared/database/json";
+import {
+  jsonPageOf,
+  PAGE_SIZE,
+  pageReply,
+  readCursor,
+  type JsonPage,
+} from "../../shared/database/paging";
 import type { Queryable } from "../../shared/database/queries";
-
-type Entry = z.output<typeof activityEntry>;
 
 /**
  * The newest entries of user $1 whose sort key is `inRange`. Each source is cut short along its own
@@ -37,35 +41,38 @@ const IS_BEFORE_CURSOR = `(created_at, position) < (
   UNION ALL SELECT 'infinity', 0 WHERE $2 IS NULL)`;
 
 const ENTRY_COLUMNS = `
-  a.id, a.type, a.pool_id, a.params, a.path, a.created_at, p.name AS pool_name, p.currency,
-  (SELECT display_name FROM users WHERE id = a.actor_id) AS actor_name,
-  (SELECT display_name FROM users WHERE id = a.member_id) AS member_name,
-  (SELECT name FROM items WHERE id = a.item_id) AS item_name`;
+  a.id, a.type, a.pool_id AS "poolId", a.params, a.path,
+  ${isoInstant("a.created_at")} AS "createdAt", p.name AS "poolName", p.currency,
+  (SELECT display_name FROM users WHERE id = a.actor_id) AS "actorName",
+  (SELECT display_name FROM users WHERE id = a.member_id) AS "memberName",
+  (SELECT name FROM items WHERE id = a.item_id) AS "itemName"`;
 
-const FEED_PAGE = `
-  SELECT ${ENTRY_COLUMNS}, a.unread
+const FEED = `
+  SELECT a.id AS sort_key, ${objectOf(`${ENTRY_COLUMNS}, a.unread`)} AS item
   FROM (SELECT *, ${IS_UNREAD} AS unread
         FROM (${newestEntries(IS_BEFORE_CURSOR, PAGE_SIZE + 1)}) page) a
   JOIN pools p ON p.id = a.pool_id
   ORDER BY a.created_at DESC, a.position DESC`;
 
+const FEED_PAGE = jsonPageOf(FEED);
+
 /** A subquery for the unread count of user $1. */
 export const UNREAD_COUNT = `SELECT count(*) FROM (${newestEntries(IS_UNREAD, MAX_UNREAD_COUNT)}) a`;
 
 export async function listActivity(db: Queryable, userId: string, cursor?: string) {
-  const entries = await db.rows<Entry>(FEED_PAGE, [userId, readCursor(cursor, id)]);
-  return toPage(entries, (entry) => entry.id);
+  return pageReply(await db.one<JsonPage>(FEED_PAGE, [userId, readCursor(cursor, id)]));
 }
 
-interface EntryToMail extends SentenceParts, Pick<Entry, "type" | "path"> {
+interface EntryToMail extends SentenceParts, Pick<ActivityEntry, "type" | "path"> {
   email: string;
   language: Language;
   timeZone: string;
+  optionalMail: boolean;
 }
 
 export const findEntryToMail = (db: Queryable, activityId: string, userId: string) =>
   db.first<EntryToMail>(
-    `SELECT ${ENTRY_COLUMNS}, p.time_zone, u.email, u.language
+    `SELECT ${ENTRY_COLUMNS}, p.time_zone, u.email, u.language, u.optional_mail
      FROM activity a JOIN pools p ON p.id = a.pool_id, users u
      WHERE a.id = $1 AND u.id = $2 AND u.deleted_at IS NULL`,
     [activityId, userId],

@@ -6,10 +6,10 @@ import {
   inLanguage,
   type CsvOptions,
   type Language,
+  type LedgerEntry,
 } from "@rainpot/contract";
 import { calendarDay, plainAmount } from "@rainpot/rules";
 import { stringify, type Options } from "csv-stringify/sync";
-import type { Entry } from "./entries";
 import type { PoolBooks } from "./totals";
 import { ledgerWords } from "./wording";
 
@@ -46,7 +46,7 @@ function formatOf(currency: string, { decimal }: CsvOptions): Options {
 
 export async function* ledgerCsv(
   { currency, timeZone }: PoolBooks,
-  entries: AsyncIterable<Entry>,
+  entries: AsyncIterable<LedgerEntry>,
   language: Language,
   options: CsvOptions,
 ) {
@@ -55,7 +55,7 @@ export async function* ledgerCsv(
   yield stringify([inLanguage(ledgerWords, language)], { ...format, bom: true });
   for await (const entry of entries) {
     const row = {
-      date: calendarDay(entry.createdAt, timeZone),
+      date: calendarDay(new Date(entry.createdAt), timeZone),
       entry: entryNames[entryNameOf(entry)][language],
       member: entry.displayName ?? formerMember[language],
       item: entry.itemName,

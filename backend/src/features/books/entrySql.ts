@@ -1,7 +1,10 @@
+import { isoInstant } from "../../shared/database/json";
+
 /** What a pool's ledger and a personal statement both show of `ledger_entries e`. */
 export const ENTRY_COLUMNS = `
-  e.position, e.kind, e.created_at, coalesce(t.status, 'paid') AS status, t.claim_id,
-  nullif(i.name, '') AS item_name, coalesce(c.payout < c.full_payout, false) AS partial`;
+  e.position, e.kind, ${isoInstant("e.created_at")} AS "createdAt",
+  coalesce(t.status, 'paid') AS status, t.claim_id AS "claimId", nullif(i.name, '') AS "itemName",
+  coalesce(c.payout < c.full_payout, false) AS partial`;
 
 export const ENTRY_JOINS = `
   LEFT JOIN transfers t ON t.id = e.transfer_id

@@ -27,7 +27,7 @@ const sortKey = z.tuple([timestamp, id, z.int32()]);
 /** Includes pools that the person has left: the money was theirs all the same. */
 export async function listStatement(db: Queryable, userId: string, cursor?: string) {
   const before = readCursor(cursor, sortKey) ?? ["infinity", null, null];
-  const rows = await db.rows<z.output<typeof statementEntry>>(PAGE, [userId, ...before]);
+  const rows = await db.rows<z.input<typeof statementEntry>>(PAGE, [userId, ...before]);
   return toPage(rows, (row) => [row.createdAt, row.poolId, row.position]);
 }
 

@@ -1,19 +1,18 @@
-import type { claimDetail, Observation } from "@rainpot/contract";
+import type { Claim, ClaimDetail, Observation } from "@rainpot/contract";
 import { appealChance, earlyDayOfCover, isUndecided, payoutOnApproval } from "@rainpot/rules";
-import type { z } from "zod";
 import type { Context } from "../../shared/context";
 import type { Settings } from "../../shared/settings";
-import { presentClaim, type ClaimView } from "../claims/view";
+import { presentClaim } from "../claims/view";
 import { photoUrl, photoUrls } from "../photos/links";
 import type { CaseFileRow } from "./queries";
 
 function* observationsOn(settings: Settings, file: CaseFileRow): Generator<Observation> {
-  const dayOfCover = earlyDayOfCover(file.incidentDate, file.coveredFrom, file.timeZone);
+  const dayOfCover = earlyDayOfCover(file.stored.incidentDate, file.coveredFrom, file.timeZone);
   if (dayOfCover) yield { kind: "early_incident", dayOfCover };
 
   for (const { photoId, itemId, claimId } of file.matches) {
     const photo = { photoUrl: photoUrl(settings, photoId) };
-    if (itemId === file.itemId) yield { kind: "matches_registration_photo", ...photo };
+    if (itemId === file.stored.itemId) yield { kind: "matches_registration_photo", ...photo };
     else if (itemId) yield { kind: "matches_other_item_photo", ...photo };
     if (claimId) yield { kind: "matches_other_claim_photo", claimId, ...photo };
   }
@@ -26,7 +25,7 @@ function confidentialPart(settings: Settings, file: CaseFileRow) {
       .map(({ id, body, createdAt, photoIds }) => ({
         id,
         body,
-        createdAt: new Date(createdAt),
+        createdAt,
         photoUrls: photoUrls(settings, photoIds),
       }));
   return {
@@ -36,25 +35,27 @@ function confidentialPart(settings: Settings, file: CaseFileRow) {
     questions: file.questions.map(({ id, body, createdAt }) => ({
       id,
       body,
-      createdAt: new Date(createdAt),
+      createdAt,
       answer: statementsOn(id)[0] ?? null,
     })),
     statements: statementsOn(null),
   };
 }
 
-function reasonsShown(claim: ClaimView, file: CaseFileRow) {
+function reasonsShown(claim: Claim, file: CaseFileRow) {
   const decidedForViewer = file.isClaimant && claim.decidedBy !== null;
   return file.reasons
     .filter(({ shared }) => claim.can.decide || (shared && decidedForViewer))
     .map(({ decision, reason }) => ({ decision, reason }));
 }
 
+function appealDeadline({ stored, decidedAt, appealId, endAt }: CaseFileRow, now: Date) {
+  const { deadline } = appealChance({ ...stored, decidedAt, appealId }, endAt, now);
+  return deadline?.toISOString() ?? null;
+}
+
 /** The one place that settles who sees which part of a case file. */
-export function discloseCaseFile(
-  { settings, clock }: Context,
-  file: CaseFileRow,
-): z.output<typeof claimDetail> {
+export function discloseCaseFile({ settings, clock }: Context, file: CaseFileRow): ClaimDetail {
   const claim = presentClaim(settings, file);
   const isInsider = file.isClaimant || file.isJuror || claim.can.decide;
   return {
@@ -62,11 +63,11 @@ export function discloseCaseFile(
     timeZone: file.timeZone,
     item: {
       declaredValue: file.declaredValue,
-      coveredFrom: file.coveredFrom,
+      coveredFrom: file.coveredFrom.toISOString(),
       photoUrls: photoUrls(settings, file.itemPhotoIds),
     },
     earlierClaims: file.earlierClaims,
-    timeline: file.timeline.map(({ kind, at }) => ({ kind, at: new Date(at) })),
+    timeline: file.timeline,
     payoutIfApproved: isUndecided(claim.status)
       ? payoutOnApproval(file, claim.amountRequested, file.earlierShortfall)
       : null,
@@ -74,7 +75,7 @@ export function discloseCaseFile(
     organizerReason: file.organizerReason,
     appealReason: file.appealReason,
     appealId: file.appealId,
-    appealDeadline: file.isClaimant ? appealChance(file, file.endAt, clock.now()).deadline : null,
+    appealDeadline: file.isClaimant ? appealDeadline(file, clock.now()) : null,
     refileAfterWithdrawal: claim.can.withdraw && claim.voteCount === 0 && !claim.appealOf,
     confidential: isInsider ? confidentialPart(settings, file) : null,
     ...claim,

@@ -1,6 +1,6 @@
 import type { ClaimDetail, Decision, EarlierClaim, TimelineEntry } from "@rainpot/contract";
 import type { Context } from "../../shared/context";
-import { listOf } from "../../shared/database/json";
+import { isoInstant, listOf } from "../../shared/database/json";
 import { shownStatus, VIEW_COLUMNS, VIEW_SOURCE, type ClaimViewRow } from "../claims/view";
 import { readAsMember } from "../poolAccess/read";
 
@@ -9,6 +9,7 @@ export interface CaseFileRow extends ClaimViewRow {
   terms: ClaimDetail["terms"];
   timeZone: string;
   endAt: Date;
+  decidedAt: Date | null;
   fundBalance: number;
   reserved: number;
   earlierShortfall: number;
@@ -45,7 +46,7 @@ const EARLIER_CLAIMS = `
 
 // The stage orders what happened at one instant, such as a claim escalated as it is filed.
 const TIMELINE = `
-  SELECT kind, at FROM (
+  SELECT kind, ${isoInstant("at")} AS at FROM (
     VALUES (0, 'filed', c.created_at), (4, 'extended', c.extended_at),
            (5, 'escalated', c.escalated_at), (6, c.status, c.decided_at),
            (7, 'appealed', appeal.created_at)
@@ -55,7 +56,7 @@ const TIMELINE = `
     UNION ALL SELECT 7, 'payout_arrived', paid_at FROM transfers WHERE claim_id = c.id
   ) AS event (stage, kind, at)
   WHERE at IS NOT NULL
-  ORDER BY at, stage`;
+  ORDER BY event.at, stage`;
 
 // Sorted by their wording alone: any other order could hint at who wrote which.
 const REASONS = `
@@ -64,11 +65,11 @@ const REASONS = `
   ORDER BY reason, decision`;
 
 const QUESTIONS = `
-  SELECT id, body, created_at AS "createdAt" FROM claim_questions
+  SELECT id, body, ${isoInstant("created_at")} AS "createdAt" FROM claim_questions
   WHERE claim_id IN (c.id, c.appeal_of) ORDER BY created_at`;
 
 const STATEMENTS = `
-  SELECT s.id, s.question_id AS "questionId", s.body, s.created_at AS "createdAt",
+  SELECT s.id, s.question_id AS "questionId", s.body, ${isoInstant("s.created_at")} AS "createdAt",
          ARRAY(SELECT photo_id FROM claim_photos
                WHERE claim_id = s.claim_id AND statement_id = s.id ORDER BY position) AS "photoIds"
   FROM claim_statements s
@@ -84,7 +85,7 @@ const MATCHES = `
 const CASE_FILE = `
   SELECT ${VIEW_COLUMNS}, p.terms, p.time_zone, p.end_at, p.fund_balance, p.reserved,
     i.declared_value, i.covered_from, i.photo_ids AS item_photo_ids, i.serial_number,
-    c.police_reference, c.organizer_reason, c.appeal_reason, appeal.id AS appeal_id,
+    c.decided_at, c.police_reference, c.organizer_reason, c.appeal_reason, appeal.id AS appeal_id,
     (SELECT coalesce(sum(full_payout - payout), 0) FROM claims
      WHERE pool_id = c.pool_id AND payout < full_payout) AS earlier_shortfall,
     ${listOf(EARLIER_CLAIMS)} AS earlier_claims,

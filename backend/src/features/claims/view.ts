@@ -1,25 +1,12 @@
-import { claim, type Decision } from "@rainpot/contract";
+import type { Claim, Decision } from "@rainpot/contract";
 import { decisionDeadline, isUndecided } from "@rainpot/rules";
-import { pick } from "es-toolkit";
-import type { z } from "zod";
+import { isoInstant, objectOf } from "../../shared/database/json";
 import type { Settings } from "../../shared/settings";
 import { photoUrls } from "../photos/links";
 
-export type ClaimView = z.output<typeof claim>;
-
-// Rows hold more than a viewer may see, so only the contract's own fields are copied from them.
-const SHOWN_AS_STORED = claim
-  .omit({
-    photoUrls: true,
-    decisionDeadline: true,
-    partial: true,
-    myRole: true,
-    myVote: true,
-    can: true,
-  })
-  .keyof().options;
-
-export interface ClaimViewRow extends Pick<ClaimView, (typeof SHOWN_AS_STORED)[number]> {
+export interface ClaimViewRow {
+  stored: Omit<Claim, "photoUrls" | "decisionDeadline" | "partial" | "myRole" | "myVote" | "can">;
+  poolId: string;
   photoIds: string[];
   escalatedAt: Date | null;
   nextDueAt: Date | null;
@@ -41,13 +28,18 @@ export const FILED_PHOTO_IDS = `
   ARRAY(SELECT photo_id FROM claim_photos
         WHERE claim_id = c.id AND statement_id IS NULL ORDER BY position)`;
 
+const STORED = objectOf(`
+  c.id, c.pool_id AS "poolId", p.name AS "poolName", p.currency, c.item_id AS "itemId",
+  i.name AS "itemName", c.claimant_id AS "claimantId", u.display_name AS "claimantName",
+  c.incident_date AS "incidentDate", c.type, c.description, c.amount_requested AS "amountRequested",
+  ${shownStatus("c")} AS status, ${isoInstant("c.created_at")} AS "createdAt",
+  c.appeal_of AS "appealOf", c.juror_count AS "jurorCount", c.approvals + c.denials AS "voteCount",
+  ${isoInstant("c.vote_deadline")} AS "voteDeadline", c.extended_at IS NOT NULL AS extended,
+  ${isoInstant("c.decided_at")} AS "decidedAt", c.decided_by AS "decidedBy",
+  c.full_payout AS "fullPayout", c.payout`);
+
 export const VIEW_COLUMNS = `
-  c.id, c.pool_id, p.name AS pool_name, p.currency, p.next_due_at, c.item_id, i.name AS item_name,
-  c.claimant_id, u.display_name AS claimant_name, c.incident_date, c.type, c.description,
-  c.amount_requested, ${shownStatus("c")} AS status, c.created_at, c.appeal_of, c.juror_count,
-  c.approvals + c.denials AS vote_count, c.vote_deadline, c.extended_at IS NOT NULL AS extended,
-  c.escalated_at, c.decided_at, c.decided_by, c.full_payout, c.payout,
-  ${FILED_PHOTO_IDS} AS photo_ids,
+  ${STORED} AS stored, c.pool_id, p.next_due_at, c.escalated_at, ${FILED_PHOTO_IDS} AS photo_ids,
   c.claimant_id = $1 AS is_claimant, p.organizer_id = $1 AS is_organizer,
   seat.claim_id IS NOT NULL AS is_juror, seat.decision AS my_decision, seat.reason AS my_reason`;
 
@@ -65,15 +57,15 @@ function roleOf({ isClaimant, isJuror }: ClaimViewRow) {
   return isJuror ? "juror" : "member";
 }
 
-export function presentClaim(settings: Settings, row: ClaimViewRow): ClaimView {
-  const { escalatedAt, isClaimant, isOrganizer, isJuror, myDecision, myReason } = row;
-  const escalated = row.status === "escalated";
-  const sitting = isJuror && row.status === "in_review";
-  const ownAndOpen = isClaimant && isUndecided(row.status);
+export function presentClaim(settings: Settings, row: ClaimViewRow): Claim {
+  const { stored, escalatedAt, isClaimant, isOrganizer, isJuror, myDecision, myReason } = row;
+  const escalated = stored.status === "escalated";
+  const sitting = isJuror && stored.status === "in_review";
+  const ownAndOpen = isClaimant && isUndecided(stored.status);
   return {
     photoUrls: photoUrls(settings, row.photoIds),
-    decisionDeadline: escalated && escalatedAt ? decisionDeadline(escalatedAt) : null,
-    partial: row.payout !== null && row.payout < row.fullPayout,
+    decisionDeadline: escalated && escalatedAt ? decisionDeadline(escalatedAt).toISOString() : null,
+    partial: stored.payout !== null && stored.payout < stored.fullPayout,
     myRole: roleOf(row),
     myVote: myDecision && myReason ? { decision: myDecision, reason: myReason } : null,
     can: {
@@ -83,6 +75,6 @@ export function presentClaim(settings: Settings, row: ClaimViewRow): ClaimView {
       answer: ownAndOpen,
       withdraw: ownAndOpen,
     },
-    ...pick(row, SHOWN_AS_STORED),
+    ...stored,
   };
 }

@@ -28,6 +28,6 @@ export async function listJuryDuties(context: Context, userId: string, cursor?: 
   const rows = await readCaughtUp(context, () =>
     context.db.rows<DutyRow>(DUTIES, [userId, ...after]),
   );
-  const page = toPage(rows, (row) => [row.section, row.moment, row.id]);
+  const page = toPage(rows, (row) => [row.section, row.moment, row.stored.id]);
   return { ...page, items: page.items.map((row) => presentClaim(context.settings, row)) };
 }

@@ -1,5 +1,5 @@
 import { api } from "@rainpot/contract";
-import { respond, write, type Route } from "../../shared/http/route";
+import { respond, writeThen, type Route } from "../../shared/http/route";
 import { waitBriefly } from "../paymentProvider/followUp";
 import { followMandate } from "./follow";
 import { getMandate } from "./queries";
@@ -7,12 +7,9 @@ import { requestMandate } from "./request";
 
 export const mandateRoutes: Route[] = [
   respond(api.getMandate, ({ db }, { userId }) => getMandate(db, userId)),
-  write(
+  writeThen(
     api.createMandate,
-    async (tx, { userId }) => {
-      await requestMandate(tx, userId, "profile");
-      return getMandate(tx, userId);
-    },
+    (tx, { userId }) => requestMandate(tx, userId, "profile"),
     async (context, { userId }) => {
       await waitBriefly(context, followMandate(context, userId));
       return getMandate(context.db, userId);

@@ -1,15 +1,12 @@
-import type { Member, memberQuery } from "@rainpot/contract";
+import type { memberQuery } from "@rainpot/contract";
 import type { z } from "zod";
 import type { Context } from "../../shared/context";
-import { isoInstant, listOf } from "../../shared/database/json";
-import { readCursor, serialKey, toPage } from "../../shared/database/paging";
-import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
-import { readAsMember } from "../poolAccess/read";
+import { isoInstant, objectOf } from "../../shared/database/json";
+import { pageReply, readCursor, serialKey } from "../../shared/database/paging";
+import { pageForMember, readPageAsMember } from "../poolAccess/read";
 import { CHARGE_PENDING, MEMBER_ROLE } from "../pools/membership";
 
 const MEMBERS_PER_PAGE = 50;
-
-type MemberRow = Member & { joinOrder: number };
 
 /** A `MemberStage`, from `memberships m`. */
 export const MEMBER_STAGE = `
@@ -19,8 +16,8 @@ export const MEMBER_STAGE = `
 const withoutCaseOrAccents = (text: string) =>
   `lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
 
-const MEMBERS = `
-  SELECT m.join_order AS "joinOrder", m.user_id AS "userId", u.display_name AS "displayName",
+const MEMBER = objectOf(`
+    m.user_id AS "userId", u.display_name AS "displayName",
     ${MEMBER_ROLE} AS role, m.payment_status AS "paymentStatus",
     ${isoInstant("m.joined_at")} AS "joinedAt",
     CASE WHEN p.organizer_id = $2 THEN json_build_object(
@@ -34,15 +31,17 @@ const MEMBERS = `
       'invite', (
         SELECT json_build_object('code', code, 'personal', personal, 'createdByName', display_name)
         FROM invites i JOIN users creator ON creator.id = i.created_by WHERE i.id = m.invite_id)
-    ) END AS details
+    ) END AS details`);
+
+const MEMBERS = `
+  SELECT m.join_order AS sort_key, ${MEMBER} AS item
   FROM memberships m JOIN users u ON u.id = m.user_id
   WHERE m.pool_id = p.id AND m.join_order > $3
     AND ($4 = '' OR strpos(${withoutCaseOrAccents("u.display_name")}, ${withoutCaseOrAccents("$4")}) > 0)
     AND ($5::text IS NULL OR ${MEMBER_STAGE} = $5)
-  ORDER BY m.join_order LIMIT ${MEMBERS_PER_PAGE + 1}`;
+  ORDER BY m.join_order`;
 
-const PAGE_FOR_MEMBER = `
-  SELECT m.pool_id, p.next_due_at, ${listOf(MEMBERS)} AS members FROM ${POOL_OF_MEMBER}`;
+const MEMBER_PAGE = pageForMember(MEMBERS, MEMBERS_PER_PAGE);
 
 export async function listMembers(
   context: Context,
@@ -52,11 +51,5 @@ export async function listMembers(
 ) {
   const after = readCursor(cursor, serialKey) ?? 0;
   const values = [poolId, userId, after, search, stage];
-  const { members } = await readAsMember<{ members: MemberRow[] }>(
-    context,
-    PAGE_FOR_MEMBER,
-    values,
-  );
-  const { items, nextCursor } = toPage(members, (row) => row.joinOrder, MEMBERS_PER_PAGE);
-  return { items: items.map(({ joinOrder, ...shown }) => shown), nextCursor };
+  return pageReply(await readPageAsMember(context, MEMBER_PAGE, values));
 }

@@ -1,5 +1,5 @@
 import { api } from "@rainpot/contract";
-import { respond, write, type Route } from "../../shared/http/route";
+import { respond, write, writeThen, type Route } from "../../shared/http/route";
 import { getItem } from "../items/queries";
 import { followMandate } from "../mandates/follow";
 import { getMandate } from "../mandates/queries";
@@ -13,7 +13,7 @@ export const paymentRoutes: Route[] = [
   respond(api.getCheckout, (context, { userId, params }) =>
     getCheckout(context, userId, params.id),
   ),
-  write(
+  writeThen(
     api.pay,
     (tx, { userId, params, body }) => pay(tx, userId, params.id, body.amount),
     async (context, { userId, params }) => {
@@ -26,7 +26,7 @@ export const paymentRoutes: Route[] = [
     await waitBriefly(context, following);
     return getMandate(context.db, userId);
   }),
-  write(
+  writeThen(
     api.updateItem,
     (tx, { userId, params, body }) => updateItem(tx, userId, params.id, body),
     async (context, { userId, params }) => {

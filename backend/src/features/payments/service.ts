@@ -4,28 +4,28 @@ import type { Transaction } from "../../shared/context";
 import { enqueue } from "../../shared/jobs/job";
 import { Refusal } from "../../shared/refusal";
 import { itemsToCharge, putInCharge, totalDue, type DueItem } from "../items/premiums";
-import { loadItem } from "../items/queries";
 import { editItem, lockItem, removeItem } from "../items/service";
 import { refreshStanding } from "../items/standing";
 import { requestMandate } from "../mandates/request";
 import { requirePayments } from "../paymentProvider/ask";
-import { lockPoolAsMember } from "../poolAccess/lock";
+import { lockAndRead } from "../poolAccess/lock";
 import { recountPaidMembers } from "../pools/activation";
 import { getMembership } from "../pools/membership";
 import { chargeFollowUp } from "./jobs";
 
 /** Records a charge for what is due. With nothing due, it is a repeat and changes nothing. */
 export async function pay(tx: Transaction, userId: string, poolId: string, confirmed?: number) {
-  const pool = await lockPoolAsMember(tx, poolId, userId);
-  const items = await itemsToCharge(tx, poolId, userId);
-  if (totalDue(items) > 0) {
-    if (!coverBought(pool, tx.now)) throw new Refusal("no_cover_left");
-    requireConfirmed(totalDue(items), pool.currency, confirmed);
-    await openCharge(tx, userId, poolId, items);
+  const [pool, items] = await lockAndRead(tx, { by: "pool", id: poolId, userId }, () =>
+    itemsToCharge(tx, poolId, userId),
+  );
+  if (totalDue(items) === 0) {
+    const { premiumDue, premiumPaid } = await getMembership(tx, poolId, userId);
+    if (premiumDue + premiumPaid === 0) throw new Refusal("nothing_to_pay");
+    return;
   }
-  const membership = await getMembership(tx, poolId, userId);
-  if (membership.premiumDue + membership.premiumPaid === 0) throw new Refusal("nothing_to_pay");
-  return membership;
+  if (!coverBought(pool, tx.now)) throw new Refusal("no_cover_left");
+  requireConfirmed(totalDue(items), pool.currency, confirmed);
+  await openCharge(tx, userId, poolId, items);
 }
 
 /** Giving a paid item a higher value confirms the difference, and nothing else that may be due. */
@@ -42,7 +42,6 @@ export async function updateItem(
     await openCharge(tx, userId, pool.id, [edited]);
   }
   await recountPaidMembers(tx, pool.id);
-  return loadItem(tx, userId, itemId);
 }
 
 export async function deleteItem(tx: Transaction, userId: string, itemId: string) {

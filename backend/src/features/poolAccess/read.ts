@@ -1,5 +1,6 @@
 import { uniq } from "es-toolkit";
 import type { Context } from "../../shared/context";
+import { jsonPageOf, type JsonPage } from "../../shared/database/paging";
 import { Refusal } from "../../shared/refusal";
 import { inTransaction } from "../../shared/transaction";
 import { isDue } from "./due";
@@ -34,6 +35,13 @@ export async function readAsMember<Row>(context: Context, sql: string, values: u
   if (!row) throw new Refusal("access_denied");
   return row;
 }
+
+/** A page of a list that selects from the pool `p`. */
+export const pageForMember = (select: string, size?: number) => `
+  SELECT m.pool_id, p.next_due_at, p.organizer_id, page.*
+  FROM ${POOL_OF_MEMBER}, LATERAL ${jsonPageOf(select, size)} page`;
+
+export const readPageAsMember = readAsMember<JsonPage & { organizerId: string }>;
 
 const READ_POOL = `SELECT ${POOL_COLUMNS}, m.pool_id FROM ${POOL_OF_MEMBER}`;
 

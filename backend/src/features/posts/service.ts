@@ -1,27 +1,21 @@
-import { post } from "@rainpot/contract";
-import type { z } from "zod";
+import type { Post } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { recordActivity } from "../activity/record";
 import { lockPoolAsMember } from "../poolAccess/lock";
 import { publish } from "../realtime/publish";
+import { POST } from "./queries";
 
 export async function createPost(tx: Transaction, poolId: string, userId: string, body: string) {
   await lockPoolAsMember(tx, poolId, userId);
-  const created = await tx.one<z.output<typeof post>>(
+  const { post } = await tx.one<{ post: Post }>(
     `INSERT INTO posts (pool_id, author_id, body, created_at) VALUES ($1, $2, $3, $4)
-     RETURNING id, pool_id, author_id, body, created_at,
-               (SELECT display_name FROM users WHERE users.id = author_id) AS author_name`,
+     RETURNING ${POST} AS post`,
     [poolId, userId, body, tx.now],
   );
   // The event carries the post, or each one would bring a request from every open app.
-  publish(tx, {
-    type: "post.created",
-    poolId: created.poolId,
-    postId: created.id,
-    post: post.encode(created),
-  });
-  return created;
+  publish(tx, { type: "post.created", poolId: post.poolId, postId: post.id, post });
+  return post;
 }
 
 export async function deletePost(tx: Transaction, postId: string, userId: string) {

@@ -1,5 +1,5 @@
 import { api } from "@rainpot/contract";
-import { respond, write, type Route } from "../../shared/http/route";
+import { respond, writeThen, type Route } from "../../shared/http/route";
 import { waitBriefly } from "../paymentProvider/followUp";
 import { followTransfer } from "./follow";
 import { listTransfers, getTransfer } from "./queries";
@@ -9,7 +9,7 @@ export const transferRoutes: Route[] = [
   respond(api.listTransfers, ({ db }, { userId, query }) =>
     listTransfers(db, userId, query.cursor),
   ),
-  write(
+  writeThen(
     api.retryTransfer,
     (tx, { userId, params }) => retryTransfer(tx, userId, params.id),
     async (context, { userId, params }) => {

@@ -3,6 +3,7 @@ import type { Endpoint } from "@rainpot/contract";
 import { partition } from "es-toolkit";
 import type { Express, Request, Response } from "express";
 import type { Context } from "../context";
+import { JsonText } from "../database/json";
 import { readCall } from "./readCall";
 import type { Download, Route } from "./route";
 import { runRoute } from "./runRoute";
@@ -25,6 +26,7 @@ async function sendDownload(response: Response, type: string, { content, fileNam
 
 async function send(response: Response, { download, reply, status }: Endpoint, answer: unknown) {
   if (download) await sendDownload(response, download, answer as Download);
+  else if (answer instanceof JsonText) response.type("json").send(answer.text);
   else if (reply) response.status(status ?? 200).json(answer);
   else response.status(status ?? 204).end();
 }

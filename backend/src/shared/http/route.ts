@@ -2,6 +2,7 @@ import type { Readable } from "node:stream";
 import type { Endpoint, Language, ParamsOf, Parsed, Wire } from "@rainpot/contract";
 import type { Request, Response } from "express";
 import type { Context, Transaction } from "../context";
+import type { JsonText } from "../database/json";
 
 /** A request once the contract has parsed it. A path's `id` or `…Id` is a well-formed UUID. */
 export interface Call<E extends Endpoint> {
@@ -27,7 +28,7 @@ export interface Download {
 type Answer<E extends Endpoint> = E extends { download: string }
   ? Download
   : E extends { reply: object }
-    ? Parsed<E, "reply"> | Wire<E, "reply">
+    ? Parsed<E, "reply"> | Wire<E, "reply"> | (E["method"] extends "GET" ? JsonText : never)
     : unknown;
 
 export interface PlainRoute {
@@ -51,12 +52,18 @@ export const respond = <E extends Endpoint>(
   answer: (context: Context, call: Call<E>) => Answer<E> | Promise<Answer<E>>,
 ): Route => ({ endpoint, answer });
 
-/**
- * A write that happens once per Idempotency-Key. `afterCommit` may call outside services. A repeat
- * that arrives before it has finished runs it too.
- */
+/** A write that happens once per Idempotency-Key. */
 export const write = <E extends Endpoint>(
   endpoint: E,
   change: (tx: Transaction, call: Call<E>) => Promise<Answer<E>>,
-  afterCommit?: (context: Context, call: Call<E>) => Promise<Answer<E>>,
+): Route => ({ endpoint, change });
+
+/**
+ * A write that then calls an outside service. A repeat that arrives before `afterCommit` has
+ * finished runs it too.
+ */
+export const writeThen = <E extends Endpoint>(
+  endpoint: E,
+  change: (tx: Transaction, call: Call<E>) => Promise<unknown>,
+  afterCommit: (context: Context, call: Call<E>) => Promise<Answer<E>>,
 ): Route => ({ endpoint, change, afterCommit });

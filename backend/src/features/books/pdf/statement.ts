@@ -6,12 +6,12 @@ import {
   formerMember,
   inLanguage,
   type Language,
+  type LedgerEntry,
 } from "@rainpot/contract";
 import { formatMoney } from "@rainpot/rules";
 import { compact } from "es-toolkit";
 import { formatDay } from "../../../shared/i18n/formats";
 import { translate } from "../../../shared/i18n/translate";
-import type { Entry } from "../entries";
 import type { PoolBooks } from "../totals";
 import { ledgerWords, statementWords, statusSentences } from "../wording";
 import { drawFundChart } from "./fundChart";
@@ -30,7 +30,7 @@ const SIGNATURE = { width: 220, spaceAbove: 56, labelHeight: 16 };
 /** Gives each page's bytes once the page is full, so a long ledger is never held whole. */
 export async function* statementPdf(
   books: PoolBooks,
-  entries: AsyncIterable<Entry>,
+  entries: AsyncIterable<LedgerEntry>,
   language: Language,
   now: Date,
 ) {
@@ -89,7 +89,7 @@ function drawFigures(sheet: Sheet, books: PoolBooks, language: Language) {
 async function* drawEntries(
   sheet: Sheet,
   books: PoolBooks,
-  entries: AsyncIterable<Entry>,
+  entries: AsyncIterable<LedgerEntry>,
   language: Language,
 ) {
   sheet.heading(statementWords.entries[language]);
@@ -110,7 +110,7 @@ async function* drawEntries(
   sheet.pdf.off("pageAdded", drawTitles);
 }
 
-function cellsOf(entry: Entry, { currency, timeZone }: PoolBooks, language: Language) {
+function cellsOf(entry: LedgerEntry, { currency, timeZone }: PoolBooks, language: Language) {
   const description = compact([
     entryNames[entryNameOf(entry)][language],
     entry.itemName,

@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { expectLegible } from "./legibility";
 
 const SMALLEST_TARGET = 44;
 // A switch is left out, because its whole row can be pressed.
@@ -38,10 +39,11 @@ async function switchScheme(page) {
   });
 }
 
-/** Checks the page with axe, its contrast in light and in dark, and the size of its targets. */
+/** Checks the page with axe, its contrast in light and in dark, its targets and its text. */
 export async function expectAccessible(page) {
   expect(await seriousFindings(axeOn(page))).toEqual([]);
   expect(await smallTargets(page)).toEqual([]);
+  await expectLegible(page);
   await switchScheme(page);
   expect(await seriousFindings(axeOn(page).withRules("color-contrast"))).toEqual([]);
   await switchScheme(page);

@@ -60,8 +60,8 @@ export async function setTextScale(page, scale) {
 
 /** Checks that all text can be read whole, at its usual size and at 200%. */
 export async function expectLegible(page) {
-  expect(await spoiltText(page)).toEqual([]);
+  await expect.poll(() => spoiltText(page)).toEqual([]);
   await setTextScale(page, 2);
-  expect(await spoiltText(page), "text at 200%").toEqual([]);
+  await expect.poll(() => spoiltText(page), "text at 200%").toEqual([]);
   await setTextScale(page, 1);
 }

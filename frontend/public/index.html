@@ -34,12 +34,6 @@
       :root :focus-visible > * {
         z-index: -1;
       }
-      /* A switch's own input is transparent. */
-      div:has(> [role="switch"]:focus-visible) {
-        outline: 2px solid light-dark(#16202b, #ffffff);
-        outline-offset: 4px;
-        border-radius: 10px;
-      }
       #first-paint {
         margin: auto;
         color: light-dark(#1b5a9b, #a3c9ff);

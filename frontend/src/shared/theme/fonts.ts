@@ -26,7 +26,6 @@ const material = configureFonts({ config: { fontFamily, letterSpacing: 0 } });
 export const typeScale: typeof material = {
   ...material,
   headlineLarge: { ...material.headlineLarge, fontWeight: "700", letterSpacing: -0.5 },
-  headlineMedium: { ...material.headlineMedium, fontWeight: "700", letterSpacing: -0.4 },
   headlineSmall: { ...material.headlineSmall, fontWeight: "700", letterSpacing: -0.3 },
   titleLarge: { ...material.titleLarge, fontWeight: "600", fontSize: 20, lineHeight: 26 },
   titleMedium: { ...material.titleMedium, fontWeight: "600", lineHeight: 22 },

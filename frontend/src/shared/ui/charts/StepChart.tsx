@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { space } from "../../theme/metrics";
 import { Inline } from "../Inline";
 import { Muted } from "../Muted";
@@ -24,7 +25,9 @@ export function StepChart({ description, values, marked, max, labelOf, from, to 
     <Chart description={description} plot={{ ...thinOut({ values, marked }), scale }}>
       <Inline spread style={{ marginLeft: width }}>
         <Muted small>{from}</Muted>
-        <Muted small>{to}</Muted>
+        <View style={{ marginLeft: "auto" }}>
+          <Muted small>{to}</Muted>
+        </View>
       </Inline>
     </Chart>
   );

@@ -1,4 +1,4 @@
-import { pino, stdTimeFunctions, type LevelWithSilent } from "pino";
+import { destination, pino, stdTimeFunctions, type LevelWithSilent } from "pino";
 
 const ADDRESS = /[^\s<>"'(/]{1,64}@[^\s<>"')]+/g;
 
@@ -15,10 +15,16 @@ function describeError(error: unknown) {
   };
 }
 
+// One write for many lines. What is held back is written when the process exits.
+const output = destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+
 export const createLog = (level: LevelWithSilent) =>
-  pino({
-    level,
-    timestamp: stdTimeFunctions.isoTime,
-    formatters: { level: (label) => ({ level: label }) },
-    serializers: { err: describeError },
-  });
+  pino(
+    {
+      level,
+      timestamp: stdTimeFunctions.isoTime,
+      formatters: { level: (label) => ({ level: label }) },
+      serializers: { err: describeError },
+    },
+    output,
+  );

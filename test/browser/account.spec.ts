@@ -68,6 +68,9 @@ test("a forgotten password is reset through the mailed link", async ({ server, o
   await expectPasswordForm(page, { email: "username", password: "current-password" });
   await autofill(page, { email, password: "not my password" });
   await expect(page.getByRole("alert").filter({ hasText: "password" })).toBeVisible();
+  await button(page, "Sign in").press("Enter");
+  await expect(button(page, "Sign in")).toBeEnabled();
+  await expect(button(page, "Sign in")).toBeFocused();
   await button(page, "Forgot your password?").click();
   await button(page, "Send code").click();
 

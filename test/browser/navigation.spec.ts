@@ -18,6 +18,8 @@ test("a screen opened by a link leads back to its pool, and then home", async ({
   await expect(page).toHaveTitle("Brass band · Rainpot");
   await page.getByRole("tab", { name: "Discussion" }).click();
   await expect(page).toHaveURL(`pools/${pool.id}/discussion`);
+  await button(page, "Back").focus();
+  await expectFocusOrder(page, "Tab", ["Your message"]);
   await button(page, "Back").click();
   await expect(page).toHaveURL("pools");
 });

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +8,7 @@ import { useGetPoolQuery } from "../../features/pools/api";
 import { discussionTab } from "../../screens/discussion";
 import { membersTab } from "../../screens/members";
 import { overviewTab } from "../../screens/pools";
+import { outOfReach } from "../../shared/platform/focus";
 import {
   POOL_TABS,
   type PoolTabProps,
@@ -28,9 +30,11 @@ const ICONS = { Overview: "overview", Members: "members", Discussion: "discussio
 function PoolTab({ poolId, route, navigation }: PoolTabProps & { poolId: string }) {
   const Content = CONTENT[route.name];
   return (
-    Content && (
-      <Content key={poolId} navigation={navigation} route={{ ...route, params: { poolId } }} />
-    )
+    <View {...outOfReach(!useIsFocused())} style={styles.tab}>
+      {Content && (
+        <Content key={poolId} navigation={navigation} route={{ ...route, params: { poolId } }} />
+      )}
+    </View>
   );
 }
 
@@ -82,6 +86,7 @@ export function PoolTabs({ route, navigation }: ScreenProps<"Pool">) {
 }
 
 const styles = StyleSheet.create({
+  tab: { flex: 1 },
   pill: {
     width: 60,
     height: 30,

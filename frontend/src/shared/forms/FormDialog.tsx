@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
+import { useFocusReturn } from "../platform/focus";
 import { space } from "../theme/metrics";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
@@ -52,6 +53,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   const { t } = useTranslation("ui");
   const { isDirty } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
+  useFocusReturn(asking);
 
   const cancel = () => (isDirty ? setAsking(!asking) : onClose());
 

@@ -12,8 +12,6 @@ export function useFocusWhileOpen(_open: boolean, _onEscape: () => void) {
   return null;
 }
 
-export function useFocusAfterWork(_busy: boolean) {
-  return null;
-}
+export function useFocusReturn(_away: boolean) {}
 
 export const outOfReach = (hidden: boolean) => ({ "aria-hidden": hidden });

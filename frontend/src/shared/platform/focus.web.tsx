@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 
 /** Not a Pressable, on which a modal's focus trap would stop. */
 export function Backdrop({ onPress }: { onPress: () => void }) {
@@ -17,41 +17,36 @@ export function singleTabStop(widget: HTMLElement | null) {
   new MutationObserver(skipParts).observe(widget, { childList: true, subtree: true });
 }
 
+/** A browser drops the focus from whatever is disabled or hidden. This hands it back afterwards. */
+export function useFocusReturn(away: boolean) {
+  // Read while rendering, since an effect would find it gone.
+  const holder = useMemo(() => away && document.activeElement, [away]);
+
+  useEffect(() => {
+    if (!(holder instanceof HTMLElement)) return;
+    return () =>
+      queueMicrotask(() => {
+        if (document.activeElement?.matches("body, [inert] *"))
+          holder.focus({ preventScroll: true });
+      });
+  }, [holder]);
+}
+
 /** Moves the focus to a panel's first button when it opens, and back when it closes. */
 export function useFocusWhileOpen(open: boolean, onEscape: () => void) {
   const panel = useRef<HTMLElement>(null);
   const onKey = useEffectEvent(({ key }: KeyboardEvent) => key === "Escape" && onEscape());
+  useFocusReturn(open);
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     if (!open) return;
-    const opener = document.activeElement;
     const listener = (event: KeyboardEvent) => onKey(event);
     panel.current?.querySelector("button")?.focus({ preventScroll: true });
     document.addEventListener("keydown", listener);
-    return () => {
-      document.removeEventListener("keydown", listener);
-      // React puts the focus back where it was after each update, so this waits for that.
-      if (opener instanceof HTMLElement) queueMicrotask(() => opener.focus());
-    };
+    return () => document.removeEventListener("keydown", listener);
   }, [open]);
 
   return panel;
-}
-
-/** A browser takes the focus from a button that is disabled while it works. This gives it back. */
-export function useFocusAfterWork(busy: boolean) {
-  const ref = useRef<HTMLElement>(null);
-
-  useLayoutEffect(() => {
-    const button = ref.current;
-    if (!busy || button !== document.activeElement) return;
-    return () =>
-      queueMicrotask(() => {
-        if (document.activeElement === document.body) button?.focus({ preventScroll: true });
-      });
-  }, [busy]);
-
-  return ref;
 }
 
 /** Props that keep keys and screen readers out of a view. */

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useFocusAfterWork } from "../platform/focus";
+import { useFocusReturn } from "../platform/focus";
 import { CONTROL_HEIGHT, radius, space } from "../theme/metrics";
 import { useAppTheme, type AppTheme } from "../theme/theme";
 import { Icon } from "./Icon";
@@ -44,10 +44,9 @@ export function Button({
   const theme = useAppTheme();
   const { fill, ink } = coloursOf(kind, disabled, theme);
   const borderColor = kind === "outlined" && !disabled ? theme.colors.outline : "transparent";
-  const ref = useFocusAfterWork(busy);
+  useFocusReturn(busy);
   return (
     <Touchable
-      ref={ref}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { Modal } from "react-native";
+import { useFocusReturn } from "../platform/focus";
 
 export type OverlayProps = PropsWithChildren<{ title: string; onClose: () => void }>;
 
@@ -8,6 +9,7 @@ export type OverlayProps = PropsWithChildren<{ title: string; onClose: () => voi
  * unlike Paper's, holds the keyboard focus.
  */
 export function Overlay({ title, onClose, children }: OverlayProps) {
+  useFocusReturn(true);
   return (
     <Modal
       transparent

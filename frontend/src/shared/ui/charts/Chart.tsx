@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
+import { outOfReach } from "../../platform/focus";
 import { space } from "../../theme/metrics";
 import { lazyPart } from "../lazyPart";
 import type { Bars, Steps } from "./Plot";
@@ -24,7 +25,7 @@ export function Chart({ plot, description, children }: PropsWithChildren<Props>)
       aria-label={description}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View aria-hidden style={styles.plot}>
+      <View {...outOfReach(true)} style={styles.plot}>
         {width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}
       </View>
       {children}

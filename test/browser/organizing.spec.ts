@@ -75,7 +75,12 @@ test("the organizer edits a pool and cancels it, and the refunds named follow a 
     can: { invite: true },
   });
 
-  for (const person of [ana, ben]) await payForItem(person, pool);
+  await payForItem(ana, pool);
+  await row(page, "Hand over").click();
+  await row(page, "Ana").click();
+  await payForItem(ben, pool);
+  await expect(dialog(page)).toContainText("its fund of €1,560.00");
+  await button(page, "Cancel").click();
   await expect(shown(page, "The terms are fixed")).toBeVisible();
   await row(page, "Cancel the pool").click();
   await expect(dialog(page)).toContainText("€1,560.00 goes back to the 3 members who have paid");

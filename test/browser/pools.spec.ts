@@ -135,6 +135,7 @@ test("an invite link opened while signed out leads through sign-up to being paid
   await expect(shown(page, "€1,040.00 for an item worth €1,000.00")).toBeVisible();
   await expect(shown(page, "not an insurance policy")).toBeVisible();
   await expectAccessible(page);
+  await expect(button(page, "Join pool")).toBeInViewport();
   await button(page, "Join pool").dblclick();
 
   await fillItem(page, "Flute", "250");

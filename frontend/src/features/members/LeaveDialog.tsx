@@ -12,7 +12,7 @@ export function LeaveDialog({ pool, onClose }: { pool: Pool; onClose: () => void
   const navigation = useAppNavigation();
   const [leavePool] = useLeavePoolMutation();
   const { id, name, currency, earliestStartAt, asOf } = pool;
-  const isNextPeriod = earliestStartAt !== null && earliestStartAt > asOf;
+  const period = earliestStartAt !== null && earliestStartAt > asOf ? "next" : "current";
   const { premiumPaid: amount, chargePending } = pool.membership;
   const refund = refundSentences(amount, chargePending)
     .map((sentence) => t(sentence, { amount, currency }))
@@ -21,14 +21,14 @@ export function LeaveDialog({ pool, onClose }: { pool: Pool; onClose: () => void
   async function leave() {
     await leavePool({ id }).unwrap();
     navigation.reset({ routes: [{ name: "MyPools" }] });
-    toast(t(isNextPeriod ? "nextPeriod.done" : "done", { pool: name }));
+    toast(t(`${period}.done`, { pool: name }));
   }
 
   return (
     <ConfirmDialog
-      title={t(isNextPeriod ? "nextPeriod.title" : "title", { pool: name })}
-      message={`${refund}\n\n${t(isNextPeriod ? "nextPeriod.consequence" : "consequence")}`}
-      confirmLabel={t("confirm")}
+      title={t(`${period}.title`, { pool: name })}
+      message={`${refund}\n\n${t(`${period}.consequence`)}`}
+      confirmLabel={t(`${period}.confirm`)}
       destructive
       onConfirm={leave}
       onClose={onClose}

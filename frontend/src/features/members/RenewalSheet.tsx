@@ -57,9 +57,8 @@ export function RenewalSheet({ pool, onClose }: { pool: Pool; onClose: () => voi
     navigation.replace("Pool", { poolId: renewal.id });
   }
 
-  return (
-    <Sheet title={t("action")} onClose={onClose}>
-      <QueryView query={preview}>{(offer) => <Offer pool={pool} offer={offer} />}</QueryView>
+  const footer = (
+    <>
       {failure && <Notice tone="negative" message={failure.message} />}
       <Button
         icon="renew"
@@ -68,6 +67,11 @@ export function RenewalSheet({ pool, onClose }: { pool: Pool; onClose: () => voi
         disabled={!online || !preview.data}
         onPress={() => start(renew)}
       />
+    </>
+  );
+  return (
+    <Sheet title={t("action")} footer={footer} onClose={onClose}>
+      <QueryView query={preview}>{(offer) => <Offer pool={pool} offer={offer} />}</QueryView>
     </Sheet>
   );
 }

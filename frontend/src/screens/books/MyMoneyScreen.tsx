@@ -6,11 +6,10 @@ import {
 } from "../../features/books/api";
 import { MandateCard } from "../../features/mandate/MandateCard";
 import { useFormat } from "../../shared/i18n/useFormat";
-import type { ScreenProps } from "../../shared/routes/navigation";
-import { Button } from "../../shared/ui/Button";
 import { EmptyState } from "../../shared/ui/EmptyState";
 import { Figures } from "../../shared/ui/Figures";
 import { Heading } from "../../shared/ui/Heading";
+import { HomeButton } from "../../shared/ui/HomeButton";
 import { PagedList } from "../../shared/ui/PagedList";
 import { QueryScreen } from "../../shared/ui/QueryScreen";
 import { EntryRow } from "./EntryRow";
@@ -47,7 +46,7 @@ function Summary({ currencies, failedTransfers }: StatementTotals) {
   );
 }
 
-export function MyMoneyScreen({ navigation }: ScreenProps<"MyMoney">) {
+export function MyMoneyScreen() {
   const { t } = useTranslation("books");
   const totals = useGetStatementTotalsQuery();
   const statement = useListStatementInfiniteQuery();
@@ -69,11 +68,7 @@ export function MyMoneyScreen({ navigation }: ScreenProps<"MyMoney">) {
           header={summary.currencies.length > 0 && <Summary {...summary} />}
           empty={
             <EmptyState picture="books" title={t("empty.title")} message={t("empty.mine")}>
-              <Button
-                kind="secondary"
-                label={t("empty.toPools")}
-                onPress={() => navigation.popTo("MyPools")}
-              />
+              <HomeButton />
             </EmptyState>
           }
         />

@@ -1,13 +1,12 @@
 import { JURY_SIZE, VOTING_HOURS } from "@rainpot/rules/claims";
 import { useTranslation } from "react-i18next";
 import { useListJuryDutiesInfiniteQuery } from "../../features/claims/api";
-import type { ScreenProps } from "../../shared/routes/navigation";
-import { Button } from "../../shared/ui/Button";
 import { EmptyState } from "../../shared/ui/EmptyState";
+import { HomeButton } from "../../shared/ui/HomeButton";
 import { PagedList } from "../../shared/ui/PagedList";
 import { ClaimRow } from "./ClaimRow";
 
-export function JuryDutyScreen({ navigation }: ScreenProps<"JuryDuty">) {
+export function JuryDutyScreen() {
   const { t } = useTranslation("claims");
   const duties = useListJuryDutiesInfiniteQuery();
   return (
@@ -21,11 +20,7 @@ export function JuryDutyScreen({ navigation }: ScreenProps<"JuryDuty">) {
           title={t("jury.emptyTitle")}
           message={t("jury.emptyMessage", { jurors: JURY_SIZE, hours: VOTING_HOURS })}
         >
-          <Button
-            kind="secondary"
-            label={t("jury.toPools")}
-            onPress={() => navigation.popTo("MyPools")}
-          />
+          <HomeButton />
         </EmptyState>
       }
     />

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 import { renderSignedIn } from "../../../test/render";
 import { replyWith } from "../../../test/replies";
+import { press, type } from "../../../test/steps";
 
 const NOON = "2027-03-03T12:00:00.000Z";
 const terms = { covered: "Dents", excluded: "Wear", evidence: "Photos of the damage" };
@@ -40,11 +41,6 @@ const claim = {
   appealDeadline: null,
 };
 
-async function press(text) {
-  const target = await screen.findByText(text);
-  await act(async () => fireEvent.press(target));
-}
-
 /** The calendar draws nothing until it is told its size. */
 function layOutCalendar() {
   const [frame] = screen.UNSAFE_getByType(Calendar.type).findAll(({ props }) => props.onLayout);
@@ -59,8 +55,8 @@ test("a juror opens a duty, gives a reason and confirms the vote", async () => {
   });
   await renderSignedIn("jury");
 
-  await press("Trumpet");
-  fireEvent.changeText(await screen.findByLabelText("Your reason"), "The dent is plain to see.");
+  await press(/Trumpet/);
+  await type("Your reason", "The dent is plain to see.");
   await press("Approve");
   await press("Vote to approve");
 
@@ -76,7 +72,7 @@ test("a juror is told that a payout which the fund cuts short may be topped up",
   replyWith({ "GET /claims/c1": { ...claim, payoutIfApproved: 12_000 } });
   await renderSignedIn("claims/c1");
 
-  fireEvent.changeText(await screen.findByLabelText("Your reason"), "The dent is plain to see.");
+  await type("Your reason", "The dent is plain to see.");
   await press("Approve");
 
   expect(await screen.findByText(/pays out €120\.00, and up to €180\.00/)).toBeOnTheScreen();
@@ -88,7 +84,7 @@ test("the back button closes a dialog with text in it only after asking", async 
   const goBack = () => fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
 
   await press("Stand aside");
-  fireEvent.changeText(screen.getByLabelText("Why are you standing aside?"), "We share a flat.");
+  await type("Why are you standing aside?", "We share a flat.");
   goBack();
   await press("Keep editing");
   expect(screen.getByDisplayValue("We share a flat.")).toBeOnTheScreen();
@@ -120,7 +116,7 @@ test("the claim form takes a covered day, names what it still lacks and sends no
   });
   await renderSignedIn("pools/p1/claims/new");
 
-  await press("Choose");
+  await press("Incident date: Choose");
   layOutCalendar();
   fireEvent.press(screen.getByTestId("react-native-paper-dates-day-2020-1-14"));
   await press("Use 14 February 2020");

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { NativeModules, Share } from "react-native";
 import { renderSignedIn } from "../../../test/render";
 import { refusal, replyWith } from "../../../test/replies";
+import { press } from "../../../test/steps";
 
 const mockFiles = new Map();
 
@@ -51,8 +52,6 @@ const INVITE = {
 };
 
 const pageOf = (...items) => ({ items, nextCursor: null });
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 
 async function open(path, replies) {
   const requests = replyWith({

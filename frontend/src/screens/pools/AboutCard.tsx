@@ -7,14 +7,14 @@ import { Facts } from "../../shared/ui/Facts";
 
 type About = Pick<
   Pool,
-  "name" | "description" | "category" | "coverCap" | "currency" | "periodMonths" | "organizerName"
+  "description" | "category" | "coverCap" | "currency" | "periodMonths" | "organizerName"
 >;
 
 export function AboutCard({ pool }: { pool: About }) {
   const { t } = useTranslation("pools");
   const { money } = useFormat();
   return (
-    <Card icon={pool.category} title={t("about.title", { name: pool.name })}>
+    <Card icon={pool.category} title={t("about.title")}>
       {pool.description !== "" && <Text variant="bodyMedium">{pool.description}</Text>}
       <Facts
         facts={[

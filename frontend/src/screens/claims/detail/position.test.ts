@@ -38,7 +38,7 @@ describe("where a claim stands", () => {
     );
   });
 
-  test("a partial payout is not said to be on its way, since it may have arrived", () => {
+  test("a partial payout is not presented as the final amount", () => {
     const short = claim({ status: "approved", payout: 90, partial: true, myRole: "claimant" });
     expect(headlineOf(short)).toBe("approvedInPart");
   });

@@ -37,6 +37,5 @@ export const books: typeof en = {
     title: "Bisher ist kein Geld geflossen",
     pool: "Hier sehen alle Mitglieder jeden Beitrag, jede Auszahlung und jede Rückzahlung.",
     mine: "Sobald du für einen Gegenstand bezahlst, siehst du hier, was du in all deinen Pools gezahlt und zurückbekommen hast.",
-    toPools: "Zu meinen Pools",
   },
 };

@@ -38,7 +38,6 @@ export const claims: typeof en = {
     emptyTitle: "Du bist in keiner Jury",
     emptyMessage:
       "Für jeden Schadenfall werden bis zu {{jurors}} Mitglieder ausgelost. Trifft es dich, sagen wir Bescheid, und du hast {{hours}} Stunden für deine Stimme.",
-    toPools: "Zu meinen Pools",
     voteBy: "Abstimmen bis {{deadline, moment}}",
     decideBy: "Entscheiden bis {{deadline, moment}}",
     endsAt: "Abstimmung bis {{deadline, moment}}",
@@ -84,7 +83,7 @@ export const claims: typeof en = {
     in_review: "Eine Jury prüft diesen Fall",
     escalated: "Dieser Fall liegt bei der Organisator:in",
     approved: "Anerkannt, mit {{payout, money}} Auszahlung",
-    approvedToMe: "Anerkannt: Der Pool überweist dir {{payout, money}}",
+    approvedToMe: "Anerkannt: Du bekommst {{payout, money}}",
     approvedInPart: "Anerkannt, mit bisher {{payout, money}} Auszahlung",
     approvedUnfunded: "Anerkannt, aber im Topf ist kein Geld frei",
     paid: "Anerkannt, {{payout, money}} wurden ausgezahlt",

@@ -79,19 +79,22 @@ export const members: typeof en = {
   leaving: {
     action: "Aus dem Pool austreten",
     hint: "Mit voller Rückzahlung, bis der Pool startet",
-    title: "Aus „{{pool}}“ austreten?",
     refund: "Du bekommst {{amount, money}} zurück, deinen ganzen Beitrag.",
     pendingRefund:
       "Eine Zahlung von dir läuft noch. Geht sie durch, bekommst du sie vollständig zurück.",
     noRefund: "Du hast nichts bezahlt und schuldest nichts.",
-    consequence:
-      "Deine Gegenstände in diesem Pool werden gelöscht, und für eine Rückkehr brauchst du eine Einladung.",
-    confirm: "Austreten",
-    done: "Du bist aus „{{pool}}“ ausgetreten",
-    nextPeriod: {
+    current: {
+      title: "Aus „{{pool}}“ austreten?",
+      consequence:
+        "Deine Gegenstände in diesem Pool werden gelöscht, und für eine Rückkehr brauchst du eine Einladung.",
+      confirm: "Austreten",
+      done: "Du bist aus „{{pool}}“ ausgetreten",
+    },
+    next: {
       title: "Auf die nächste Laufzeit verzichten?",
       consequence:
         "Dein jetziger Schutz läuft bis zu seinem Ende weiter. Willst du doch verlängern, brauchst du eine Einladung.",
+      confirm: "Nicht verlängern",
       done: "Dein Schutz wird nicht verlängert",
     },
   },

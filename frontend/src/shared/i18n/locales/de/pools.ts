@@ -88,7 +88,7 @@ export const pools: typeof en = {
       "Der Schutz läuft noch nicht. Er beginnt spätestens am {{formingDeadline, day}}, wenn mindestens {{minMembers, number}} Mitglieder zahlen. Sonst bekommst du deinen Beitrag voll zurück.",
     action: "Pool beitreten",
   },
-  about: { title: "Über „{{name}}“", organizer: "Organisator:in" },
+  about: { title: "Über den Pool", organizer: "Organisator:in" },
   period: {
     title: "Mitglieder und Termine",
     undated: "Mitglieder",

@@ -35,6 +35,5 @@ export const books = {
     title: "No money has moved yet",
     pool: "Every premium, payout and refund will be listed here, for all members to see.",
     mine: "Once you pay for an item, you see here what you paid and got back in all your pools.",
-    toPools: "Go to my pools",
   },
 };

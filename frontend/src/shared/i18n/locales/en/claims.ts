@@ -30,7 +30,6 @@ export const claims = {
     emptyTitle: "No jury duty",
     emptyMessage:
       "For each claim, up to {{jurors}} members are drawn by lot. If you are drawn, we let you know, and you have {{hours}} hours to vote.",
-    toPools: "Go to My Pools",
     voteBy: "Vote by {{deadline, moment}}",
     decideBy: "Decide by {{deadline, moment}}",
     endsAt: "Voting ends {{deadline, moment}}",
@@ -76,7 +75,7 @@ export const claims = {
     in_review: "A jury is reviewing this claim",
     escalated: "This claim has gone to the organizer",
     approved: "Approved, with a payout of {{payout, money}}",
-    approvedToMe: "Approved: the pool is sending you {{payout, money}}",
+    approvedToMe: "Approved: you get {{payout, money}}",
     approvedInPart: "Approved, with a payout of {{payout, money}} so far",
     approvedUnfunded: "Approved, but the fund has no money free",
     paid: "Approved, and {{payout, money}} was paid out",

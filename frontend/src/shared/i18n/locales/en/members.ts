@@ -77,18 +77,21 @@ export const members = {
   leaving: {
     action: "Leave the pool",
     hint: "With a full refund, until the pool starts",
-    title: "Leave {{pool}}?",
     refund: "You get {{amount, money}} back, your whole premium.",
     pendingRefund:
       "A payment of yours is still under way. If it goes through, you get it back in full.",
     noRefund: "You have paid nothing, and you owe nothing.",
-    consequence: "Your items in this pool are deleted, and you need an invite to come back.",
-    confirm: "Leave",
-    done: "You left {{pool}}",
-    nextPeriod: {
+    current: {
+      title: "Leave {{pool}}?",
+      consequence: "Your items in this pool are deleted, and you need an invite to come back.",
+      confirm: "Leave",
+      done: "You left {{pool}}",
+    },
+    next: {
       title: "Go without the next period?",
       consequence:
         "Your current cover runs on until it ends. To renew after all, you need an invite.",
+      confirm: "Do not renew",
       done: "Your cover will not be renewed",
     },
   },

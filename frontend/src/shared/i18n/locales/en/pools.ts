@@ -82,7 +82,7 @@ export const pools = {
       "Cover has not begun yet. It starts by {{formingDeadline, day}} if at least {{minMembers, number}} members pay. Otherwise you get your premium back in full.",
     action: "Join pool",
   },
-  about: { title: "About {{name}}", organizer: "Organizer" },
+  about: { title: "About the pool", organizer: "Organizer" },
   period: {
     title: "Members and dates",
     undated: "Members",

@@ -38,7 +38,9 @@ function TaskRow({ task }: { task: Task }) {
 /** What only this person can do, most urgent first. Shows nothing while there is nothing to do. */
 export function NeedsYouCard({ only }: { only?: { poolId: string; kinds: Task["kind"][] } }) {
   const { t } = useTranslation("activity");
-  const tasks = useGetAttentionQuery().data?.tasks.filter(
+  // The menu has read this already, and the socket keeps it fresh.
+  const { data } = useGetAttentionQuery(undefined, { refetchOnMountOrArgChange: false });
+  const tasks = data?.tasks.filter(
     ({ poolId, kind }) => !only || (poolId === only.poolId && only.kinds.includes(kind)),
   );
   if (!tasks?.length) return null;

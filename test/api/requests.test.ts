@@ -1,4 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { api, MAX_BODY_BYTES } from "@rainpot/contract";
 import { range } from "es-toolkit";
 import { describe, expect, test, vi } from "vitest";
@@ -13,8 +16,8 @@ const POOL = poolDetails({ name: "Choir", category: "eyewear" });
 
 const poolCount = async (person) => (await person.listPools()).items.length;
 
-async function failureOf(request) {
-  const response = await request;
+async function failureOf(answer) {
+  const response = await answer;
   return [response.status, (await response.json()).error.code];
 }
 
@@ -24,6 +27,16 @@ test("every endpoint of the contract has exactly one route", () => {
   expect(allRoutes.map(({ endpoint }) => nameOf(endpoint)).sort()).toEqual(
     [...new Set(Object.values(api).map(nameOf))].sort(),
   );
+});
+
+test("a client that offers to upgrade to HTTP/2, as Java's does, gets its answer", async () => {
+  const { email, password } = await server.signUp();
+  const headers = { Connection: "Upgrade", Upgrade: "h2c", "Content-Type": "application/json" };
+  const login = request(`${server.url}/auth/login`, { method: "POST", headers });
+  const [response] = await once(login.end(JSON.stringify({ email, password })), "response");
+
+  expect(response.statusCode).toBe(200);
+  expect(await json(response)).toMatchObject({ user: { email } });
 });
 
 describe("a write with an Idempotency-Key", () => {

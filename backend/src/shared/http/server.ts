@@ -12,7 +12,19 @@ const inherit = <Parent extends object>(child: object, parent: Parent) =>
  * prototype has changed. Here Node creates them with that prototype, so nothing changes.
  */
 export function serve(app: Express) {
-  class AppRequest extends IncomingMessage {}
+  class AppRequest extends IncomingMessage {
+    declare private offersUpgrade: boolean;
+
+    // Java's client and `curl --http2` offer HTTP/2 with ordinary requests. Node 20 has no
+    // `shouldUpgradeCallback`, and would hand them all to the socket server.
+    get upgrade() {
+      return this.offersUpgrade && this.headers.upgrade?.toLowerCase() === "websocket";
+    }
+
+    set upgrade(isOffered) {
+      this.offersUpgrade = isOffered;
+    }
+  }
   class AppResponse<Request extends IncomingMessage> extends ServerResponse<Request> {}
   app.request = inherit(AppRequest.prototype, app.request);
   app.response = inherit(AppResponse.prototype, app.response);

@@ -10,7 +10,7 @@ export const developmentDatabaseUrl = () =>
     .DATABASE_URL;
 
 /** The address of another database on the same server. */
-export const siblingDatabase = (url: string, name: string) =>
+const siblingDatabase = (url: string, name: string) =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
 /** Runs statements about the database at `url`, which cannot be run from inside it. */

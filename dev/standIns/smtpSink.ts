@@ -65,5 +65,3 @@ export async function startSmtpSink() {
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
-
-export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;

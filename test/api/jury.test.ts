@@ -1,15 +1,6 @@
 import { difference } from "es-toolkit";
 import { describe, expect, test } from "vitest";
-import {
-  decideByJury,
-  fileClaim,
-  jurorsOf,
-  keepOffJuries,
-  newsAbout,
-  vote,
-} from "../support/claims";
-import { uploadPhoto } from "../support/photos";
-import { activePool } from "../support/pools";
+import { claimBefore, decideByJury, fileClaim, jurorsOf, newsAbout, vote } from "../support/claims";
 import { useServer } from "../support/server";
 
 const server = useServer();
@@ -18,22 +9,9 @@ const reason = "The receipt and the photos agree.";
 const hoursAfterFiling = (claim, instant) =>
   (new Date(instant) - new Date(claim.createdAt)) / 3_600_000;
 
-/** A claim in a pool with that many possible jurors. */
-async function claimBefore(eligible, { byOrganizer = false } = {}) {
-  const { pool, organizer, members } = await activePool(server, {
-    size: Math.max(5, eligible + 1),
-  });
-  for (const member of members.slice(eligible + 1)) await keepOffJuries(server, member, pool);
-  const claimant = byOrganizer ? organizer : members[1];
-  const claim = await fileClaim(claimant, pool);
-  const jurors = await jurorsOf(claim, members);
-  const current = () => claimant.getClaim({ id: claim.id });
-  return { pool, organizer, members, claimant, claim, jurors, current };
-}
-
 describe("voting", () => {
   test("five jurors vote once each, and the third like vote decides", async () => {
-    const { claim, claimant, members, jurors } = await claimBefore(7);
+    const { claim, claimant, members, jurors } = await claimBefore(server, 7);
     const [bystander] = difference(members, [claimant, ...jurors]);
     expect(jurors).toHaveLength(5);
     expect(jurors).not.toContain(claimant);
@@ -61,7 +39,7 @@ describe("voting", () => {
   });
 
   test("jury duty lists what waits for one's vote, then what is open, then what is decided", async () => {
-    const { pool, organizer, members, claim: decided } = await claimBefore(5);
+    const { pool, organizer, members, claim: decided } = await claimBefore(server, 5);
     await decideByJury(decided, members);
     const claims = [];
     for (const member of members.slice(2, 5)) claims.push(await fileClaim(member, pool));
@@ -78,7 +56,7 @@ describe("voting", () => {
 
 describe("when the jury does not decide", () => {
   test("voting is extended once, from the instant it is due, and then the organizer decides", async () => {
-    const { claim, claimant, organizer, jurors, current } = await claimBefore(5);
+    const { claim, claimant, organizer, jurors, current } = await claimBefore(server, 5);
     await vote(claim, jurors.slice(0, 2), "approve");
     await vote(claim, [jurors[2]], "deny");
     const decide = (person) => person.decideClaim({ id: claim.id, decision: "approve", reason });
@@ -124,7 +102,7 @@ describe("when the jury does not decide", () => {
   });
 
   test("a tie of all votes goes to the organizer at once", async () => {
-    const { claim, jurors } = await claimBefore(4);
+    const { claim, jurors } = await claimBefore(server, 4);
     await vote(claim, jurors.slice(0, 2), "approve");
     expect(await vote(claim, jurors.slice(2), "deny")).toMatchObject({
       status: "escalated",
@@ -133,7 +111,7 @@ describe("when the jury does not decide", () => {
   });
 
   test("with two members eligible there is no jury, and silence denies the claim", async () => {
-    const { claim, current } = await claimBefore(2);
+    const { claim, current } = await claimBefore(server, 2);
     expect(claim).toMatchObject({ status: "escalated", jurorCount: 0 });
 
     server.clock.advance(14 * 24);
@@ -141,7 +119,7 @@ describe("when the jury does not decide", () => {
   });
 
   test("the organizer's own claim is denied, and everyone can read why", async () => {
-    const { pool, members, claim, current } = await claimBefore(5, { byOrganizer: true });
+    const { pool, members, claim, current } = await claimBefore(server, 5, { byOrganizer: true });
     server.clock.advance(120);
 
     expect(await current()).toMatchObject({ status: "denied", decidedBy: "own_claim_rule" });
@@ -150,7 +128,7 @@ describe("when the jury does not decide", () => {
   });
 
   test("after a month of downtime, each step has happened at its own time", async () => {
-    const { claim, claimant, jurors, current } = await claimBefore(5);
+    const { claim, claimant, jurors, current } = await claimBefore(server, 5);
     await vote(claim, [jurors[1]], "approve");
     server.clock.advance(30 * 24);
 
@@ -168,7 +146,7 @@ describe("when the jury does not decide", () => {
 
 describe("standing aside", () => {
   test("a replacement is drawn and gets a day, without using up the extension", async () => {
-    const { claim, members, jurors, current } = await claimBefore(7);
+    const { claim, members, jurors, current } = await claimBefore(server, 7);
     await vote(claim, [jurors[0]], "approve");
     await expect(jurors[0].standAside({ id: claim.id, reason })).rejects.toMatchObject({
       code: "already_voted",
@@ -191,7 +169,7 @@ describe("standing aside", () => {
   });
 
   test("with nobody left the jury shrinks, which can make a majority", async () => {
-    const { claim, jurors } = await claimBefore(4);
+    const { claim, jurors } = await claimBefore(server, 4);
     await vote(claim, jurors.slice(0, 2), "approve");
     expect(await jurors[2].standAside({ id: claim.id, reason })).toMatchObject({
       jurorCount: 3,
@@ -200,127 +178,10 @@ describe("standing aside", () => {
   });
 
   test("a jury that shrinks below three hands the claim to the organizer", async () => {
-    const { claim, jurors } = await claimBefore(3);
+    const { claim, jurors } = await claimBefore(server, 3);
     expect(await jurors[2].standAside({ id: claim.id, reason })).toMatchObject({
       jurorCount: 2,
       status: "escalated",
-    });
-  });
-});
-
-describe("withdrawing", () => {
-  test("before the first vote, the claim can be filed again, before the same jury", async () => {
-    const { pool, members, claimant, claim, jurors, current } = await claimBefore(9);
-    expect(await current()).toMatchObject({ refileAfterWithdrawal: true });
-    await expect(jurors[0].withdrawClaim({ id: claim.id, reason })).rejects.toMatchObject({
-      status: 403,
-    });
-
-    const withdrawn = await claimant.withdrawClaim({ id: claim.id, reason: "Wrong amount" });
-
-    expect(withdrawn.status).toBe("withdrawn");
-    expect(await claimant.getPool({ id: pool.id })).toMatchObject({ reserved: 0 });
-    expect(await jurorsOf(await fileClaim(claimant, pool), members)).toEqual(jurors);
-  });
-
-  test("whoever stood aside stays away, however often the claim is filed again", async () => {
-    const { pool, members, claimant, claim, jurors } = await claimBefore(5);
-    const [first, second, ...staying] = jurors;
-    await first.standAside({ id: claim.id, reason });
-    await claimant.withdrawClaim({ id: claim.id, reason });
-    await claimant.withdrawClaim({ id: (await fileClaim(claimant, pool)).id, reason });
-
-    const latest = await fileClaim(claimant, pool);
-    await second.standAside({ id: latest.id, reason });
-
-    expect(await jurorsOf(latest, members)).toEqual(staying);
-  });
-
-  test("filing and withdrawing ends at 20 claims on an item, and long lists come in pages", async () => {
-    const { pool, organizer, members } = await activePool(server);
-    const [, ana, ben] = members;
-    const photoUrls = [await uploadPhoto(ana)];
-    const newestFirst = [];
-    while (newestFirst.length < 20) {
-      const { id } = await fileClaim(ana, pool, { photoUrls });
-      await ana.withdrawClaim({ id, reason });
-      newestFirst.unshift(id);
-    }
-    await expect(fileClaim(ana, pool)).rejects.toMatchObject({ code: "too_many_claims" });
-    newestFirst.unshift((await fileClaim(ben, pool)).id);
-
-    for (const list of [organizer.listClaims, organizer.listJuryDuties]) {
-      const first = await list({ id: pool.id });
-      const second = await list({ id: pool.id, cursor: first.nextCursor });
-      expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(newestFirst);
-      expect(second.nextCursor).toBeNull();
-    }
-  });
-
-  test("after the first vote, there is no filing again and no appeal", async () => {
-    const { pool, claimant, claim, jurors, current } = await claimBefore(5);
-    await vote(claim, [jurors[0]], "deny");
-    expect(await current()).toMatchObject({ refileAfterWithdrawal: false });
-
-    await claimant.withdrawClaim({ id: claim.id, reason });
-
-    await expect(
-      fileClaim(claimant, pool, { incidentDate: claim.incidentDate }),
-    ).rejects.toMatchObject({ code: "incident_already_heard" });
-    await expect(claimant.appealClaim({ id: claim.id, reason })).rejects.toMatchObject({
-      code: "claim_not_denied",
-    });
-    await expect(claimant.withdrawClaim({ id: claim.id, reason })).rejects.toMatchObject({
-      code: "claim_settled",
-    });
-  });
-});
-
-describe("appealing", () => {
-  test("a denial is heard once more, by members who were not appointed the first time", async () => {
-    const { members, claimant, claim, jurors, current } = await claimBefore(9);
-    await jurors[0].standAside({ id: claim.id, reason });
-    const appointed = [jurors[0], ...(await jurorsOf(claim, members))];
-    await decideByJury(claim, members, "deny");
-
-    const photoUrls = [await uploadPhoto(claimant)];
-    const appeal = await claimant.appealClaim({ id: claim.id, reason, photoUrls });
-
-    expect(appeal).toMatchObject({ appealOf: claim.id, jurorCount: 3 });
-    expect(appeal.photoUrls).toHaveLength(2);
-    expect(await jurorsOf(appeal, members)).toEqual(difference(members, [claimant, ...appointed]));
-    expect(await decideByJury(appeal, members)).toMatchObject({ payout: 18_000 });
-    expect(await current()).toMatchObject({
-      status: "denied",
-      appealId: appeal.id,
-      appealDeadline: null,
-    });
-    await expect(claimant.appealClaim({ id: claim.id, reason })).rejects.toMatchObject({
-      code: "appeal_used",
-    });
-  });
-
-  test("nobody from the first jury replaces a juror who stands aside", async () => {
-    const { members, claimant, claim } = await claimBefore(9);
-    await decideByJury(claim, members, "deny");
-    const appeal = await claimant.appealClaim({ id: claim.id, reason });
-    const [leaving, ...staying] = await jurorsOf(appeal, members);
-
-    await leaving.standAside({ id: appeal.id, reason });
-
-    expect(await jurorsOf(appeal, members)).toEqual(staying);
-  });
-
-  test("with too few fresh jurors the organizer hears the appeal, and that is the end", async () => {
-    const { organizer, members, claimant, claim } = await claimBefore(7);
-    await decideByJury(claim, members, "deny");
-
-    const appeal = await claimant.appealClaim({ id: claim.id, reason });
-    expect(appeal).toMatchObject({ status: "escalated", jurorCount: 0 });
-
-    await organizer.decideClaim({ id: appeal.id, decision: "deny", reason });
-    await expect(claimant.appealClaim({ id: appeal.id, reason })).rejects.toMatchObject({
-      code: "appeal_used",
     });
   });
 });

@@ -1,5 +1,5 @@
 import { uploadPhoto } from "./photos";
-import { payForItem } from "./pools";
+import { activePool, payForItem } from "./pools";
 
 /** Files a claim for 200.00, or what cover is left, on the claimant's first item. */
 export async function fileClaim(claimant, pool, details = {}) {
@@ -53,4 +53,17 @@ export async function keepOffJuries(server, member, pool) {
   await server.payments.setOutcome("failed", member.email);
   await payForItem(member, pool, { name: "Spare" });
   await server.payments.setOutcome("active", member.email);
+}
+
+/** A claim in a pool with that many possible jurors. */
+export async function claimBefore(server, eligible, { byOrganizer = false } = {}) {
+  const { pool, organizer, members } = await activePool(server, {
+    size: Math.max(5, eligible + 1),
+  });
+  for (const member of members.slice(eligible + 1)) await keepOffJuries(server, member, pool);
+  const claimant = byOrganizer ? organizer : members[1];
+  const claim = await fileClaim(claimant, pool);
+  const jurors = await jurorsOf(claim, members);
+  const current = () => claimant.getClaim({ id: claim.id });
+  return { pool, organizer, members, claimant, claim, jurors, current };
 }

@@ -32,7 +32,6 @@ export const membership = z.object({
   chargePending: z.boolean().describe("Tells a payment under way from one not yet begun."),
   refundAmount: money.nullable(),
 });
-export type Membership = z.input<typeof membership>;
 
 /** What a pool offers, which is also what someone with an invite may know of it. */
 export const poolOffer = z.object({

@@ -1,4 +1,3 @@
-export { convolve } from "./convolution";
 export { forPayerOf } from "./projection";
 export { lossChance } from "./risks";
 export * from "./standing";

@@ -35,6 +35,35 @@ test("Sign in and My Pools need no more script than their budgets", async ({ ser
   expect(await scriptBytes(page)).toBeLessThan(SCRIPT_BUDGET.myPools);
 });
 
+test("a pool opens with one round of requests", async ({ server, open }) => {
+  const { pool, organizer } = await formingPool(server);
+  const page = await open(null, "sign-in");
+  // A socket that opens makes the app read everything again.
+  await page.evaluate(() => {
+    window.WebSocket = class extends EventTarget {};
+  });
+  await Promise.all([page.waitForResponse("**/attention"), signIn(page, organizer)]);
+  const row = shown(page, pool.name, { exact: true });
+  await expect(row).toBeVisible();
+
+  let answered = false;
+  const secondRound = [];
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app/"),
+    async (route) => {
+      if (answered) secondRound.push(route.request().url());
+      const response = await route.fetch();
+      await page.waitForTimeout(500);
+      answered = true;
+      await route.fulfill({ response });
+    },
+  );
+  await row.click();
+  // The chart is the last thing to be drawn.
+  await expect(page.getByRole("img").locator("svg").first()).toBeVisible();
+  expect(secondRound).toEqual([]);
+});
+
 test("the app starts offline with its saved pools, and catches up by itself", async ({
   server,
   open,

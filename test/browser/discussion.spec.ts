@@ -95,7 +95,11 @@ test("two browsers see each other's posts live, and catch up after a restart", a
     await expect(shown(ana, "<b>hi</b>")).toHaveCount(0);
 
     await scrollTo(ana, "Note 1.", 600);
-    await ana.getByRole("tab", { name: "Overview" }).click();
+    // She leaves while the list is still moving.
+    await ana.getByRole("tab", { name: "Overview" }).evaluate((tab) => {
+      document.addEventListener("scroll", () => tab.click(), { capture: true, once: true });
+    });
+    await ana.mouse.wheel(0, -1);
     await shown(ana, "My items", { exact: true }).click();
     await button(ana, "Back").click();
     await ana.getByRole("tab", { name: "Discussion" }).click();

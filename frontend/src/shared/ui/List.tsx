@@ -1,9 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { Freeze } from "react-freeze";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Span } from "../api/pagesInView";
+import { ListScroller, StillWhileCovered } from "../platform/coveredList";
 import { space } from "../theme/metrics";
 import { Column } from "./Column";
 import { usePagePadding } from "./usePagePadding";
@@ -61,11 +60,8 @@ export function List<Item>({
   const padding = usePagePadding();
   const refreshControl = useRefreshControl(onRefresh);
   const isListed = (rowKey: string) => items.some((item) => keyOf(item) === rowKey);
-  // In a browser a covered screen has no size. FlashList would find that all its rows fit into
-  // no height, draw every one of them and lose the reader's place.
-  const isCovered = !useIsFocused() && Platform.OS === "web";
   return (
-    <Freeze freeze={isCovered}>
+    <StillWhileCovered>
       <FlashList
         data={items}
         keyExtractor={keyOf}
@@ -84,12 +80,13 @@ export function List<Item>({
         }}
         drawDistance={DRAWN_BEYOND_SCREEN}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        renderScrollComponent={ListScroller}
         refreshControl={refreshControl}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
       />
-    </Freeze>
+    </StillWhileCovered>
   );
 }
 

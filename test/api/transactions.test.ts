@@ -1,4 +1,5 @@
-import { beforeEach, expect, test } from "vitest";
+import pg from "pg";
+import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { inTransaction } from "../../backend/src/shared/transaction";
 import { useServer } from "../support/server";
 
@@ -41,6 +42,22 @@ test.each([
   }
   await inTransaction(server.context, (tx) => tx.run(ADD, [4]));
   expect(await marks()).toEqual([4]);
+});
+
+test.each(["run", "count", "rows"])("if BEGIN fails, %s writes nothing", async (method) => {
+  const { query } = pg.Client.prototype;
+  const failing = vi.spyOn(pg.Client.prototype, "query").mockImplementation(function (
+    sql,
+    ...rest
+  ) {
+    return query.call(this, sql === "BEGIN" ? "SELECT 1 / 0" : sql, ...rest);
+  });
+  onTestFinished(() => failing.mockRestore());
+
+  const writing = inTransaction(server.context, (tx) => tx[method](ADD, [1]));
+  await expect(writing).rejects.toThrow("division by zero");
+  expect(failing.mock.calls.map(([sql]) => sql)).toEqual(["BEGIN", "ROLLBACK"]);
+  expect(await marks()).toEqual([]);
 });
 
 test("a transaction that has ended takes no more statements", async () => {

@@ -2,6 +2,9 @@ import { noop } from "es-toolkit";
 import type pg from "pg";
 import { queriesThrough, sendOver, type Queryable, type Send } from "./queries";
 
+// A SELECT that is sent for its effect, such as queueing a job, goes through `run`.
+const READ = /^\s*SELECT\b/;
+
 /** Statements that follow each other at once leave in one packet. */
 function holdOutputForATick({ connection: { stream } }: pg.PoolClient) {
   if (stream.writableCorked) return;
@@ -32,13 +35,20 @@ export async function beginPipeline(connections: pg.Pool) {
     return inOrder;
   }
 
-  const send: Send = (sql, values) => inLine(() => sendNow(sql, values));
+  // If BEGIN is cancelled, a write behind it would commit by itself. So only reads travel with it.
+  const begun = inLine(() => connection.query("BEGIN"));
+  const sendInLine: Send = (sql, values) => inLine(() => sendNow(sql, values));
   const queries: Queryable = {
-    ...queriesThrough(send),
-    run: (sql, values) => Promise.resolve(void send(sql, values)),
+    ...queriesThrough(async (sql, values) => {
+      if (!READ.test(sql)) await begun;
+      return sendInLine(sql, values);
+    }),
+    async run(sql, values) {
+      await begun;
+      void sendInLine(sql, values);
+    },
   };
 
-  void inLine(() => connection.query("BEGIN"));
   return {
     queries,
     async commit() {

@@ -43,13 +43,14 @@ export const mailActivity = {
   priority: MAILING_PRIORITY,
 };
 
+// Given a join, PostgreSQL may read all memberships, as it cannot tell how little news there is.
 const QUEUE_FOR_MEMBERS = `
   SELECT FROM (
     SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
       'identifier', '${mailActivity.name}', 'priority', ${mailActivity.priority},
       'payload', json_build_object('activityId', "activityId", 'userId', m.user_id)))) AS specs
-    FROM json_to_recordset($1) AS news ("activityId" uuid, "poolId" uuid, "actorId" uuid, "except" uuid)
-    JOIN memberships m ON m.pool_id = "poolId"
+    FROM json_to_recordset($1) AS news ("activityId" uuid, "poolId" uuid, "actorId" uuid, "except" uuid),
+      unnest(ARRAY(SELECT user_id FROM memberships WHERE pool_id = "poolId")) AS m (user_id)
     WHERE m.user_id IS DISTINCT FROM "actorId" AND m.user_id IS DISTINCT FROM "except"
     HAVING count(*) > 0
   ) jobs, graphile_worker.add_jobs(jobs.specs)`;

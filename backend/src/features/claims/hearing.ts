@@ -27,6 +27,7 @@ export interface Submission {
   appealReason?: string;
 }
 
+/** The row as the table's defaults will make it, so that the insert need not be waited for. */
 const newClaim = (
   poolId: string,
   { itemId, claimantId, amountRequested, appealOf }: Submission,

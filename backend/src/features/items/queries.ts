@@ -22,7 +22,7 @@ const OWN_ITEMS = `
               WHEN i.payment_failed THEN 'failed'
               ELSE 'due' END AS payment_status,
          (SELECT coalesce(sum(c.amount_requested), 0) >= i.declared_value FROM claims c
-          WHERE c.item_id = i.id AND c.status IN ('approved', 'paid')) AS cover_used_up,
+          WHERE c.item_id = i.id AND c.status = 'approved') AS cover_used_up,
          (SELECT c.id FROM claims c
           WHERE c.item_id = i.id AND c.status IN ('in_review', 'escalated')) AS open_claim_id,
          p.currency, p.status = 'forming' AS pool_is_forming, p.next_due_at

@@ -21,6 +21,7 @@ export async function castVote(
 ) {
   const { pool, claim, hasVoted } = await lockClaimAsJuror(tx, claimId, userId);
   if (hasVoted) throw new Refusal("already_voted");
+  // Nobody else can count while the pool is locked.
   claim[decision === "approve" ? "approvals" : "denials"]++;
   const { approvals, denials } = claim;
   await tx.run(RECORD_VOTE, [claimId, userId, decision, reason, shareReason, approvals, denials]);

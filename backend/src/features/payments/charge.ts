@@ -1,4 +1,5 @@
 import type { Queryable } from "../../shared/database/queries";
+import { isStillPending } from "../paymentProvider/pending";
 
 export interface Charge {
   id: string;
@@ -13,14 +14,16 @@ export interface Charge {
   createdAt: Date;
 }
 
-const PENDING_CHARGES = `
+const CHARGES = `
   SELECT c.id, c.pool_id, c.user_id, c.membership_id, c.amount, p.currency,
          c.begun_while_forming, c.mandate_id, c.provider_id, c.created_at
-  FROM charges c JOIN pools p ON p.id = c.pool_id
-  WHERE c.status = 'pending'`;
+  FROM charges c JOIN pools p ON p.id = c.pool_id`;
 
 export const findPendingCharge = (db: Queryable, chargeId: string) =>
-  db.first<Charge>(`${PENDING_CHARGES} AND c.id = $1`, [chargeId]);
+  db.first<Charge>(`${CHARGES} WHERE c.id = $1 AND ${isStillPending("c.status")}`, [chargeId]);
 
 export const pendingChargesOf = (db: Queryable, userId: string) =>
-  db.rows<Charge>(`${PENDING_CHARGES} AND c.user_id = $1 ORDER BY c.created_at DESC`, [userId]);
+  db.rows<Charge>(
+    `${CHARGES} WHERE c.user_id = $1 AND c.status = 'pending' ORDER BY c.created_at DESC`,
+    [userId],
+  );

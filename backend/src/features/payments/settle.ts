@@ -9,6 +9,7 @@ import { refreshStanding } from "../items/standing";
 import { book } from "../ledger/entries";
 import { mandateRecheck } from "../mandates/jobs";
 import type { OrderAnswer } from "../paymentProvider/order";
+import { isStillPending } from "../paymentProvider/pending";
 import { lockPool } from "../poolAccess/lock";
 import type { PoolRow } from "../poolAccess/poolRow";
 import { recountPaidMembers } from "../pools/activation";
@@ -25,7 +26,7 @@ export async function recordAnswer(
 ) {
   const pool = await lockPool(tx, charge.poolId);
   const recorded = await tx.count(
-    "UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND status = 'pending'",
+    `UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND ${isStillPending()}`,
     [charge.id, status, providerId],
   );
   if (!recorded || status === "pending") return;

@@ -4,6 +4,7 @@ import { recordActivity } from "../activity/record";
 import { book } from "../ledger/entries";
 import type { Progress } from "../paymentProvider/followUp";
 import { followOrder, type OrderAnswer } from "../paymentProvider/order";
+import { isStillPending } from "../paymentProvider/pending";
 import { lockPool } from "../poolAccess/lock";
 import { publish } from "../realtime/publish";
 
@@ -21,7 +22,7 @@ export async function followTransfer(context: Context, transferId: string): Prom
     `SELECT t.id AS transfer_id, t.pool_id, t.user_id, t.claim_id, t.provider_id,
             t.mandate_id, t.amount, p.currency, t.attempt_key AS key
      FROM transfers t JOIN pools p ON p.id = t.pool_id
-     WHERE t.id = $1 AND t.status = 'pending'`,
+     WHERE t.id = $1 AND ${isStillPending("t.status")}`,
     [transferId],
   );
   if (!attempt) return "ended";
@@ -44,7 +45,7 @@ async function recordAnswer(
   // The key keeps a late answer about an earlier attempt away from its retry.
   const recorded = await tx.count(
     `UPDATE transfers SET status = $3, provider_id = $4, paid_at = $5
-     WHERE id = $1 AND attempt_key = $2 AND status = 'pending'`,
+     WHERE id = $1 AND attempt_key = $2 AND ${isStillPending()}`,
     [transferId, attempt.key, status, providerId, status === "paid" ? tx.now : null],
   );
   if (!recorded || status === "pending") return;

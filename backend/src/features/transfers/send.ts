@@ -51,5 +51,6 @@ export async function retryTransfer(tx: Transaction, userId: string, transferId:
     [transferId, userId],
   );
   if (restarted) enqueue(tx, transferFollowUp, { id: transferId });
-  return getTransfer(tx, userId, transferId);
+  // This refuses a transfer that is someone else's.
+  await getTransfer(tx, userId, transferId);
 }

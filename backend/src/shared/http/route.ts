@@ -64,6 +64,6 @@ export const write = <E extends Endpoint>(
  */
 export const writeThen = <E extends Endpoint>(
   endpoint: E,
-  change: (tx: Transaction, call: Call<E>) => Promise<unknown>,
+  change: (tx: Transaction, call: Call<E>) => Promise<void>,
   afterCommit: (context: Context, call: Call<E>) => Promise<Answer<E>>,
 ): Route => ({ endpoint, change, afterCommit });

@@ -62,6 +62,7 @@ export const pools: typeof en = {
     neverStarted: "Nie gestartet",
     finished: "Beendete Pools ({{number, number}})",
   },
+  quoteFailed: "Der Beitrag ließ sich nicht berechnen",
   quoteOffline: "Den Beitrag siehst du, sobald du wieder online bist.",
   create: {
     needsCap:

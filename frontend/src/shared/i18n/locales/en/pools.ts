@@ -58,6 +58,7 @@ export const pools = {
     neverStarted: "Never started",
     finished: "Finished pools ({{number, number}})",
   },
+  quoteFailed: "The premium could not be worked out",
   quoteOffline: "The premium shows once you are back online.",
   create: {
     needsCap: "Enter a cover cap to see the premium and how many members you need.",

@@ -1,15 +1,13 @@
-import { availableParallelism } from "node:os";
 import { MAX_PHOTO_EDGE, MAX_PHOTO_MEGAPIXELS, type ErrorCode } from "@rainpot/contract";
-import { limitAsync } from "es-toolkit";
 import sharp from "sharp";
+import { heavyWork } from "../../shared/heavyWork";
 import { Refusal } from "../../shared/refusal";
 import { fingerprintOf } from "./fingerprint";
 
 const THUMBNAIL_EDGE = 360;
 const PHOTO_FORMATS = new Set(["jpeg", "png", "webp", "gif", "tiff", "heif"]);
 
-// Pictures get a quarter of the cores, one thread each, so a burst of uploads leaves reads quick.
-const PICTURES_AT_ONCE = Math.ceil(availableParallelism() / 4);
+// Otherwise each picture would take a thread on every core.
 sharp.concurrency(1);
 sharp.cache(false);
 
@@ -41,11 +39,11 @@ const uprightJpeg = (picture: Buffer, edge: number) =>
     .jpeg()
     .toBuffer();
 
-const encode = limitAsync(async (upload: Buffer) => {
+const encode = heavyWork(async (upload: Buffer) => {
   const full = await uprightJpeg(upload, MAX_PHOTO_EDGE).catch(() => refuse("picture_damaged"));
   const thumbnail = await uprightJpeg(full, THUMBNAIL_EDGE);
   return { full, thumbnail, fingerprint: await fingerprintOf(thumbnail) };
-}, PICTURES_AT_ONCE);
+});
 
 export async function preparePicture(upload: Buffer) {
   await checkPicture(upload);

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { fileClaim } from "../support/claims";
+import { fileClaim, jurorsOf, vote } from "../support/claims";
 import { photoOf, uploadPhoto } from "../support/photos";
 import { activePool, moveClockTo } from "../support/pools";
 import { expectAccessible, expectFocusOrder } from "./support/accessibility";
@@ -87,7 +87,7 @@ test("a 12 MB sideways camera picture is shrunk, and stored upright without its 
 });
 
 test("evidence can be swiped through and enlarged", async ({ server, open }) => {
-  const { pool, organizer: member } = await activePool(server);
+  const { pool, organizer: member, members } = await activePool(server);
   const photoUrls = [await uploadPhoto(member), await uploadPhoto(member)];
   const claim = await fileClaim(member, pool, { photoUrls });
   const page = await open(member, `claims/${claim.id}`);
@@ -97,19 +97,21 @@ test("evidence can be swiped through and enlarged", async ({ server, open }) => 
   await expect.poll(width).toBe(390);
   await expectAccessible(page);
 
-  // Before the swipe, as the gallery can miss a double tap in the instant that a swipe ends.
-  await page.mouse.dblclick(200, 400);
-  await expect.poll(width).toBe(3 * 390);
-  await button(page, "Next photo").click();
-  await expect.poll(width).toBe(390);
-  await button(page, "Previous photo").click();
-  await expect(shown(page, "1 of 2")).toBeVisible();
-
   await page.mouse.move(340, 400);
   await page.mouse.down();
   await page.mouse.move(20, 400, { steps: 8 });
   await page.mouse.up();
   await expect(shown(page, "2 of 2")).toBeVisible();
+  await page.mouse.dblclick(200, 400);
+  await expect.poll(width).toBe(3 * 390);
+
+  await vote(claim, (await jurorsOf(claim, members)).slice(0, 1), "approve");
+  await expect(shown(page, /^1 of \d votes are in/)).toBeVisible();
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+  expect(await width()).toBe(3 * 390);
+
+  await button(page, "Previous photo").click();
+  await expect.poll(width).toBe(390);
   await button(page, "Zoom in").press("Enter");
   await expect.poll(width).toBe(3 * 390);
 });

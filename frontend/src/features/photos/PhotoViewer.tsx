@@ -1,15 +1,12 @@
-import { photoIdOf } from "@rainpot/contract/photos";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type LayoutRectangle } from "react-native";
 import { Text } from "react-native-paper";
 import type { GalleryRefType } from "react-native-zoom-toolkit";
-import { space } from "../../shared/theme/metrics";
 import { IconButton } from "../../shared/ui/IconButton";
 import { lazyPart } from "../../shared/ui/lazyPart";
 import { Darkroom } from "./Darkroom";
-import { MAGNIFICATION, Magnifier } from "./Magnifier";
-import { Photo } from "./Photo";
+import { Magnifier } from "./Magnifier";
 
 const Swiper = lazyPart(() => import("./Swiper"));
 
@@ -72,23 +69,11 @@ export function PhotoViewer({ title, urls, initialIndex, onClose }: Props) {
         {frame && !magnifiedUrl && (
           <Swiper
             ref={gallery}
-            data={urls}
-            keyExtractor={(url) => photoIdOf(url) ?? url}
-            initialIndex={index}
+            urls={urls}
+            index={index}
+            label={title}
+            frame={frame}
             onIndexChange={setIndex}
-            windowSize={3}
-            gap={space.lg}
-            maxScale={MAGNIFICATION}
-            renderItem={(url, place) => (
-              <View aria-hidden={place !== index}>
-                <Photo
-                  url={url}
-                  size="full"
-                  label={title}
-                  style={{ width: frame.width, height: frame.height }}
-                />
-              </View>
-            )}
           />
         )}
       </View>

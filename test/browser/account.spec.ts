@@ -226,6 +226,10 @@ test("a password is changed in the room that a keyboard leaves on a small phone"
   await expect(button(page, "Change password")).toBeInViewport({ ratio: 1 });
   await expect(field(page, "Current password")).toBeInViewport({ ratio: 1 });
   await field(page, "New password").fill("a brand new one");
+  await page.route("**/password", (route) => route.fulfill({ status: 429 }), { times: 1 });
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("alert")).toBeInViewport();
+  await expect(button(page, "Change password")).toBeInViewport({ ratio: 1 });
   await button(page, "Change password").click();
 
   await expect(shown(page, "Your password has been changed.")).toBeVisible();

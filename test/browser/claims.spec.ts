@@ -1,7 +1,7 @@
 import { fileClaim, jurorsOf, vote } from "../support/claims";
 import { photoOf } from "../support/photos";
 import { activePool } from "../support/pools";
-import { expectAccessible, tabTo } from "./support/accessibility";
+import { expectAccessible, expectFocusOrder, tabTo } from "./support/accessibility";
 import { castVote, pickFromGallery, sendDialog, submitClaim } from "./support/claimSteps";
 import { expect, test } from "./support/fixtures";
 import { button, field, heading, mailedLink, shown } from "./support/steps";
@@ -184,8 +184,9 @@ test("withdrawing says what it costs, which changes with the first vote", async 
   await vote(claim, [jurors[0]], "deny");
   await expect(page.getByRole("dialog")).toContainText("you cannot appeal");
   await field(page, "Why are you withdrawing?").fill("It turned up again.");
-  await button(page, "Cancel").click();
-  await button(page, "Keep editing").click();
+  await expectFocusOrder(page, "Escape", ["Keep editing", "Why are you withdrawing?"]);
+  await button(page, "Cancel").focus();
+  await expectFocusOrder(page, "Enter", ["Keep editing", "Cancel"]);
   await button(page, "Withdraw").click();
   await expect(heading(page, "This claim was withdrawn")).toBeInViewport();
 });

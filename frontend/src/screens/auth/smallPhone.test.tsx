@@ -21,12 +21,15 @@ async function openSignUp() {
   await screen.findByText("Privacy");
 }
 
-/** Gives what is in sight once the field has been scrolled as far above the keyboard as the app asks. */
 function typeIn(label, keyboardHeight) {
   const field = screen.getByLabelText(label);
   fireEvent(field, "focus", { currentTarget: field.parent.instance });
   act(() => moveKeyboard(keyboardHeight));
+  return inSight(label, keyboardHeight);
+}
 
+/** What is in sight once the field has been scrolled as far above the keyboard as the app asks. */
+function inSight(label, keyboardHeight) {
   const { bottomOffset } = screen.UNSAFE_getByType(ScrollView).props;
   const bottom = TOPS[label] + HEIGHT + bottomOffset;
   const top = bottom - (WINDOW.height - keyboardHeight - barHeight.header);
@@ -42,6 +45,16 @@ test("the focused field and its button stay above the keyboard, or else the fiel
   expect(typeIn("Your name", 253)).toContain("Your name");
   // Otherwise the first tap on the button would only close the keyboard.
   expect(screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps).toBe("handled");
+});
+
+test("an error that appears during typing does not push the button under the keyboard", async () => {
+  await openSignUp();
+  typeIn("Password", 253);
+
+  const moved = jest.replaceProperty(TOPS, "button", TOPS.button + 70);
+  fireEvent(screen.getByLabelText("Password"), "layout");
+  expect(inSight("Password", 253)).toEqual(["Password", "button"]);
+  moved.restore();
 });
 
 test("the phone's password manager is told what each field holds", async () => {

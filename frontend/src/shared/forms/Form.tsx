@@ -1,6 +1,5 @@
-import { useRef, useState, type PropsWithChildren } from "react";
+import { useState, type PropsWithChildren } from "react";
 import { FormProvider, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
-import type { View } from "react-native";
 import { toApiError } from "../api/apiError";
 import { useOnline } from "../api/connection";
 import { useFormElement } from "../platform/formElement";
@@ -8,6 +7,7 @@ import { space } from "../theme/metrics";
 import { Stack } from "../ui/Stack";
 import { useTask } from "../ui/useTask";
 import { SubmissionContext } from "./submission";
+import { useButtonInSight } from "./useButtonInSight";
 
 export type FormProps<Values extends FieldValues, Output> = PropsWithChildren<{
   form: UseFormReturn<Values, unknown, Output>;
@@ -27,7 +27,7 @@ export function Form<Values extends FieldValues, Output>({
   const [shownFields] = useState(() => new Set<string>());
   const [hold, setHold] = useState<string>();
   const [heldBack, setHeldBack] = useState(false);
-  const buttonRef = useRef<View>(null);
+  const { buttonRef, onFieldFocus, onLayout } = useButtonInSight();
 
   function showRefusal(error: unknown) {
     const { message, fields } = toApiError(error);
@@ -55,9 +55,9 @@ export function Form<Values extends FieldValues, Output>({
   return (
     <FormProvider {...form}>
       <SubmissionContext
-        value={{ submit, available, busy, failure, shownFields, setHold, buttonRef }}
+        value={{ submit, available, busy, failure, shownFields, setHold, buttonRef, onFieldFocus }}
       >
-        <Stack ref={ref} role="form" gap={space.lg}>
+        <Stack ref={ref} role="form" gap={space.lg} onLayout={onLayout}>
           {children}
         </Stack>
       </SubmissionContext>

@@ -1,13 +1,15 @@
-import { useState } from "react";
+import { useState, type Ref } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
 import { Text } from "react-native-paper";
-import { useFocusReturn } from "../platform/focus";
+import { useFocusWhileOpen } from "../platform/focus";
 import { space } from "../theme/metrics";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
 import { Dialog } from "../ui/Dialog";
 import { Stack } from "../ui/Stack";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { Form, type FormProps } from "./Form";
 import { SubmitButton } from "./SubmitButton";
 
@@ -22,11 +24,18 @@ export interface FormDialogProps<Values extends FieldValues, Output> extends For
   onClose: () => void;
 }
 
+interface QuestionProps {
+  ref: Ref<View>;
+  onStay: () => void;
+  onDiscard: () => void;
+}
+
 /** Takes the form's place in its dialog, because iOS cannot close two modals at once. */
-function DiscardQuestion({ onStay, onDiscard }: { onStay: () => void; onDiscard: () => void }) {
+function DiscardQuestion({ ref, onStay, onDiscard }: QuestionProps) {
   const { t } = useTranslation("ui");
+  useAnnouncement(t("leave.title"));
   return (
-    <>
+    <Stack ref={ref} gap={space.lg}>
       <Text role="alert" variant="bodyLarge">
         {t("leave.message")}
       </Text>
@@ -34,7 +43,7 @@ function DiscardQuestion({ onStay, onDiscard }: { onStay: () => void; onDiscard:
         <Button kind="outlined" label={t("leave.stay")} onPress={onStay} />
         <Button kind="danger" label={t("leave.discard")} onPress={onDiscard} />
       </ButtonRow>
-    </>
+    </Stack>
   );
 }
 
@@ -53,7 +62,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   const { t } = useTranslation("ui");
   const { isDirty } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
-  useFocusReturn(asking);
+  const question = useFocusWhileOpen(asking);
 
   const cancel = () => (isDirty ? setAsking(!asking) : onClose());
 
@@ -64,7 +73,9 @@ export function FormDialog<Values extends FieldValues, Output>({
 
   return (
     <Dialog title={asking ? t("leave.title") : title} onClose={cancel}>
-      {asking && <DiscardQuestion onStay={() => setAsking(false)} onDiscard={onClose} />}
+      {asking && (
+        <DiscardQuestion ref={question} onStay={() => setAsking(false)} onDiscard={onClose} />
+      )}
       <Stack gap={space.lg} style={asking && { display: "none" }}>
         {message ? <Text variant="bodyMedium">{message}</Text> : null}
         <Form form={form} onSubmit={send} worksOffline={worksOffline}>

@@ -1,6 +1,4 @@
-import { use } from "react";
 import { Input, type InputProps } from "../ui/Input";
-import { KeepInSightContext } from "../ui/Scroller";
 import { FieldFrame } from "./FieldFrame";
 import { useSubmission } from "./submission";
 
@@ -8,14 +6,13 @@ type Props = InputProps & { aside?: string; hint?: string; error?: string };
 
 /** An input under its label. Enter sends the form, except where it starts a new line. */
 export function FramedInput({ aside, hint, error, ...input }: Props) {
-  const { submit, buttonRef } = useSubmission();
-  const keepInSight = use(KeepInSightContext);
+  const { submit, onFieldFocus } = useSubmission();
   return (
     <FieldFrame label={input.label} aside={aside} hint={hint} error={error}>
       <Input
         invalid={error !== undefined}
         onSubmitEditing={input.multiline ? undefined : submit}
-        onFocus={({ currentTarget }) => keepInSight(currentTarget, buttonRef.current)}
+        onFocus={({ currentTarget }) => onFieldFocus(currentTarget)}
         blurOnSubmit={false}
         {...input}
       />

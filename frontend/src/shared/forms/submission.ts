@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, type RefObject } from "react";
-import type { View } from "react-native";
+import type { HostInstance, View } from "react-native";
 
 interface Submission {
   submit: () => void;
@@ -11,6 +11,7 @@ interface Submission {
   shownFields: Set<string>;
   setHold: (reason: string | undefined) => void;
   buttonRef: RefObject<View | null>;
+  onFieldFocus: (field: HostInstance) => void;
 }
 
 export const SubmissionContext = createContext<Submission | null>(null);

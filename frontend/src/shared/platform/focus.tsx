@@ -8,7 +8,7 @@ export function Backdrop({ onPress }: { onPress: () => void }) {
 
 export const singleTabStop = null;
 
-export function useFocusWhileOpen(_open: boolean, _onEscape: () => void) {
+export function useFocusWhileOpen(_open: boolean, _onEscape?: () => void) {
   return null;
 }
 

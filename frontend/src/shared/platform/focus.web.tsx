@@ -33,9 +33,9 @@ export function useFocusReturn(away: boolean) {
 }
 
 /** Moves the focus to a panel's first button when it opens, and back when it closes. */
-export function useFocusWhileOpen(open: boolean, onEscape: () => void) {
+export function useFocusWhileOpen(open: boolean, onEscape?: () => void) {
   const panel = useRef<HTMLElement>(null);
-  const onKey = useEffectEvent(({ key }: KeyboardEvent) => key === "Escape" && onEscape());
+  const onKey = useEffectEvent(({ key }: KeyboardEvent) => key === "Escape" && onEscape?.());
   useFocusReturn(open);
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import { createContext, type ComponentProps } from "react";
 import { KeyboardAwareScrollView } from "../platform/keyboard";
 import { useKeyboardClearance, type KeepInSight } from "./useKeyboardClearance";
 
-export const KeepInSightContext = createContext<KeepInSight>(() => {});
+export const KeepInSightContext = createContext<KeepInSight>(() => () => {});
 
 export type ScrollerProps = ComponentProps<typeof KeyboardAwareScrollView>;
 

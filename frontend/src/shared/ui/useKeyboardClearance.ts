@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { growingWithText } from "../theme/fonts";
 import { barHeight, space } from "../theme/metrics";
 
-export type KeepInSight = (field: HostInstance, button: HostInstance | null) => void;
+/** Gives the function to call when the two may have moved, as they do when an error appears. */
+export type KeepInSight = (field: HostInstance, button: HostInstance | null) => () => void;
 
 /** The rest of the field, and its hint or error. */
 const LEAST_CLEARANCE = growingWithText(64, 40);
@@ -20,13 +21,18 @@ export function useKeyboardClearance() {
   const room = useWindowDimensions().height - above - keyboard;
   const [heights, setHeights] = useState({ field: 0, rest: 0 });
 
-  const keepInSight: KeepInSight = (field, button) => {
+  function measure(field: HostInstance, button: HostInstance | null) {
     if (!button) return setHeights({ field: 0, rest: 0 });
     field.measureInWindow((_x, top, _width, height) =>
       button.measureInWindow((_x, buttonTop, _width, buttonHeight) =>
         setHeights({ field: height, rest: buttonTop + buttonHeight - top - height }),
       ),
     );
+  }
+
+  const keepInSight: KeepInSight = (field, button) => {
+    measure(field, button);
+    return () => measure(field, button);
   };
 
   const wanted = Math.max(heights.rest + space.page, LEAST_CLEARANCE);

@@ -1,9 +1,11 @@
 import { newVote, REASON_LENGTH, type Decision } from "@rainpot/contract/claims";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { CheckboxField } from "../../../shared/forms/CheckboxField";
 import { Form } from "../../../shared/forms/Form";
 import { LeaveGuard } from "../../../shared/forms/LeaveGuard";
+import { useSubmission } from "../../../shared/forms/submission";
 import { TextField } from "../../../shared/forms/TextField";
 import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
 import { ActionButton } from "../../../shared/ui/ActionButton";
@@ -12,6 +14,28 @@ import { Card } from "../../../shared/ui/Card";
 import { Muted } from "../../../shared/ui/Muted";
 import { StandAsideButton } from "./steppingBack";
 import { VerdictDialog, type Verdict, type VerdictProps } from "./VerdictDialog";
+
+const DECISIONS = ["approve", "deny"] as const;
+
+function Choices({ onChoose }: { onChoose: (decision: Decision) => unknown }) {
+  const { t } = useTranslation("claims");
+  const { buttonRef } = useSubmission();
+  return (
+    <View ref={buttonRef}>
+      <ButtonRow>
+        {DECISIONS.map((decision) => (
+          <ActionButton
+            key={decision}
+            kind="secondary"
+            icon={decision}
+            label={t(`verdict.${decision}`)}
+            onPress={() => onChoose(decision)}
+          />
+        ))}
+      </ButtonRow>
+    </View>
+  );
+}
 
 export function VerdictCard({ claim, kind }: VerdictProps) {
   const { t } = useTranslation("claims");
@@ -40,20 +64,7 @@ export function VerdictCard({ claim, kind }: VerdictProps) {
         {asJuror && (
           <CheckboxField control={form.control} name="shareReason" label={t("vote.share")} />
         )}
-        <ButtonRow>
-          <ActionButton
-            kind="secondary"
-            icon="approve"
-            label={t("verdict.approve")}
-            onPress={() => choose("approve")}
-          />
-          <ActionButton
-            kind="secondary"
-            icon="deny"
-            label={t("verdict.deny")}
-            onPress={() => choose("deny")}
-          />
-        </ButtonRow>
+        <Choices onChoose={choose} />
       </Form>
       {asJuror && <StandAsideButton claimId={claim.id} />}
       {verdict && (

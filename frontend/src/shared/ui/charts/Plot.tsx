@@ -42,7 +42,7 @@ function StepPlot({ values, marked, scale, width, height }: Steps & Size) {
       width={plotWidth}
       height={height}
       initialSpacing={space.sm}
-      endSpacing={0}
+      endSpacing={space.sm}
       // Both ends leave room for the dot.
       spacing={(plotWidth - 2 * space.sm) / values.length}
       maxValue={scale.max}

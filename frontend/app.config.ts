@@ -33,14 +33,14 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: "1",
+    buildNumber: "2",
     supportsTablet: true,
     associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: RAIN_BLUE },
     blockedPermissions: [

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../shared/routes/navigation";
 import { ConfirmDialog } from "../../shared/ui/ConfirmDialog";
 import { useFeedback } from "../../shared/ui/feedback";
+import { awaitsLastPeriod } from "../pools/renewalStart";
 import { useLeavePoolMutation } from "./api";
 import { refundSentences } from "./refundSentences";
 
@@ -11,8 +12,8 @@ export function LeaveDialog({ pool, onClose }: { pool: Pool; onClose: () => void
   const { toast } = useFeedback();
   const navigation = useAppNavigation();
   const [leavePool] = useLeavePoolMutation();
-  const { id, name, currency, earliestStartAt, asOf } = pool;
-  const period = earliestStartAt !== null && earliestStartAt > asOf ? "next" : "current";
+  const { id, name, currency } = pool;
+  const period = awaitsLastPeriod(pool) ? "next" : "current";
   const { premiumPaid: amount, chargePending } = pool.membership;
   const refund = refundSentences(amount, chargePending)
     .map((sentence) => t(sentence, { amount, currency }))

@@ -4,15 +4,17 @@ import { filingDeadline } from "@rainpot/rules/lifecycle";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { MemberProgress } from "../../features/pools/MemberProgress";
+import { certainStart } from "../../features/pools/renewalStart";
 import { useFormat } from "../../shared/i18n/useFormat";
 import { Card } from "../../shared/ui/Card";
 import { Facts } from "../../shared/ui/Facts";
 
 function datesOf(pool: Pool | Invitation) {
   if (pool.status === "forming") {
+    const start = certainStart(pool);
     return [
-      ["earliestStart", pool.earliestStartAt],
-      ["deadline", pool.formingDeadline],
+      [start ? "start" : "earliestStart", pool.earliestStartAt],
+      ["deadline", start ?? pool.formingDeadline],
     ] as const;
   }
   if (!("endAt" in pool) || !pool.endAt) return [];

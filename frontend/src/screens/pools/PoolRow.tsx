@@ -3,6 +3,7 @@ import { isFinished } from "@rainpot/rules/lifecycle";
 import { useTranslation } from "react-i18next";
 import { MemberProgress } from "../../features/pools/MemberProgress";
 import { PoolStatusBadge } from "../../features/pools/PoolStatusBadge";
+import { certainStart } from "../../features/pools/renewalStart";
 import { useAppNavigation } from "../../shared/routes/navigation";
 import { Facts } from "../../shared/ui/Facts";
 import { IconTile } from "../../shared/ui/IconTile";
@@ -25,11 +26,12 @@ export function PoolRow({ pool }: { pool: ListedPool }) {
   const { currency } = pool;
   const refund = pool.membership.refundAmount ?? 0;
   const finished = isFinished(pool.status);
+  const formingDeadline = certainStart(pool) ?? pool.formingDeadline;
   return (
     <Row
       leading={<IconTile icon={pool.category} tone={finished ? "neutral" : "primary"} />}
       title={pool.name}
-      subtitle={t(SUBTITLES[pool.status], { replace: pool })}
+      subtitle={t(SUBTITLES[pool.status], { replace: { ...pool, formingDeadline } })}
       onPress={() => navigation.navigate("Pool", { poolId: pool.id })}
     >
       <Inline spread>

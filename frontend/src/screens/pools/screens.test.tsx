@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { renderSignedIn } from "../../../test/render";
+import { renderPart, renderSignedIn } from "../../../test/render";
 import { refusal, replyWith } from "../../../test/replies";
 import { RUNNING, sampleItem, samplePool, unpaidItem } from "../../../test/samples";
+import { PeriodCard } from "./PeriodCard";
 
 const pageOf = (...items) => ({ items, nextCursor: null });
 
@@ -106,4 +107,14 @@ test("a server without payments says so in place of taking one", async () => {
   await renderSignedIn("pools/p1/pay");
   expect(await screen.findByText(/Payments are not set up on this server/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Pay €39.00" })).toBeDisabled();
+});
+
+test("a renewal that has its minimum does not promise joining after its start", () => {
+  const renewal = { earliestStartAt: "2027-03-10T10:00:00.000Z" };
+  renderPart(<PeriodCard pool={samplePool(renewal)} />);
+  expect(screen.getByText("20 March 2027")).toBeOnTheScreen();
+
+  screen.rerender(<PeriodCard pool={samplePool({ ...renewal, paidMembers: 5 })} />);
+  expect(screen.queryByText("20 March 2027")).toBeNull();
+  expect(screen.getAllByText("10 March 2027")).toHaveLength(2);
 });

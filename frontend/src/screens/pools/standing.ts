@@ -8,6 +8,7 @@ import {
   isPayable,
   takesItems,
 } from "../../features/items/itemState";
+import { awaitsLastPeriod } from "../../features/pools/renewalStart";
 import type { Destination } from "./destinations";
 
 export type StandingKind =
@@ -72,13 +73,12 @@ function withoutCover(pool: Pool): Standing {
 function whileForming(pool: Pool): Standing {
   const step = pool.can.invite ? "invite" : undefined;
   const missing = pool.minMembers - pool.paidMembers;
-  const awaitsLastPeriod = pool.earliestStartAt !== null && pool.earliestStartAt > pool.asOf;
   if (missing > 0) {
-    const startsAtMinimum = pool.targetMembers === null && !awaitsLastPeriod;
+    const startsAtMinimum = pool.targetMembers === null && !awaitsLastPeriod(pool);
     const kind = startsAtMinimum ? "gathering" : "gatheringMinimum";
     return { kind, step, count: missing, date: pool.formingDeadline };
   }
-  if (awaitsLastPeriod) return { kind: "renewed", step, date: pool.earliestStartAt };
+  if (awaitsLastPeriod(pool)) return { kind: "renewed", step, date: pool.earliestStartAt };
   return {
     kind: "minimumReached",
     step: pool.can.start ? "start" : step,

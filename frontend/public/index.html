@@ -34,6 +34,10 @@
       :root :focus-visible > * {
         z-index: -1;
       }
+      :lang(de) [role="heading"] {
+        hyphens: auto;
+        hyphenate-limit-chars: 14 4 4;
+      }
       #first-paint {
         margin: auto;
         color: light-dark(#1b5a9b, #a3c9ff);

@@ -29,6 +29,7 @@ export function Header({ title, left, right }: HeaderProps) {
           <Text
             role="heading"
             variant={title.length > LONGEST_LARGE_TITLE ? "titleMedium" : "titleLarge"}
+            android_hyphenationFrequency="normal"
             {...MODEST_TEXT}
             style={[styles.title, !left && styles.alone]}
           >

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 import { renderSignedIn } from "../../../test/render";
 import { replyWith } from "../../../test/replies";
 import { press, type } from "../../../test/steps";
+import { baseApi } from "../../shared/api/baseApi";
+import { tags } from "../../shared/api/tags";
 
 const NOON = "2027-03-03T12:00:00.000Z";
 const terms = { covered: "Dents", excluded: "Wear", evidence: "Photos of the damage" };
@@ -68,14 +70,22 @@ test("a juror opens a duty, gives a reason and confirms the vote", async () => {
   });
 });
 
-test("a juror is told that a payout which the fund cuts short may be topped up", async () => {
-  replyWith({ "GET /claims/c1": { ...claim, payoutIfApproved: 12_000 } });
-  await renderSignedIn("claims/c1");
+test("a vote's question follows the fund, and says that a payout cut short may be topped up", async () => {
+  replyWith({ "GET /claims/c1": claim });
+  const { store } = await renderSignedIn("claims/c1");
 
   await type("Your reason", "The dent is plain to see.");
   await press("Approve");
+  await screen.findByText(/pays out €180\.00\./);
 
-  expect(await screen.findByText(/pays out €120\.00, and up to €180\.00/)).toBeOnTheScreen();
+  for (const [payoutIfApproved, words] of [
+    [12_000, /pays out €120\.00, and up to €180\.00/],
+    [0, /no money free right now.*up to €180\.00/],
+  ]) {
+    replyWith({ "GET /claims/c1": { ...claim, payoutIfApproved } });
+    await act(async () => store.dispatch(baseApi.util.invalidateTags([tags.pool("p1")])));
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+  }
 });
 
 test("the back button closes a dialog with text in it only after asking", async () => {

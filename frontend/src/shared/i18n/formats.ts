@@ -3,6 +3,8 @@ import { formatMoney } from "@rainpot/rules/money";
 type When = Date | string;
 
 const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
+// At the end of a line, the "10." of a German date would read as the end of a sentence.
+const ORDINAL_DAY = /^(\d+\.) /;
 const DAY = { day: "numeric", month: "long", year: "numeric" } as const;
 const MOMENT = { ...DAY, month: "short", hour: "numeric", minute: "2-digit" } as const;
 
@@ -14,7 +16,7 @@ function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
     const formatter =
       byZone.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
     byZone.set(timeZone, formatter);
-    return formatter.format(new Date(when));
+    return formatter.format(new Date(when)).replace(ORDINAL_DAY, "$1\u00A0");
   };
 }
 

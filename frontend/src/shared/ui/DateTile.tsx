@@ -11,7 +11,9 @@ export function DateTile({ date, timeZone }: { date: string; timeZone: string })
       <Text variant="labelSmall" style={{ color, textTransform: "uppercase" }}>
         {month(date, timeZone)}
       </Text>
-      <Text variant="titleMedium">{dayOfMonth(date, timeZone)}</Text>
+      <Text variant="titleMedium" style={{ marginVertical: -2 }}>
+        {dayOfMonth(date, timeZone)}
+      </Text>
       <Text variant="labelSmall" style={{ color }}>
         {year(date, timeZone)}
       </Text>

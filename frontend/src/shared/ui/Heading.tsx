@@ -19,6 +19,7 @@ export function Heading({ level = 2, centered, color, children }: PropsWithChild
       aria-level={level}
       variant={VARIANTS[level]}
       dynamicTypeRamp={IOS_STYLES[level]}
+      android_hyphenationFrequency="normal"
       style={[styles.heading, centered && styles.centered, color !== undefined && { color }]}
     >
       {children}

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
     alignSelf: "flex-start",
     alignItems: "center",
     justifyContent: "center",

@@ -19,6 +19,11 @@ interface Props extends VerdictProps {
   onClose: () => void;
 }
 
+function effectOfApproving({ payoutIfApproved, fullPayout }: ClaimDetail) {
+  if (payoutIfApproved === fullPayout) return "paysInFull";
+  return payoutIfApproved === 0 ? "paysLater" : "paysInPart";
+}
+
 export function VerdictDialog({ claim, kind, verdict, onSent, onClose }: Props) {
   const { t } = useTranslation("claims");
   const { celebrate } = useFeedback();
@@ -26,8 +31,7 @@ export function VerdictDialog({ claim, kind, verdict, onSent, onClose }: Props) 
   const [decideClaim] = useDecideClaimMutation();
   const { id, payoutIfApproved: payout, fullPayout, currency } = claim;
   const { decision, reason } = verdict;
-  const approval = payout === fullPayout ? "paysInFull" : "paysInPart";
-  const effect = decision === "approve" ? approval : "paysNothing";
+  const effect = decision === "approve" ? effectOfApproving(claim) : "paysNothing";
 
   async function send() {
     if (kind === "vote") await castVote({ id, body: verdict }).unwrap();

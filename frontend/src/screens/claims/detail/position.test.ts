@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { detailOf, headlineOf } from "./position";
+import { detailOf, headlineOf, toneOf } from "./position";
 
 const claim = (changes = {}) => ({
   status: "in_review",
@@ -33,9 +33,9 @@ describe("where a claim stands", () => {
   });
 
   test("an approval that the fund cannot pay promises no transfer", () => {
-    expect(headlineOf(claim({ status: "approved", payout: 0, myRole: "claimant" }))).toBe(
-      "approvedUnfunded",
-    );
+    const unfunded = claim({ status: "approved", payout: 0, myRole: "claimant" });
+    expect(headlineOf(unfunded)).toBe("approvedUnfunded");
+    expect(toneOf(unfunded)).toBe("neutral");
   });
 
   test("a partial payout is not presented as the final amount", () => {

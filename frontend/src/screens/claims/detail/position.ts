@@ -13,10 +13,12 @@ export function taskOf(claim: ClaimDetail) {
   return questionsToAnswer(claim).length > 0 ? "answer" : undefined;
 }
 
-/** A denial is bad enough news without a whole card in red. */
+/** A denial is bad enough news without a card in red, and an approval without money is no triumph. */
 export function toneOf(claim: ClaimDetail) {
   if (taskOf(claim)) return "accent";
-  return claim.status === "denied" ? "neutral" : STATUS_LOOKS[claim.status].tone;
+  return claim.status === "denied" || claim.payout === 0
+    ? "neutral"
+    : STATUS_LOOKS[claim.status].tone;
 }
 
 /** Which sentence tells the reader where the claim stands. */

@@ -42,7 +42,7 @@ export const auth: typeof en = {
     again: "Neuen Code anfordern",
   },
   server: {
-    title: "Serveradresse",
+    title: "Server\u00ADadresse",
     current: "Server: {{host}}",
     find: "Finde deinen Verein",
     explanation:

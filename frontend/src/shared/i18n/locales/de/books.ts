@@ -8,19 +8,23 @@ export const books: typeof en = {
     fund: "Im Topf",
     premiums: "Beiträge",
     payouts: "Auszahlungen",
-    refunds: "Rückzahlungen",
+    refunds: "Rück\u00ADzahlungen",
     reserved: "Für offene Fälle reserviert",
     shortfall: "Für anerkannte Fälle noch offen",
     lapsed: "Nicht bezahlt, weil der Topf leer war",
-    pending: "Überweisungen unterwegs",
-    failed: "Fehlgeschlagen, noch offen",
+    pending: "Über\u00ADweisungen unterwegs",
+    failed: "Fehl\u00ADgeschlagen, noch offen",
   },
   history: {
     title: "Der Topf im Zeitverlauf",
     description:
       "Diagramm des Topfs, von {{first, money}} am {{from, day}} bis {{last, money}} am {{to, day}}. Der Höchststand war {{peak, money}}.",
   },
-  downloads: { title: "Für die Kassenführung", pdf: "Kassenbericht (PDF)", csv: "Buchungen (CSV)" },
+  downloads: {
+    title: "Für die Kassenführung",
+    pdf: "Kassen\u00ADbericht (PDF)",
+    csv: "Buchungen (CSV)",
+  },
   mine: {
     title: "Mein Geld",
     cost: "Deine Pools haben dich gekostet",

@@ -14,13 +14,13 @@ export const claims: typeof en = {
   type: { loss: "Verlust", theft: "Diebstahl", damage: "Beschädigung" },
   status: {
     in_review: "In Prüfung",
-    escalated: "Weitergeleitet",
+    escalated: "Weiter\u00ADgeleitet",
     approved: "Anerkannt",
     paid: "Ausgezahlt",
     denied: "Abgelehnt",
-    withdrawn: "Zurückgezogen",
+    withdrawn: "Zurück\u00ADgezogen",
   },
-  badges: { partial: "Teilauszahlung", appeal: "Einspruch", voted: "Abgestimmt" },
+  badges: { partial: "Teil\u00ADauszahlung", appeal: "Einspruch", voted: "Abgestimmt" },
   terms: {
     title: "Bedingungen",
     read: "Bedingungen lesen",
@@ -89,7 +89,7 @@ export const claims: typeof en = {
     paid: "Anerkannt, {{payout, money}} wurden ausgezahlt",
     paidToMe: "Anerkannt, du hast {{payout, money}} erhalten",
     denied: "Dieser Fall wurde abgelehnt",
-    withdrawn: "Dieser Fall wurde zurückgezogen",
+    withdrawn: "Dieser Fall wurde zurück\u00ADgezogen",
   },
   briefing: {
     vote: "Du wurdest aus den Mitgliedern von „{{pool}}“ ausgelost. Lies den Fall und die Bedingungen und stimme dann unten ab.",
@@ -213,6 +213,8 @@ export const claims: typeof en = {
       "Stimmt die Mehrheit so, zahlt der Topf {{payout, money}} aus. Du kannst deine Stimme nicht ändern.",
     paysInPart:
       "Stimmt die Mehrheit so, zahlt der Topf {{payout, money}} aus, und insgesamt bis zu {{fullPayout, money}}, wenn Geld frei wird. Du kannst deine Stimme nicht ändern.",
+    paysLater:
+      "Im Topf ist gerade kein Geld frei. Stimmt die Mehrheit so, zahlt er bis zu {{fullPayout, money}} aus, falls wieder welches frei wird. Du kannst deine Stimme nicht ändern.",
     paysNothing:
       "Stimmt die Mehrheit so, wird nichts ausgezahlt. Du kannst deine Stimme nicht ändern.",
     done: "Deine Stimme ist abgegeben",
@@ -234,6 +236,8 @@ export const claims: typeof en = {
       "Der Topf zahlt jetzt {{payout, money}} aus. Du kannst deine Entscheidung nicht ändern.",
     paysInPart:
       "Der Topf zahlt jetzt {{payout, money}} aus, und insgesamt bis zu {{fullPayout, money}}, wenn Geld frei wird. Du kannst deine Entscheidung nicht ändern.",
+    paysLater:
+      "Im Topf ist gerade kein Geld frei. Er zahlt bis zu {{fullPayout, money}} aus, falls wieder welches frei wird. Du kannst deine Entscheidung nicht ändern.",
     paysNothing: "Es wird nichts ausgezahlt. Du kannst deine Entscheidung nicht ändern.",
     done: "Deine Entscheidung steht fest",
   },
@@ -280,12 +284,12 @@ export const claims: typeof en = {
     filed: "Schaden gemeldet",
     question_asked: "Die Jury hat nachgefragt",
     statement_added: "Nachweise ergänzt",
-    juror_stood_aside: "Ein Jurymitglied ist zurückgetreten",
+    juror_stood_aside: "Ein Jurymitglied ist zurück\u00ADgetreten",
     extended: "Abstimmung verlängert",
-    escalated: "An die Organisator:in weitergeleitet",
+    escalated: "An die Organisator:in weiter\u00ADgeleitet",
     approved: "Fall anerkannt",
     denied: "Fall abgelehnt",
-    withdrawn: "Meldung zurückgezogen",
+    withdrawn: "Meldung zurück\u00ADgezogen",
     payout_arrived: "Auszahlung angekommen",
     appealed: "Einspruch eingelegt",
   },

@@ -43,14 +43,14 @@ export const invites: typeof en = {
   state: {
     open: "Offen",
     pool_started: "Pool gestartet",
-    revoked: "Zurückgezogen",
+    revoked: "Zurück\u00ADgezogen",
     expired: "Abgelaufen",
     pool_cancelled: "Pool abgesagt",
     used_up: "Aufgebraucht",
   },
   create: {
     action: "Neuer Code",
-    title: "Neuer Einladungscode",
+    title: "Neuer Einladungs\u00ADcode",
     uses: "Für wie viele Personen",
     usesHint: "Lass das Feld leer, dann reicht er für den ganzen Pool.",
     days: "Für wie viele Tage",
@@ -64,7 +64,7 @@ export const invites: typeof en = {
     consequence:
       "Mit {{code}} kann dann niemand mehr beitreten. Wer schon beigetreten ist, bleibt im Pool.",
     confirm: "Zurückziehen",
-    done: "Einladung zurückgezogen",
+    done: "Einladung zurück\u00ADgezogen",
   },
   roster: {
     title: "Liste einladen",

@@ -1,12 +1,12 @@
 import type { mandate as en } from "../en/mandate";
 
 export const mandate: typeof en = {
-  title: "Zahlungsmandat",
+  title: "Zahlungs\u00ADmandat",
   status: {
     none: "Nicht eingerichtet",
     pending: "Ausstehend",
     active: "Aktiv",
-    failed: "Fehlgeschlagen",
+    failed: "Fehl\u00ADgeschlagen",
   },
   explanation: {
     none: "Mit einem Mandat zieht Rainpot die Beiträge ein, die du bestätigst, und schickt dir Auszahlungen und Rückzahlungen.",

@@ -6,9 +6,9 @@ export const members: typeof en = {
   stage: {
     joined: "Beigetreten, nicht bezahlt",
     pending: "Zahlung läuft",
-    failed: "Zahlung fehlgeschlagen",
+    failed: "Zahlung fehl\u00ADgeschlagen",
     paid: "Bezahlt",
-    refunded: "Zurückgezahlt",
+    refunded: "Zurück\u00ADgezahlt",
   },
   standing: {
     needed_one: "Es fehlt noch {{count, number}} Mitglied",
@@ -35,9 +35,9 @@ export const members: typeof en = {
     invited: "Eingeladen",
     joined: "Nicht bezahlt",
     pending: "Zahlung läuft",
-    failed: "Fehlgeschlagen",
+    failed: "Fehl\u00ADgeschlagen",
     paid: "Bezahlt",
-    refunded: "Zurückgezahlt",
+    refunded: "Zurück\u00ADgezahlt",
   },
   nobody: {
     title: "Niemand gefunden",

@@ -1,10 +1,10 @@
 import type { poolSettings as en } from "../en/poolSettings";
 
 export const poolSettings: typeof en = {
-  title: "Pool-Einstellungen",
+  title: "Pool-Ein\u00ADstellungen",
   about: "Über den Pool",
   running: "Pool verwalten",
-  membership: "Deine Mitgliedschaft",
+  membership: "Deine Mitglied\u00ADschaft",
   save: "Speichern",
   saved: "Änderungen gespeichert",
   details: "Name und Beschreibung",
@@ -27,7 +27,7 @@ export const poolSettings: typeof en = {
   },
   cancel: {
     action: "Pool absagen",
-    hint: "Alle Beiträge werden vollständig zurückgezahlt",
+    hint: "Alle Beiträge werden vollständig zurück\u00ADgezahlt",
     title: "Den Pool absagen?",
     refunds_zero: "Noch hat niemand bezahlt, also fließt kein Geld.",
     refunds_one: "{{refundTotal, money}} gehen an das eine Mitglied zurück, das bezahlt hat.",

@@ -6,13 +6,13 @@ export const pools: typeof en = {
     forming: "Im Aufbau",
     active: "Aktiv",
     closing: "Im Abschluss",
-    closed: "Abgeschlossen",
+    closed: "Abge\u00ADschlossen",
     cancelled: "Abgesagt",
   },
   category: {
     electronics: "Elektronik",
     eyewear: "Brillen",
-    instruments: "Musikinstrumente",
+    instruments: "Musik\u00ADinstrumente",
     bicycles: "Fahrräder",
     jewellery: "Schmuck",
     other: "Sonstiges",
@@ -44,7 +44,7 @@ export const pools: typeof en = {
     coverCapHint: "Zwischen {{min, money}} und {{max, money}}",
     period: "Laufzeit",
     currency: "Währung",
-    target: "Angestrebte Mitgliederzahl (optional)",
+    target: "Angestrebte Mitglieder\u00ADzahl (optional)",
     targetHint:
       "Ohne Ziel endet der Beitritt, sobald {{minMembers, number}} Mitglieder bezahlt haben. Ein höheres Ziel schafft Platz für deinen ganzen Verein.",
     membersMayInvite: "Mitglieder dürfen einladen",
@@ -52,7 +52,7 @@ export const pools: typeof en = {
   },
   list: {
     create: "Pool erstellen",
-    enterCode: "Einladungscode eingeben",
+    enterCode: "Einladungs\u00ADcode eingeben",
     emptyTitle: "Noch keine Pools",
     emptyMessage:
       "Erstelle einen Pool für deinen Verein oder tritt mit deinem Einladungscode einem bei.",
@@ -81,7 +81,7 @@ export const pools: typeof en = {
     ask: "Du wurdest eingeladen?",
     askDetail:
       "Gib deinen Code ein oder füge den Link ein. Du siehst den Pool, bevor du beitrittst.",
-    code: "Einladungscode",
+    code: "Einladungs\u00ADcode",
     find: "Pool anzeigen",
     refused: "Diese Einladung gilt nicht",
     anotherCode: "Anderen Code eingeben",
@@ -117,7 +117,7 @@ export const pools: typeof en = {
     },
     tooLate: {
       title: "Du hast in diesem Pool keinen Schutz",
-      detail: "Er endet, bevor der Schutz für einen neuen Gegenstand beginnen würde.",
+      detail: "Der Pool endet, bevor der Schutz für einen neuen Gegenstand beginnen würde.",
     },
     due: {
       title: "Du hast noch {{amount, money}} zu zahlen",
@@ -134,7 +134,7 @@ export const pools: typeof en = {
         "Sie zählt, sobald der Zahlungsanbieter sie bestätigt. Dafür kann deine Freigabe nötig sein.",
     },
     failed: {
-      title: "Deine Zahlung über {{amount, money}} ist fehlgeschlagen",
+      title: "Deine Zahlung über {{amount, money}} ist fehl\u00ADgeschlagen",
       detail:
         "Es wurde nichts abgebucht. Bis die Zahlung klappt, zählst du nicht als zahlendes Mitglied.",
     },
@@ -191,7 +191,7 @@ export const pools: typeof en = {
       detail: "Danach wird der Pool abgeschlossen und der Rest zurückgezahlt.",
     },
     closed: {
-      title: "Dieser Pool ist abgeschlossen",
+      title: "Dieser Pool ist abge\u00ADschlossen",
       detail: "Alle Schadenfälle sind erledigt. Für dich gibt es keine Rückzahlung.",
     },
     closedWithRefund: {
@@ -222,7 +222,7 @@ export const pools: typeof en = {
     claims: "Schadenfälle",
     books: "Kassenbuch",
     summary: "Abrechnung ansehen",
-    settings: "Pool-Einstellungen",
+    settings: "Pool-Ein\u00ADstellungen",
   },
   renewal: {
     offer:
@@ -231,14 +231,18 @@ export const pools: typeof en = {
     exists: "Dieser Pool wurde um eine weitere Laufzeit verlängert.",
   },
   summary: {
-    unfinished: "Dieser Pool ist noch nicht abgeschlossen",
+    unfinished: "Dieser Pool ist noch nicht abge\u00ADschlossen",
     unfinishedDetail:
       "Deine Rückzahlung steht fest, wenn die Laufzeit vorbei und jeder Schadenfall erledigt ist.",
     soFar: "Überschuss bisher",
     yourPart: "Dein Anteil",
     premiumPaid: "Du hast gezahlt",
     share: "Anteil an allen Beiträgen",
-    transfer: { pending: "Unterwegs", paid: "Überwiesen", failed: "Überweisung fehlgeschlagen" },
+    transfer: {
+      pending: "Unterwegs",
+      paid: "Überwiesen",
+      failed: "Überweisung fehl\u00ADgeschlagen",
+    },
     retry: "Erneut überweisen lassen",
   },
 };

@@ -11,7 +11,7 @@ export const profile: typeof en = {
     unverified: "Noch nicht bestätigt",
   },
   settings: {
-    title: "Einstellungen",
+    title: "Ein\u00ADstellungen",
     language: "Sprache",
     theme: "Design",
     device: "Wie das Gerät",

@@ -38,9 +38,9 @@ export const shell: typeof en = {
     text: "Der Link ist vielleicht unvollständig oder veraltet.",
   },
   crash: {
-    title: "Etwas ist schiefgegangen",
+    title: "Etwas ist schief\u00ADgegangen",
     text: "Rainpot konnte diese Seite nicht anzeigen. Deine Pools und dein Geld sind nicht betroffen.",
     restart: "Zurück zum Start",
   },
-  legal: { imprint: "Impressum", privacy: "Datenschutz", terms: "Nutzungsbedingungen" },
+  legal: { imprint: "Impressum", privacy: "Datenschutz", terms: "Nutzungs\u00ADbedingungen" },
 };

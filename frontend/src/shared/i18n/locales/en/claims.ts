@@ -199,6 +199,8 @@ export const claims = {
       "If a majority agrees, the fund pays out {{payout, money}}. You cannot change your vote.",
     paysInPart:
       "If a majority agrees, the fund pays out {{payout, money}}, and up to {{fullPayout, money}} in all if more money comes free. You cannot change your vote.",
+    paysLater:
+      "The fund has no money free right now. If a majority agrees, it pays out up to {{fullPayout, money}} should some come free. You cannot change your vote.",
     paysNothing: "If a majority agrees, nothing is paid out. You cannot change your vote.",
     done: "Your vote is in",
     locked: "Your vote is locked",
@@ -218,6 +220,8 @@ export const claims = {
     paysInFull: "The fund pays out {{payout, money}} now. You cannot change your decision.",
     paysInPart:
       "The fund pays out {{payout, money}} now, and up to {{fullPayout, money}} in all if more money comes free. You cannot change your decision.",
+    paysLater:
+      "The fund has no money free right now. It pays out up to {{fullPayout, money}} should some come free. You cannot change your decision.",
     paysNothing: "Nothing is paid out. You cannot change your decision.",
     done: "Your decision is recorded",
   },

@@ -109,7 +109,7 @@ export const pools = {
     },
     tooLate: {
       title: "You have no cover in this pool",
-      detail: "It ends before the cover for a new item would begin.",
+      detail: "The pool ends before the cover for a new item would begin.",
     },
     due: {
       title: "You have {{amount, money}} to pay",

@@ -24,6 +24,20 @@ async function scrollTo(page, text, step) {
   }).toPass({ intervals: [0], timeout: 20_000 });
 }
 
+/** Goes down far enough for rows to be recycled, and up again. */
+async function tabThroughNotes(page, from, to) {
+  const deleteButtonOf = (note) =>
+    page.locator("[data-row]", { hasText: `Note ${note}.` }).getByRole("button");
+  async function step(key, note) {
+    await deleteButtonOf(note).waitFor();
+    await page.keyboard.press(key);
+    await expect(deleteButtonOf(note)).toBeFocused();
+  }
+  await deleteButtonOf(from).focus();
+  for (let note = from - 1; note >= to; note--) await step("Tab", note);
+  for (let note = to + 1; note <= from; note++) await step("Shift+Tab", note);
+}
+
 test("check 11: offline, Post is disabled and the banner shows", async ({ server, open }) => {
   const { pool, organizer } = await formingPool(server);
   await organizer.createPost({ id: pool.id, body: "Rehearsal moves to Tuesday." });
@@ -93,6 +107,8 @@ test("two browsers see each other's posts live, and catch up after a restart", a
     await button(olga, "Delete the post by Ana").click();
     await button(olga, "Delete").click();
     await expect(shown(ana, "<b>hi</b>")).toHaveCount(0);
+    await expect(olga.locator(":focus")).toContainText("Note 70.");
+    await tabThroughNotes(olga, 70, 56);
 
     await scrollTo(ana, "Note 1.", 600);
     // She leaves while the list is still moving.

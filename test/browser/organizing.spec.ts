@@ -47,6 +47,7 @@ test("the organizer sees who has not paid, reminds them once, and removes a memb
   await button(page, "Remove").click();
   await expect(heading(page, "4 more members needed")).toBeVisible();
   await expect(row(page, "Ana")).toHaveCount(0);
+  await expect(page.locator(":focus")).toContainText("4 more members needed");
   expect(await organizer.getPool({ id: pool.id })).toMatchObject({ fundBalance: 52_000 });
 });
 

@@ -24,10 +24,12 @@ export function useFocusReturn(away: boolean) {
 
   useEffect(() => {
     if (!(holder instanceof HTMLElement)) return;
+    // A deleted row takes its button with it. The list or page around it then stands in.
+    const area = holder.parentElement?.closest<HTMLElement>('[tabindex="0"]');
     return () =>
       queueMicrotask(() => {
-        if (document.activeElement?.matches("body, [inert] *"))
-          holder.focus({ preventScroll: true });
+        if (!document.activeElement?.matches("body, [inert] *")) return;
+        (holder.isConnected ? holder : area)?.focus({ preventScroll: true });
       });
   }, [holder]);
 }

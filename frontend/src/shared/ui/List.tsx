@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Span } from "../api/pagesInView";
 import { ListScroller, StillWhileCovered } from "../platform/coveredList";
+import { FocusRow, tabsInOrder } from "../platform/listFocus";
 import { space } from "../theme/metrics";
 import { Column } from "./Column";
 import { usePagePadding } from "./usePagePadding";
@@ -41,9 +42,9 @@ function Cell({ rowKey, isListed, children }: PropsWithChildren<CellProps>) {
     setHeld({ rowKey, generation: held.generation + (isListed(held.rowKey) ? 0 : 1) });
   }
   return (
-    <Column key={held.generation} style={styles.item}>
-      {children}
-    </Column>
+    <FocusRow key={held.generation}>
+      <Column style={styles.item}>{children}</Column>
+    </FocusRow>
   );
 }
 
@@ -83,6 +84,7 @@ export function List<Item>({
         renderScrollComponent={ListScroller}
         refreshControl={refreshControl}
         tabIndex={0}
+        {...tabsInOrder}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
       />

@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { enqueue, MAILING_PRIORITY, NotYet } from "../../backend/src/shared/jobs/job";
 import { rescueJobs } from "../../backend/src/shared/jobs/rescue";
@@ -22,8 +23,8 @@ const alter = ({ name }, change) =>
     [name],
   );
 
-function workOn(job) {
-  const worker = createWorker(server.context, [job]);
+function workOn(...jobs) {
+  const worker = createWorker(server.context, jobs);
   worker.start();
   onTestFinished(worker.stop);
 }
@@ -116,8 +117,10 @@ test("a job whose end cannot be recorded is run again, and leaves the queue", as
       INSERT INTO blocker SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'unrecorded'`);
   const unblock = () => connections.query("DROP TABLE blocker");
   const job = { name: "unrecorded", run: vi.fn(unblock).mockImplementationOnce(block) };
-  await queue(job);
-  workOn(job);
+  // These end while the queue is shutting itself down.
+  const others = [100, 200, 300].map((ms) => ({ name: `takes_${ms}`, run: () => delay(ms) }));
+  await Promise.all([job, ...others].map(queue));
+  workOn(job, ...others);
 
   await eventually(async () => expect(await queued(job)).toBeUndefined());
   expect(job.run).toHaveBeenCalledTimes(2);

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import { differenceInDays } from "date-fns/differenceInDays";
 import { delay } from "es-toolkit";
-import { parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker";
+import { parseCronItems, run, type Runner, type Task, type WorkerEvents } from "graphile-worker";
 import type pg from "pg";
 import type { Context } from "../context";
 import { openPool } from "../database/connection";
@@ -12,6 +12,7 @@ import { rescueJobs } from "./rescue";
 
 const JOBS_AT_ONCE = 4;
 const RESTART_AFTER_MS = 1000;
+const STOP_PATIENCE_MS = 3000;
 export const GIVE_WAY_MS = 500;
 
 /** While requests queue for the database, mailings slow down. They never stop. */
@@ -66,9 +67,17 @@ async function startRunner(context: Context, jobs: Job[], pgPool: pg.Pool) {
     pgPool,
     concurrency: JOBS_AT_ONCE,
     events,
-    // Only in batches does the queue catch and retry a failure to record a job's outcome.
+    // Only in batches does the queue catch a failure to record a job's outcome.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+async function runUntil(runner: Runner, stopRequested: Promise<unknown>) {
+  const cutOff = once(runner.events, "worker:getJob:error");
+  const unrecorded = once(runner.events, "pool:fatalError");
+  if (!(await Promise.race([runner.promise, cutOff, unrecorded, stopRequested]))) return;
+  // Once it has failed to record one job's end, and records another, the queue never finishes stopping.
+  await Promise.race([runner.stop(), unrecorded.then(() => delay(STOP_PATIENCE_MS))]);
 }
 
 /**
@@ -88,9 +97,7 @@ export function createWorker(context: Context, jobs: Job[]) {
         context.log,
       );
       try {
-        const runner = await startRunner(context, jobs, connections);
-        const cutOff = once(runner.events, "worker:getJob:error");
-        if (await Promise.race([runner.promise, cutOff, stopRequested])) await runner.stop();
+        await runUntil(await startRunner(context, jobs, connections), stopRequested);
       } catch (err) {
         context.log.warn({ err }, "worker stopped unexpectedly");
       }

@@ -1,20 +1,19 @@
 import type { ClaimDetail, Decision, EarlierClaim, TimelineEntry } from "@rainpot/contract";
 import type { Context } from "../../shared/context";
-import { isoInstant, listOf } from "../../shared/database/json";
+import { isoInstant, listOf, objectOf } from "../../shared/database/json";
 import { shownStatus, VIEW_COLUMNS, VIEW_SOURCE, type ClaimViewRow } from "../claims/view";
 import { readAsMember } from "../poolAccess/read";
 
-/** All that is on file for a claim, before it is cut down to what one viewer may see. */
-export interface CaseFileRow extends ClaimViewRow {
+/** All else that is on file for a claim, before it is cut down to what one viewer may see. */
+export interface CaseFile {
   terms: ClaimDetail["terms"];
   timeZone: string;
-  endAt: Date;
-  decidedAt: Date | null;
+  endAt: string;
   fundBalance: number;
   reserved: number;
   earlierShortfall: number;
   declaredValue: number;
-  coveredFrom: Date;
+  coveredFrom: string;
   itemPhotoIds: string[];
   serialNumber: string | null;
   policeReference: string | null;
@@ -33,6 +32,10 @@ export interface CaseFileRow extends ClaimViewRow {
     photoIds: string[];
   }[];
   matches: { photoId: string; itemId: string | null; claimId: string | null }[];
+}
+
+export interface CaseFileRow extends ClaimViewRow {
+  file: CaseFile;
 }
 
 const EARLIER_CLAIMS = `
@@ -82,18 +85,24 @@ const MATCHES = `
     AND num_nonnulls(matched_item_id, matched_claim_id) > 0
   ORDER BY position`;
 
+const FILE = objectOf(`
+  p.terms, p.time_zone AS "timeZone", ${isoInstant("p.end_at")} AS "endAt",
+  p.fund_balance AS "fundBalance", p.reserved, i.declared_value AS "declaredValue",
+  ${isoInstant("i.covered_from")} AS "coveredFrom", i.photo_ids AS "itemPhotoIds",
+  i.serial_number AS "serialNumber", c.police_reference AS "policeReference",
+  c.organizer_reason AS "organizerReason", c.appeal_reason AS "appealReason",
+  appeal.id AS "appealId",
+  (SELECT coalesce(sum(full_payout - payout), 0) FROM claims
+   WHERE pool_id = c.pool_id AND payout < full_payout) AS "earlierShortfall",
+  ${listOf(EARLIER_CLAIMS)} AS "earlierClaims",
+  ${listOf(TIMELINE)} AS timeline,
+  ${listOf(REASONS)} AS reasons,
+  ${listOf(QUESTIONS)} AS questions,
+  ${listOf(STATEMENTS)} AS statements,
+  ${listOf(MATCHES)} AS matches`);
+
 const CASE_FILE = `
-  SELECT ${VIEW_COLUMNS}, p.terms, p.time_zone, p.end_at, p.fund_balance, p.reserved,
-    i.declared_value, i.covered_from, i.photo_ids AS item_photo_ids, i.serial_number,
-    c.decided_at, c.police_reference, c.organizer_reason, c.appeal_reason, appeal.id AS appeal_id,
-    (SELECT coalesce(sum(full_payout - payout), 0) FROM claims
-     WHERE pool_id = c.pool_id AND payout < full_payout) AS earlier_shortfall,
-    ${listOf(EARLIER_CLAIMS)} AS earlier_claims,
-    ${listOf(TIMELINE)} AS timeline,
-    ${listOf(REASONS)} AS reasons,
-    ${listOf(QUESTIONS)} AS questions,
-    ${listOf(STATEMENTS)} AS statements,
-    ${listOf(MATCHES)} AS matches
+  SELECT ${VIEW_COLUMNS}, ${FILE} AS file
   FROM ${VIEW_SOURCE}
   JOIN memberships m ON m.pool_id = c.pool_id AND m.user_id = $1
   LEFT JOIN claims appeal ON appeal.appeal_of = c.id

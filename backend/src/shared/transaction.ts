@@ -1,7 +1,8 @@
 import { retry } from "es-toolkit";
 import pg from "pg";
 import type { BatchWriter, Context, Transaction } from "./context";
-import { beginPipeline } from "./database/pipeline";
+import { Pipeline } from "./database/pipeline";
+import { Queries, type Values } from "./database/queries";
 
 const DEADLOCK_RETRIES = 3;
 
@@ -16,38 +17,69 @@ export const inTransaction = <Result>(context: Context, work: Work<Result>) =>
     shouldRetry: isDeadlock,
   });
 
-async function tryTransaction<Result>(context: Context, work: Work<Result>) {
-  const pipeline = await beginPipeline(context.db.connections);
-  const batches = new Map<BatchWriter<never>, unknown[]>();
-  const lastSteps: (() => Promise<void>)[] = [];
-  const commitListeners: (() => void)[] = [];
+/** What is left to do once the work is done. */
+interface Ending {
+  batches: Map<BatchWriter<never>, unknown[]>;
+  lastSteps: (() => Promise<void>)[];
+  commitListeners: (() => void)[];
+}
 
-  const asOf = (instant?: Date): Transaction => ({
-    context,
-    get now() {
-      return (instant ??= context.clock.now());
-    },
-    at: asOf,
-    collect(writer, entry) {
-      const entries = batches.get(writer) ?? [];
-      entries.push(entry);
-      batches.set(writer, entries);
-    },
-    beforeCommit: (step) => void lastSteps.push(step),
-    onCommit: (listener) => void commitListeners.push(listener),
-    ...pipeline.queries,
-  });
+class OpenTransaction extends Queries implements Transaction {
+  constructor(
+    readonly context: Context,
+    private readonly pipeline: Pipeline,
+    private readonly ending: Ending,
+    private instant?: Date,
+  ) {
+    super();
+  }
+
+  protected send(sql: string, values?: Values) {
+    return this.pipeline.ask(sql, values);
+  }
+
+  override run(sql: string, values?: Values) {
+    return this.pipeline.tell(sql, values);
+  }
+
+  get now() {
+    return (this.instant ??= this.context.clock.now());
+  }
+
+  at(instant: Date) {
+    return new OpenTransaction(this.context, this.pipeline, this.ending, instant);
+  }
+
+  collect<Entry>(writer: BatchWriter<Entry>, entry: Entry) {
+    const entries = this.ending.batches.get(writer) ?? [];
+    entries.push(entry);
+    this.ending.batches.set(writer, entries);
+  }
+
+  beforeCommit(step: () => Promise<void>) {
+    this.ending.lastSteps.push(step);
+  }
+
+  onCommit(listener: () => void) {
+    this.ending.commitListeners.push(listener);
+  }
+}
+
+async function tryTransaction<Result>(context: Context, work: Work<Result>) {
+  const pipeline = new Pipeline(await context.db.connections.connect());
+  const ending: Ending = { batches: new Map(), lastSteps: [], commitListeners: [] };
+  const tx = new OpenTransaction(context, pipeline, ending);
 
   let result: Result;
   try {
-    result = await work(asOf());
-    for (const [writer, entries] of batches) await writer(pipeline.queries, entries as never[]);
-    for (const step of lastSteps) await step();
+    result = await work(tx);
+    for (const [writer, entries] of ending.batches) await writer(tx, entries as never[]);
+    for (const step of ending.lastSteps) await step();
     await pipeline.commit();
   } catch (error) {
     await pipeline.rollBack();
     throw error;
   }
-  for (const listener of commitListeners) listener();
+  for (const listener of ending.commitListeners) listener();
   return result;
 }

@@ -1,5 +1,6 @@
 import type { ClaimState } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
+import { packed } from "../../shared/database/rows";
 
 /** A claim without its texts. It holds the tally, so it is never sent as it is. */
 export interface ClaimRow {
@@ -25,14 +26,15 @@ export interface ClaimRow {
 }
 
 /** The columns of a `ClaimRow`, from `claims c`. */
-export const CLAIM_COLUMNS = `
+export const CLAIM_COLUMNS = packed(
+  `
   c.id, c.pool_id, c.item_id, c.claimant_id, c.amount_requested, c.full_payout, c.created_at,
   c.status, c.juror_count, c.approvals, c.denials, c.vote_deadline, c.reminded, c.extended_at,
-  c.escalated_at, c.decided_at, c.bars_refiling, c.appeal_of,
-  (SELECT appeal.id FROM claims appeal WHERE appeal.appeal_of = c.id) AS appeal_id`;
+  c.escalated_at, c.decided_at, c.bars_refiling, c.appeal_of`,
+  { appeal_id: "(SELECT appeal.id FROM claims appeal WHERE appeal.appeal_of = c.id)" },
+);
+
+const CLAIMS_OF_ITEM = `SELECT ${CLAIM_COLUMNS} FROM claims c WHERE c.item_id = $1 ORDER BY c.position`;
 
 export const claimsOfItem = (tx: Transaction, itemId: string) =>
-  tx.rows<ClaimRow>(
-    `SELECT ${CLAIM_COLUMNS} FROM claims c WHERE c.item_id = $1 ORDER BY c.position`,
-    [itemId],
-  );
+  tx.rows<ClaimRow>(CLAIMS_OF_ITEM, [itemId]);

@@ -1,6 +1,7 @@
 import type { Claim, Decision } from "@rainpot/contract";
 import { decisionDeadline, isUndecided } from "@rainpot/rules";
 import { isoInstant, objectOf } from "../../shared/database/json";
+import { packed } from "../../shared/database/rows";
 import type { Settings } from "../../shared/settings";
 import { photoUrls } from "../photos/links";
 
@@ -38,10 +39,15 @@ const STORED = objectOf(`
   ${isoInstant("c.decided_at")} AS "decidedAt", c.decided_by AS "decidedBy",
   c.full_payout AS "fullPayout", c.payout`);
 
-export const VIEW_COLUMNS = `
-  ${STORED} AS stored, c.pool_id, p.next_due_at, c.escalated_at, ${FILED_PHOTO_IDS} AS photo_ids,
-  c.claimant_id = $1 AS is_claimant, p.organizer_id = $1 AS is_organizer,
-  seat.claim_id IS NOT NULL AS is_juror, seat.decision AS my_decision, seat.reason AS my_reason`;
+export const VIEW_COLUMNS = packed("c.pool_id, p.next_due_at, c.escalated_at", {
+  stored: STORED,
+  photo_ids: FILED_PHOTO_IDS,
+  is_claimant: "c.claimant_id = $1",
+  is_organizer: "p.organizer_id = $1",
+  is_juror: "seat.claim_id IS NOT NULL",
+  my_decision: "seat.decision",
+  my_reason: "seat.reason",
+});
 
 /** The viewer is `$1`. Only their own seat is joined, so no other juror can reach a reply. */
 export const VIEW_SOURCE = `

@@ -1,5 +1,6 @@
 import type { Category, PeriodMonths, PoolStatus, PoolStepName } from "@rainpot/rules";
 import type { Queryable } from "../../shared/database/queries";
+import { packed } from "../../shared/database/rows";
 import { Refusal } from "../../shared/refusal";
 
 /** A pool without its long texts. */
@@ -33,12 +34,12 @@ export interface PoolRow {
 }
 
 /** The columns of a `PoolRow`, from `pools p`. */
-export const POOL_COLUMNS = `
+export const POOL_COLUMNS = packed(`
   p.id, p.name, p.organizer_id, p.members_may_invite, p.category, p.cover_cap, p.currency,
   p.period_months, p.time_zone, p.loss_rate_ppm, p.loading_ppm, p.min_members, p.target_members,
   p.status, p.forming_deadline, p.start_at, p.end_at, p.ended_early, p.renewal_of,
   p.earliest_start_at, p.steps_done, p.next_due_at, p.paid_members, p.fund_balance, p.paid_out,
-  p.reserved`;
+  p.reserved`);
 
 /** Pool $1 beside the membership of user $2. It gives an outsider no row. */
 export const POOL_OF_MEMBER = `

@@ -58,12 +58,11 @@ export function openPool(url: string, options: pg.PoolConfig, log: Logger) {
 export function connectDatabase(url: string, poolSize: number, log: Logger): Database {
   const connections = openPool(url, { max: poolSize, pipeline: true }, log);
   const sideConnections = openPool(url, { max: SIDE_CONNECTIONS }, log);
-  return {
-    ...queriesOn(connections),
+  return Object.assign(queriesOn(connections), {
     connections,
     sideConnections,
     close: () => Promise.all([connections.end(), sideConnections.end()]),
-  };
+  });
 }
 
 /** One connection for a start-up step or a command, or else a plain word on what to set. */

@@ -1,6 +1,5 @@
-import { noop } from "es-toolkit";
 import type pg from "pg";
-import { queriesThrough, sendOver, type Queryable, type Send } from "./queries";
+import { statementOf, type Answer, type Values } from "./queries";
 
 // A SELECT that is sent for its effect, such as queueing a job, goes through `run`.
 const READ = /^\s*SELECT\b/;
@@ -16,55 +15,63 @@ function holdOutputForATick({ connection: { stream } }: pg.PoolClient) {
  * A transaction whose statements leave without waiting for earlier answers, which keeps round
  * trips, and so the time under a lock, low. PostgreSQL still runs them one after another.
  */
-export async function beginPipeline(connections: pg.Pool) {
-  const connection = await connections.connect();
-  const sendNow = sendOver(connection);
-  let allAnswered: Promise<unknown> = Promise.resolve();
-  let hasEnded = false;
+export class Pipeline {
+  private failure: Error | undefined;
+  private lastAnswer: Promise<Answer>;
+  private readonly begun: Promise<Answer>;
+  private hasEnded = false;
+
+  constructor(private readonly connection: pg.PoolClient) {
+    this.begun = this.lastAnswer = this.post("BEGIN");
+  }
+
+  /** The promise never rejects, so nobody has to wait for it. */
+  private post(statement: string | pg.QueryConfig, values: Values = []) {
+    holdOutputForATick(this.connection);
+    return new Promise<Answer>((resolve) => {
+      this.connection.query(statement as string, values, (error: Error | null, answer: Answer) => {
+        if (error) this.failure ??= error;
+        resolve(answer);
+      });
+    });
+  }
 
   /** Once a statement has failed, all after it fail with its error. */
-  function inLine<Answer>(ask: () => Promise<Answer>) {
+  private async checked(posted: Promise<Answer>) {
+    const answer = await posted;
+    if (this.failure) throw this.failure;
+    return answer;
+  }
+
+  private inLine(sql: string, values?: Values) {
     // The connection may be in another transaction by now.
-    if (hasEnded) throw new Error("The transaction has ended");
-    holdOutputForATick(connection);
-    const answer = ask();
-    const inOrder = allAnswered.then(() => answer);
-    answer.catch(noop);
-    inOrder.catch(noop);
-    allAnswered = inOrder;
-    return inOrder;
+    if (this.hasEnded) throw new Error("The transaction has ended");
+    return (this.lastAnswer = this.post(statementOf(sql), values));
   }
 
   // If BEGIN is cancelled, a write behind it would commit by itself. So only reads travel with it.
-  const begun = inLine(() => connection.query("BEGIN"));
-  const sendInLine: Send = (sql, values) => inLine(() => sendNow(sql, values));
-  const queries: Queryable = {
-    ...queriesThrough(async (sql, values) => {
-      if (!READ.test(sql)) await begun;
-      return sendInLine(sql, values);
-    }),
-    async run(sql, values) {
-      await begun;
-      void sendInLine(sql, values);
-    },
-  };
+  async ask(sql: string, values?: Values) {
+    if (!READ.test(sql)) await this.checked(this.begun);
+    return await this.checked(this.inLine(sql, values));
+  }
 
-  return {
-    queries,
-    async commit() {
-      hasEnded = true;
-      // After a failure, PostgreSQL answers a COMMIT by rolling back, without an error.
-      await allAnswered;
-      await connection.query("COMMIT");
-      connection.release();
-    },
-    rollBack() {
-      hasEnded = true;
-      // A failure can leave pg wrong about what it has prepared, so such a connection is closed.
-      return Promise.all([allAnswered, connection.query("ROLLBACK")]).then(
-        () => connection.release(),
-        () => connection.release(true),
-      );
-    },
-  };
+  async tell(sql: string, values?: Values) {
+    await this.checked(this.begun);
+    void this.inLine(sql, values);
+  }
+
+  async commit() {
+    this.hasEnded = true;
+    // After a failure, PostgreSQL answers a COMMIT by rolling back, without an error.
+    await this.checked(this.lastAnswer);
+    await this.checked(this.post("COMMIT"));
+    this.connection.release();
+  }
+
+  async rollBack() {
+    this.hasEnded = true;
+    await this.post("ROLLBACK");
+    // A failure can leave pg wrong about what it has prepared, so such a connection is closed.
+    this.connection.release(this.failure);
+  }
 }

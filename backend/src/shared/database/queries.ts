@@ -1,7 +1,8 @@
-import { camelCase, memoize } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import type pg from "pg";
+import { rowsOf } from "./rows";
 
-type Values = unknown[];
+export type Values = unknown[];
 
 /** Plain SQL in, rows with camelCase keys out. The SQL is a constant: values go in `$n`. */
 export interface Queryable {
@@ -15,53 +16,55 @@ export interface Queryable {
   run(sql: string, values?: Values): Promise<void>;
 }
 
-export type Send = (sql: string, values?: Values) => Promise<pg.QueryArrayResult<unknown[]>>;
+export type Answer = pg.QueryArrayResult<unknown[]>;
 
-// PostgreSQL parses and plans a named statement once per connection.
+// PostgreSQL parses and plans a named statement once per connection. The fields are inherited,
+// because pg makes a slow copy of a config's own fields for every query.
 let statementCount = 0;
-const statementOf = memoize((text: string): pg.QueryArrayConfig => ({
-  name: `rainpot_${++statementCount}`,
-  text,
-  rowMode: "array",
-}));
-
-export const sendOver =
-  (connection: pg.Pool | pg.ClientBase): Send =>
-  (sql, values) =>
-    connection.query(statementOf(sql), values);
-
-// A row that starts as a copy of a blank one is built twice as fast as one that grows key by key.
-const shapeOf = memoize(
-  ({ fields }: { sql: string; fields: pg.FieldDef[] }) => {
-    const keys = fields.map((field) => camelCase(field.name));
-    return { keys, blank: Object.fromEntries(keys.map((key) => [key, null])) };
-  },
-  { getCacheKey: ({ sql }) => sql },
+export const statementOf = memoize(
+  (text: string) =>
+    Object.create({
+      name: `rainpot_${++statementCount}`,
+      text,
+      rowMode: "array",
+    }) as pg.QueryArrayConfig,
 );
 
-export function queriesThrough(send: Send): Queryable {
-  async function rows<Row>(sql: string, values?: Values) {
-    const result = await send(sql, values);
-    const { keys, blank } = shapeOf({ sql, fields: result.fields });
-    return result.rows.map((cells) => {
-      const row: Record<string, unknown> = { ...blank };
-      keys.forEach((key, column) => (row[key] = cells[column]));
-      return row as Row;
-    });
+export abstract class Queries implements Queryable {
+  protected abstract send(sql: string, values?: Values): Promise<Answer>;
+
+  async rows<Row>(sql: string, values?: Values) {
+    return rowsOf(sql, await this.send(sql, values)) as Row[];
   }
 
-  return {
-    rows,
-    first: async <Row>(sql: string, values?: Values) => (await rows<Row>(sql, values))[0],
-    async one<Row>(sql: string, values?: Values) {
-      const [row] = await rows<Row>(sql, values);
-      if (row === undefined) throw new Error(`Expected a row from: ${sql}`);
-      return row;
-    },
-    count: async (sql, values) => (await send(sql, values)).rowCount ?? 0,
-    run: async (sql, values) => void (await send(sql, values)),
-  };
+  async first<Row>(sql: string, values?: Values) {
+    return (await this.rows<Row>(sql, values))[0];
+  }
+
+  async one<Row>(sql: string, values?: Values) {
+    const [row] = await this.rows<Row>(sql, values);
+    if (row === undefined) throw new Error(`Expected a row from: ${sql}`);
+    return row;
+  }
+
+  async count(sql: string, values?: Values) {
+    return (await this.send(sql, values)).rowCount ?? 0;
+  }
+
+  async run(sql: string, values?: Values) {
+    await this.send(sql, values);
+  }
 }
 
-export const queriesOn = (connection: pg.Pool | pg.ClientBase) =>
-  queriesThrough(sendOver(connection));
+class DirectQueries extends Queries {
+  constructor(private readonly connection: pg.Pool | pg.ClientBase) {
+    super();
+  }
+
+  protected send(sql: string, values?: Values) {
+    return this.connection.query<unknown[]>(statementOf(sql), values);
+  }
+}
+
+export const queriesOn = (connection: pg.Pool | pg.ClientBase): Queryable =>
+  new DirectQueries(connection);

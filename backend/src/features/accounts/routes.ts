@@ -27,7 +27,7 @@ const handOver = (
 
 export const accountRoutes: Route[] = [
   respond(api.signUp, async (context, call) => {
-    const applicant = { ...call.body, language: call.language };
+    const applicant = { ...call.body, language: call.language() };
     return handOver(context, call, await signUp(context, applicant, visitorOf(call)));
   }),
   respond(api.signIn, async (context, call) =>

@@ -35,17 +35,22 @@ const storeNews = (db: Queryable, news: object[]) => db.run(STORE_NEWS, [JSON.st
 
 /** Adds news to people's feeds, and queues its mail, if the transaction commits. */
 export function recordActivity<Type extends ActivityType>(tx: Transaction, news: News<Type>) {
-  const { to, params = {} as ActivityParams[Type], ...details }: NewsDetails<Type> = news;
-  const { poolId, type, actorId, except } = details;
+  const { poolId, type, actorId, memberId, itemId, to, except }: NewsDetails<Type> = news;
+  const { params = {} as ActivityParams[Type] }: NewsDetails<Type> = news;
   const event = eventTable[type];
   const entries = (to ?? [null]).map((userId) => ({ activityId: randomUUID(), userId }));
   tx.collect(storeNews, {
     ids: entries.map((entry) => entry.activityId),
     to,
+    type,
+    poolId,
+    except,
+    actorId,
+    memberId,
+    itemId,
     params,
     path: event.path(Object.assign({ poolId }, params)),
-    createdAt: tx.now,
-    ...details,
+    createdAt: tx.now.toISOString(),
   });
   for (const { activityId, userId } of event.mail ? entries : []) {
     if (userId) enqueue(tx, mailActivity, { activityId, userId });

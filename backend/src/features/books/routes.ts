@@ -18,7 +18,7 @@ export const booksRoutes: Route[] = [
     const books = await getBooks(context, params.id, userId);
     const entries = entriesUpTo(context.db, params.id, books.lastPosition);
     return {
-      content: Readable.from(ledgerCsv(books, entries, language, query)),
+      content: Readable.from(ledgerCsv(books, entries, language(), query)),
       fileName: exportFileName(books.poolName, "csv"),
     };
   }),
@@ -27,7 +27,7 @@ export const booksRoutes: Route[] = [
     const books = await getBooks(context, params.id, userId);
     const entries = entriesUpTo(context.db, params.id, books.lastPosition);
     return {
-      content: Readable.from(statementPdf(books, entries, language, context.clock.now())),
+      content: Readable.from(statementPdf(books, entries, language(), context.clock.now())),
       fileName: exportFileName(books.poolName, "pdf"),
     };
   }),

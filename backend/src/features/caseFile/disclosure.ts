@@ -71,7 +71,7 @@ export function discloseCaseFile({ settings, clock }: Context, row: CaseFileRow)
     earlierClaims: file.earlierClaims,
     timeline: file.timeline,
     payoutIfApproved: isUndecided(claim.status)
-      ? payoutOnApproval(file, claim.amountRequested, file.earlierShortfall)
+      ? payoutOnApproval(file, claim, file.earlierShortfall)
       : null,
     jurorReasons: reasonsShown(claim, row),
     organizerReason: file.organizerReason,

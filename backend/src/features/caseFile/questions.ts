@@ -16,6 +16,6 @@ export async function askQuestion(tx: Transaction, claimId: string, userId: stri
   if (!added) throw new Refusal("too_many_questions", { params: { max: MAX_QUESTIONS_PER_JUROR } });
 
   const about = aboutClaim(claim, { deadline: claim.voteDeadline });
-  recordActivity(tx, { ...about, type: "question_asked", to: [claim.claimantId] });
+  recordActivity(tx, { type: "question_asked", to: [claim.claimantId], ...about });
   publishClaimChange(tx, claim);
 }

@@ -50,6 +50,6 @@ export async function addStatement(
 
   const sitting = seats.filter((seat) => !seat.recused);
   const to = claim.status === "escalated" ? [pool.organizerId] : holdersOf(sitting);
-  recordActivity(tx, { ...aboutClaim(claim, {}), type: "evidence_added", to });
+  recordActivity(tx, { type: "evidence_added", to, ...aboutClaim(claim, {}) });
   publishClaimChange(tx, claim);
 }

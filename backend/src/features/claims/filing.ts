@@ -2,7 +2,7 @@ import type { NewClaim } from "@rainpot/contract";
 import { claimRoom, MAX_CLAIMS_PER_ITEM, takesClaims, whyNoClaims } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { attachPhotos } from "../photos/attach";
+import { keepOwnPhotos, photoIdsIn } from "../photos/attach";
 import { lockAndRead } from "../poolAccess/lock";
 import { checkIncidentDate, checkSharedDay, findOwnItem, requireCovered } from "./admission";
 import { benchAfter } from "./bench";
@@ -35,8 +35,12 @@ export async function fileClaim(tx: Transaction, poolId: string, userId: string,
     throw new Refusal("amount_above_cover", { field: "amountRequested", params });
   }
 
-  const photoIds = await attachPhotos(tx, userId, input.photoUrls);
+  const photoIds = photoIdsIn(input.photoUrls);
   const bench = await benchAfter(tx, history, null);
   const submission = { claimantId: userId, photoIds, ...input };
-  return openHearing(tx, pool, submission, { paidMemberIds: paidIds, ...bench });
+  const [, claim] = await Promise.all([
+    keepOwnPhotos(tx, userId, photoIds),
+    openHearing(tx, pool, submission, { paidMemberIds: paidIds, ...bench }),
+  ]);
+  return claim;
 }

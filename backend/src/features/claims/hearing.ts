@@ -94,9 +94,9 @@ export async function openHearing(
   await addEvidence(tx, claim, submission.photoIds);
   await changeReserve(tx, pool.id, claim.amountRequested);
   recordActivity(tx, {
-    ...aboutClaim(claim, { amount: claim.amountRequested }),
     type: claim.appealOf ? "claim_appealed" : "claim_filed",
     actorId: claimantId,
+    ...aboutClaim(claim, { amount: claim.amountRequested }),
   });
   publishClaimChange(tx, claim);
 

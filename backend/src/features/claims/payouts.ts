@@ -1,4 +1,4 @@
-import { allocatePayouts } from "@rainpot/rules";
+import { allocatePayouts, freeMoney, total } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import type { PoolRow } from "../poolAccess/poolRow";
 import { sendTransfers } from "../transfers/send";
@@ -10,20 +10,32 @@ interface ShortClaim extends Pick<PoolRow, "fundBalance" | "reserved"> {
   shortfall: number;
 }
 
-/** To be called, with the pool locked, whenever its fund grows or its reserve shrinks. */
-export async function payApprovedClaims(tx: Transaction, poolId: string) {
+/**
+ * To be called whenever a locked pool's fund has grown or its reserve has shrunk, with the pool as
+ * it was before. Gives what its approved claims were still owed.
+ */
+export async function payShortClaims(tx: Transaction, before: PoolRow) {
+  // They would have had this money.
+  if (freeMoney(before) > 0) return 0;
   const short = await tx.rows<ShortClaim>(
     `SELECT c.id AS claim_id, c.claimant_id AS user_id, c.full_payout - c.payout AS shortfall,
             p.fund_balance, p.reserved
      FROM claims c JOIN pools p ON p.id = c.pool_id
      WHERE c.pool_id = $1 AND c.payout < c.full_payout
      ORDER BY c.decided_at, c.position`,
-    [poolId],
+    [before.id],
   );
   const [fund] = short;
   const payouts = fund ? allocatePayouts(fund, short) : [];
-  if (payouts.length === 0) return;
+  if (payouts.length > 0) await topUp(tx, before.id, payouts);
+  return total(short.map((claim) => claim.shortfall));
+}
 
+async function topUp(
+  tx: Transaction,
+  poolId: string,
+  payouts: (ShortClaim & { amount: number })[],
+) {
   await tx.run(
     `UPDATE claims SET payout = payout + sent.amount
      FROM unnest($1::uuid[], $2::bigint[]) AS sent (claim_id, amount)

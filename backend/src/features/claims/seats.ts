@@ -1,5 +1,6 @@
 import type { Decision } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
+import { listOf } from "../../shared/database/json";
 import { recordActivity } from "../activity/record";
 import type { ClaimRow } from "./claimRow";
 import { aboutClaim } from "./news";
@@ -10,13 +11,13 @@ export interface Seat {
   recused: boolean;
 }
 
-/** Everyone who was ever appointed to the claim. */
-export const seatsOf = (tx: Transaction, claimId: string) =>
-  tx.rows<Seat>(
-    `SELECT juror_id, decision, recused_at IS NOT NULL AS recused
-     FROM jury_seats WHERE claim_id = $1 AND juror_id IS NOT NULL`,
-    [claimId],
-  );
+/** Everyone who was ever appointed to claim `$1`. */
+export const SEATS = listOf(`
+  SELECT juror_id AS "jurorId", decision, recused_at IS NOT NULL AS recused
+  FROM jury_seats WHERE claim_id = $1 AND juror_id IS NOT NULL`);
+
+export const seatsOf = async (tx: Transaction, claimId: string) =>
+  (await tx.one<{ seats: Seat[] }>(`SELECT ${SEATS} AS seats`, [claimId])).seats;
 
 export const holdersOf = (seats: Seat[]) => seats.map((seat) => seat.jurorId);
 
@@ -36,5 +37,5 @@ export async function appoint(tx: Transaction, claim: ClaimRow, jurorIds: string
     jurorIds,
   ]);
   const about = aboutClaim(claim, { deadline: claim.voteDeadline });
-  recordActivity(tx, { ...about, type: "jury_appointed", to: jurorIds });
+  recordActivity(tx, { type: "jury_appointed", to: jurorIds, ...about });
 }

@@ -1,20 +1,25 @@
 import type { DecidedBy } from "@rainpot/contract";
-import { decisionDeadline, tally } from "@rainpot/rules";
+import { decisionDeadline, payoutOnApproval, tally } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { recordActivity } from "../activity/record";
 import { changeReserve } from "../ledger/reserve";
 import { wakePoolAt } from "../poolAccess/due";
 import type { PoolRow } from "../poolAccess/poolRow";
+import { sendTransfers } from "../transfers/send";
 import type { ClaimRow } from "./claimRow";
 import { aboutClaim, publishClaimChange } from "./news";
-import { payApprovedClaims } from "./payouts";
+import { payShortClaims } from "./payouts";
 
-/** Frees what was held for a claim that has ended, which may let others be paid or the pool close. */
+/**
+ * Frees what was held for a claim that ends, which may let others be paid or the pool close. Gives
+ * what is left for the claim itself.
+ */
 export async function releaseHold(tx: Transaction, pool: PoolRow, claim: ClaimRow) {
   await changeReserve(tx, pool.id, -claim.amountRequested);
-  await payApprovedClaims(tx, pool.id);
+  const earlierShortfall = await payShortClaims(tx, pool);
   if (pool.status === "closing") await wakePoolAt(tx, pool.id, tx.now);
   publishClaimChange(tx, claim);
+  return payoutOnApproval(pool, claim, earlierShortfall);
 }
 
 interface Verdict {
@@ -30,17 +35,22 @@ export async function passVerdict(
   verdict: Verdict,
 ) {
   const { outcome, by, organizerReason } = verdict;
+  const { id: claimId, claimantId: userId, approvals, denials } = claim;
+  const payable = await releaseHold(tx, pool, claim);
+  const payout = outcome === "approved" ? payable : null;
+  const organizerId = by === "organizer" ? pool.organizerId : null;
   await tx.run(
     `UPDATE claims
-     SET status = $2, payout = CASE WHEN $2 = 'approved' THEN 0 END, decided_at = $3,
-         decided_by = $4, deciding_organizer_id = $5, organizer_reason = $6
+     SET status = $2, payout = $3, approvals = $4, denials = $5, decided_at = $6,
+         decided_by = $7, deciding_organizer_id = $8, organizer_reason = $9
      WHERE id = $1`,
-    [claim.id, outcome, tx.now, by, by === "organizer" ? pool.organizerId : null, organizerReason],
+    [claimId, outcome, payout, approvals, denials, tx.now, by, organizerId, organizerReason],
   );
+  if (payout)
+    await sendTransfers(tx, pool.id, [{ kind: "payout", claimId, userId, amount: payout }]);
   const about = aboutClaim(claim, { amount: claim.fullPayout });
-  recordActivity(tx, { ...about, type: `own_claim_${outcome}`, to: [claim.claimantId] });
-  recordActivity(tx, { ...about, type: `claim_${outcome}`, except: claim.claimantId });
-  await releaseHold(tx, pool, claim);
+  recordActivity(tx, { type: `own_claim_${outcome}`, to: [claim.claimantId], ...about });
+  recordActivity(tx, { type: `claim_${outcome}`, except: claim.claimantId, ...about });
 }
 
 export async function escalate(tx: Transaction, pool: PoolRow, claim: ClaimRow) {
@@ -49,13 +59,13 @@ export async function escalate(tx: Transaction, pool: PoolRow, claim: ClaimRow) 
     tx.now,
   ]);
   if (claim.claimantId === pool.organizerId) {
-    recordActivity(tx, { ...aboutClaim(claim, {}), type: "organizer_own_claim" });
+    recordActivity(tx, { type: "organizer_own_claim", ...aboutClaim(claim, {}) });
     return passVerdict(tx, pool, claim, { outcome: "denied", by: "own_claim_rule" });
   }
   const deadline = decisionDeadline(tx.now);
   const about = aboutClaim(claim, { deadline });
-  recordActivity(tx, { ...about, type: "decision_needed", to: [pool.organizerId] });
-  recordActivity(tx, { ...about, type: "own_claim_escalated", to: [claim.claimantId] });
+  recordActivity(tx, { type: "decision_needed", to: [pool.organizerId], ...about });
+  recordActivity(tx, { type: "own_claim_escalated", to: [claim.claimantId], ...about });
   publishClaimChange(tx, claim);
   await wakePoolAt(tx, pool.id, deadline);
 }

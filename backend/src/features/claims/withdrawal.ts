@@ -19,7 +19,7 @@ export async function withdrawClaim(
     "UPDATE claims SET status = 'withdrawn', decided_at = $2, withdrawal_reason = $3 WHERE id = $1",
     [claimId, tx.now, reason],
   );
-  recordActivity(tx, { ...aboutClaim(claim, {}), type: "claim_withdrawn", actorId: userId });
+  recordActivity(tx, { type: "claim_withdrawn", actorId: userId, ...aboutClaim(claim, {}) });
   await releaseHold(tx, pool, claim);
   return viewClaim(tx, claimId, userId);
 }

@@ -22,7 +22,7 @@ const STEPS: Record<ClaimStep, (tx: Transaction, claim: ClaimRow) => Promise<voi
   async remind(tx, claim) {
     await tx.run("UPDATE claims SET reminded = true WHERE id = $1", [claim.id]);
     const about = aboutClaim(claim, { deadline: claim.voteDeadline });
-    recordActivity(tx, { ...about, type: "vote_reminder", to: await jurorsYetToVote(tx, claim) });
+    recordActivity(tx, { type: "vote_reminder", to: await jurorsYetToVote(tx, claim), ...about });
   },
 
   async extend(tx, claim) {
@@ -32,14 +32,14 @@ const STEPS: Record<ClaimStep, (tx: Transaction, claim: ClaimRow) => Promise<voi
       [claim.id, tx.now, deadline],
     );
     const to = [claim.claimantId, ...(await jurorsYetToVote(tx, claim))];
-    recordActivity(tx, { ...aboutClaim(claim, { deadline }), type: "voting_extended", to });
+    recordActivity(tx, { type: "voting_extended", to, ...aboutClaim(claim, { deadline }) });
     publishClaimChange(tx, claim);
   },
 
   escalate: async (tx, claim) => escalate(tx, await loadPool(tx, claim.poolId), claim),
 
   async countVotesCast(tx, claim) {
-    recordActivity(tx, { ...aboutClaim(claim, {}), type: "organizer_ran_out_of_time" });
+    recordActivity(tx, { type: "organizer_ran_out_of_time", ...aboutClaim(claim, {}) });
     const pool = await loadPool(tx, claim.poolId);
     await passVerdict(tx, pool, claim, { outcome: outcomeOfVotesCast(claim), by: "votes_cast" });
   },

@@ -57,8 +57,8 @@ export async function handOver(
   await tx.run("UPDATE pools SET organizer_id = $2 WHERE id = $1", [poolId, successorId]);
 
   const news = { poolId, actorId: userId, memberId: successorId };
-  recordActivity(tx, { ...news, type: "organizer_changed", except: successorId });
-  recordActivity(tx, { ...news, type: "you_are_organizer", to: [successorId] });
+  recordActivity(tx, { type: "organizer_changed", except: successorId, ...news });
+  recordActivity(tx, { type: "you_are_organizer", to: [successorId], ...news });
   publish(tx, { type: "pool.changed", poolId });
   return getChangedPool(tx, poolId, userId);
 }

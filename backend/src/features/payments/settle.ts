@@ -2,7 +2,7 @@ import { coverBought } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { enqueue } from "../../shared/jobs/job";
 import { recordActivity } from "../activity/record";
-import { payApprovedClaims } from "../claims/payouts";
+import { payShortClaims } from "../claims/payouts";
 import { markPaid, markUnpaid, totalDue } from "../items/premiums";
 import { noteLateRefund } from "../items/refunds";
 import { refreshStanding } from "../items/standing";
@@ -55,13 +55,13 @@ async function acceptPremium(tx: Transaction, pool: PoolRow, charge: Charge) {
   await sendTransfers(tx, poolId, [{ kind: "refund", userId, amount: returned }]);
 
   const news = { poolId, to: [userId] };
-  if (kept > 0) recordActivity(tx, { ...news, type: "payment_received", params: { amount: kept } });
+  if (kept > 0) recordActivity(tx, { type: "payment_received", params: { amount: kept }, ...news });
   if (returned > 0) {
-    recordActivity(tx, { ...news, type: "payment_returned", params: { amount: returned } });
+    recordActivity(tx, { type: "payment_returned", params: { amount: returned }, ...news });
   }
   await updateMember(tx, charge);
   if (kept === 0) await lapseIfStillUnpaid(tx, pool, userId);
-  if (pool.status === "active") await payApprovedClaims(tx, poolId);
+  if (pool.status === "active") await payShortClaims(tx, pool);
 }
 
 /** Gives the part of the charge that has bought cover. */

@@ -10,6 +10,8 @@ export const poolRoutes: Route[] = [
   respond(api.getPoolSummary, (context, { params, userId }) =>
     getPoolSummary(context, params.id, userId),
   ),
-  write(api.createPool, (tx, { userId, body, language }) => createPool(tx, userId, body, language)),
+  write(api.createPool, (tx, { userId, body, language }) =>
+    createPool(tx, userId, body, language()),
+  ),
   write(api.updatePool, (tx, { params, userId, body }) => updatePool(tx, params.id, userId, body)),
 ];

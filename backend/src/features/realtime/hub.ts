@@ -67,8 +67,9 @@ export class Hub {
 
 /** A client that has stopped reading is dropped; it reads the data afresh when it comes back. */
 function broadcast(event: SocketEvent, sockets: Iterable<WebSocket>) {
-  const message = Buffer.from(JSON.stringify(event));
+  let message: Buffer | undefined;
   for (const socket of sockets) {
+    message ??= Buffer.from(JSON.stringify(event));
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
     else socket.send(message, { binary: false });
   }

@@ -5,12 +5,11 @@ import type { Queryable } from "../../shared/database/queries";
 import { CHANNEL, packNotices, type Notice } from "./notices";
 
 const RECIPIENTS_PER_NOTICE = 100;
+const NOTIFY = `SELECT FROM pg_notify('${CHANNEL}', $1)`;
 
-const notify = (db: Queryable, notices: Notice[]) =>
-  db.run("SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload", [
-    CHANNEL,
-    packNotices(notices),
-  ]);
+async function notify(db: Queryable, notices: Notice[]) {
+  for (const payload of packNotices(notices)) await db.run(NOTIFY, [payload]);
+}
 
 /** Once the transaction commits, sends the event to the pool's members, or only `to` these users. */
 export function publish(tx: Transaction, event: SocketEvent, to?: string[]) {

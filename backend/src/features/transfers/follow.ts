@@ -52,11 +52,11 @@ async function recordAnswer(
 
   const news = { poolId, to: [userId], params: { amount } };
   if (status === "failed") {
-    recordActivity(tx, { ...news, type: "transfer_failed" });
+    recordActivity(tx, { type: "transfer_failed", ...news });
   } else {
     await book(tx, poolId, [{ kind: "arrival", transferId, userId, amount }]);
     if (claimId) recordActivity(tx, { ...news, type: "payout_sent", params: { amount, claimId } });
-    else recordActivity(tx, { ...news, type: "refund_sent" });
+    else recordActivity(tx, { type: "refund_sent", ...news });
   }
   publish(tx, { type: "payment.changed", poolId }, [userId]);
   if (claimId) publish(tx, { type: "claim.changed", poolId, claimId });

@@ -32,7 +32,7 @@ const INSERT_TRANSFERS = `
 export async function sendTransfers(tx: Transaction, poolId: string, orders: TransferOrder[]) {
   const transfers = orders
     .filter((order) => order.amount !== 0)
-    .map((order) => ({ ...order, transferId: randomUUID() }));
+    .map((order) => ({ transferId: randomUUID(), ...order }));
   if (transfers.length === 0) return;
 
   await tx.run(INSERT_TRANSFERS, [poolId, JSON.stringify(transfers), tx.now]);

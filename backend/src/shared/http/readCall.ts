@@ -22,6 +22,7 @@ const uploadParser = memoize((fileSize: number) =>
 /** Many clients write a field that they leave out as null. It stays only where it means "none". */
 function withoutBlanks(schema: z.ZodType, body: unknown) {
   if (!(schema instanceof z.ZodObject) || !isPlainObject(body)) return body;
+  if (!Object.values(body).includes(null)) return body;
   const blanks = Object.entries<z.ZodType>(schema.shape)
     .filter(([name, field]) => body[name] === null && !field.safeParse(null).success)
     .map(([name]) => name);
@@ -77,9 +78,7 @@ export async function readCall(
     body: body && parse(body, await readJson(request, response, maxBodyBytes)),
     file: upload && (await readFile(request, response, upload.maxBytes)),
     idempotencyKey: request.get("Idempotency-Key"),
-    get language() {
-      return languageOf(request);
-    },
+    language: () => languageOf(request),
     http: { request, response },
   };
 }

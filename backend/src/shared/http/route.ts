@@ -13,7 +13,7 @@ export interface Call<E extends Endpoint> {
   body: Parsed<E, "body">;
   file: E extends { upload: object } ? Buffer : undefined;
   idempotencyKey: string | undefined;
-  language: Language;
+  language: () => Language;
   /** For cookies and the caller's address. */
   http: { request: Request; response: Response };
 }

@@ -39,7 +39,8 @@ test("the payout that jurors are shown is the one that approval makes", () => {
   fc.assert(
     fc.property(funds, shortClaims, amount, (fund, earlier, requested) => {
       const whileOpen = { ...fund, reserved: fund.reserved + requested };
-      const shown = payoutOnApproval(whileOpen, requested, total(earlier.map((c) => c.shortfall)));
+      const open = { amountRequested: requested, fullPayout: fullPayout(requested) };
+      const shown = payoutOnApproval(whileOpen, open, total(earlier.map((c) => c.shortfall)));
       const made = allocatePayouts(fund, [
         ...earlier,
         { shortfall: fullPayout(requested), last: true },

@@ -9,7 +9,7 @@ interface Fund {
   reserved: number;
 }
 
-const freeMoney = ({ fundBalance, reserved }: Fund) => Math.max(0, fundBalance - reserved);
+export const freeMoney = ({ fundBalance, reserved }: Fund) => Math.max(0, fundBalance - reserved);
 
 /** Hands out the free money to approved claims that are still short, in the order given. */
 export function allocatePayouts<Claim extends { shortfall: number }>(
@@ -25,7 +25,11 @@ export function allocatePayouts<Claim extends { shortfall: number }>(
 }
 
 /** What an undecided claim would get at once: its hold is freed, and earlier approvals go first. */
-export function payoutOnApproval(fund: Fund, amountRequested: number, earlierShortfall: number) {
-  const reserved = fund.reserved - amountRequested + earlierShortfall;
-  return Math.min(fullPayout(amountRequested), freeMoney({ ...fund, reserved }));
+export function payoutOnApproval(
+  fund: Fund,
+  claim: { amountRequested: number; fullPayout: number },
+  earlierShortfall: number,
+) {
+  const reserved = fund.reserved - claim.amountRequested + earlierShortfall;
+  return Math.min(claim.fullPayout, freeMoney({ fundBalance: fund.fundBalance, reserved }));
 }

@@ -1,8 +1,11 @@
-import type pg from "pg";
+import pg from "pg";
 import { statementOf, type Answer, type Values } from "./queries";
 
-// A SELECT that is sent for its effect, such as queueing a job, goes through `run`.
+// A SELECT that is sent for its effect, such as queueing a job, goes through `tell`.
 const READ = /^\s*SELECT\b/;
+
+export const isViolation = (error: unknown): error is pg.DatabaseError =>
+  error instanceof pg.DatabaseError && /^23/.test(error.code ?? "");
 
 /** Statements that follow each other at once leave in one packet. */
 function holdOutputForATick({ connection: { stream } }: pg.PoolClient) {
@@ -16,13 +19,12 @@ function holdOutputForATick({ connection: { stream } }: pg.PoolClient) {
  * trips, and so the time under a lock, low. PostgreSQL still runs them one after another.
  */
 export class Pipeline {
-  private failure: Error | undefined;
-  private lastAnswer: Promise<Answer>;
+  private readonly failures: Error[] = [];
   private readonly begun: Promise<Answer>;
   private hasEnded = false;
 
   constructor(private readonly connection: pg.PoolClient) {
-    this.begun = this.lastAnswer = this.post("BEGIN");
+    this.begun = this.post("BEGIN");
   }
 
   /** The promise never rejects, so nobody has to wait for it. */
@@ -30,7 +32,7 @@ export class Pipeline {
     holdOutputForATick(this.connection);
     return new Promise<Answer>((resolve) => {
       this.connection.query(statement as string, values, (error: Error | null, answer: Answer) => {
-        if (error) this.failure ??= error;
+        if (error) this.failures.push(error);
         resolve(answer);
       });
     });
@@ -39,14 +41,18 @@ export class Pipeline {
   /** Once a statement has failed, all after it fail with its error. */
   private async checked(posted: Promise<Answer>) {
     const answer = await posted;
-    if (this.failure) throw this.failure;
+    this.throwFirstFailure();
     return answer;
+  }
+
+  private throwFirstFailure() {
+    if (this.failures[0]) throw this.failures[0];
   }
 
   private inLine(sql: string, values?: Values) {
     // The connection may be in another transaction by now.
     if (this.hasEnded) throw new Error("The transaction has ended");
-    return (this.lastAnswer = this.post(statementOf(sql), values));
+    return this.post(statementOf(sql), values);
   }
 
   // If BEGIN is cancelled, a write behind it would commit by itself. So only reads travel with it.
@@ -62,8 +68,9 @@ export class Pipeline {
 
   async commit() {
     this.hasEnded = true;
-    // After a failure, PostgreSQL answers a COMMIT by rolling back, without an error.
-    await this.checked(this.lastAnswer);
+    // A statement that could not be sent has failed by now. After any other failure, PostgreSQL
+    // answers a COMMIT by rolling back.
+    this.throwFirstFailure();
     await this.checked(this.post("COMMIT"));
     this.connection.release();
   }
@@ -71,7 +78,7 @@ export class Pipeline {
   async rollBack() {
     this.hasEnded = true;
     await this.post("ROLLBACK");
-    // A failure can leave pg wrong about what it has prepared, so such a connection is closed.
-    this.connection.release(this.failure);
+    // Other failures can leave pg wrong about what it has prepared, so they close the connection.
+    this.connection.release(!this.failures.every(isViolation));
   }
 }

@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+import { isViolation } from "../database/pipeline";
 import type { Queryable } from "../database/queries";
 import { keyedHash } from "../keys";
 import { Refusal } from "../refusal";
@@ -72,9 +73,15 @@ export async function addRecord(db: Queryable, key: RequestKey, answer: FirstAns
   return added === 1;
 }
 
+const SIGNED_IN_USER = "SELECT user_id FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE";
+
+const RECORD_WRITE = `
+  INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
+  VALUES ((${SIGNED_IN_USER}), $2, $3, $4)`;
+
 /**
- * Holds the sign-in open until the commit and adds the record, if there is a key. Refuses if the
- * sign-in has ended or the key has a record already.
+ * Holds the sign-in open until the commit and adds the record, if there is a key. The commit need
+ * not wait for that, since the table refuses both an ended sign-in and a second record.
  */
 export async function confirmWrite(
   tx: Queryable,
@@ -82,18 +89,12 @@ export async function confirmWrite(
   key: RequestKey | undefined,
   answer: FirstAnswer,
 ) {
-  const confirmed = key
-    ? await tx.count(
-        `INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
-         SELECT user_id, $2, $3, $4 FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE
-         ON CONFLICT DO NOTHING`,
-        [sessionId, key.keyHash, key.requestHash, seal(key, answer)],
-      )
-    : await tx.count("SELECT FROM sessions WHERE id = $1 AND ended_at IS NULL FOR SHARE", [
-        sessionId,
-      ]);
-  if (!confirmed) throw new Refusal("not_signed_in");
+  if (key) await tx.run(RECORD_WRITE, [sessionId, key.keyHash, key.requestHash, seal(key, answer)]);
+  else if (!(await tx.count(SIGNED_IN_USER, [sessionId]))) throw new Refusal("not_signed_in");
 }
+
+export const isUnconfirmed = (error: unknown) =>
+  isViolation(error) && error.table === "request_records";
 
 export const replaceAnswer = (db: Queryable, key: RequestKey, answer: FirstAnswer) =>
   db.run("UPDATE request_records SET sealed_reply = $3 WHERE user_id = $1 AND key_hash = $2", [

@@ -7,6 +7,7 @@ import {
   addRecord,
   confirmWrite,
   findRecord,
+  isUnconfirmed,
   replaceAnswer,
   requestKey,
   type RequestKey,
@@ -40,7 +41,8 @@ async function commitOnce(context: Context, route: WriteRoute, call: AnyCall, ke
       if (sessionId) tx.beforeCommit(() => confirmWrite(tx, sessionId, key, answer));
       return answer;
     });
-  } catch (error) {
+  } catch (failure) {
+    const error = isUnconfirmed(failure) ? new Refusal("not_signed_in") : failure;
     const first = key && error instanceof Refusal && (await findRecord(context.db, key));
     if (!first) throw error;
     return first;

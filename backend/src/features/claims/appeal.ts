@@ -6,13 +6,14 @@ import { attachPhotos } from "../photos/attach";
 import { findOwnItem, requireCovered } from "./admission";
 import { benchAfter } from "./bench";
 import { claimsOfItem } from "./claimRow";
-import { openHearing, type Submission } from "./hearing";
+import { openHearing } from "./hearing";
 import { lockOwnClaim } from "./lock";
+import type { Submission } from "./newClaim";
 import { paidMemberIds } from "./seats";
 import { FILED_PHOTO_IDS } from "./view";
 
 const FIRST_SUBMISSION = `
-  SELECT item_id, claimant_id, type, incident_date, description, police_reference, amount_requested,
+  SELECT claimant_id, type, incident_date, description, police_reference, amount_requested,
          ${FILED_PHOTO_IDS} AS photo_ids
   FROM claims c WHERE id = $1`;
 
@@ -35,9 +36,10 @@ export async function appealClaim(
     throw new Refusal("amount_above_cover", { params: { coverLeft: 0, currency: pool.currency } });
   }
 
-  const first = await tx.one<Submission>(FIRST_SUBMISSION, [claimId]);
+  const first = await tx.one<Omit<Submission, "item">>(FIRST_SUBMISSION, [claimId]);
   const appeal = {
     ...first,
+    item,
     amountRequested: Math.min(first.amountRequested, left),
     photoIds: union(first.photoIds, await attachPhotos(tx, userId, input.photoUrls)),
     appealOf: claimId,

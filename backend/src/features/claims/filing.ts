@@ -2,7 +2,7 @@ import type { NewClaim } from "@rainpot/contract";
 import { claimRoom, MAX_CLAIMS_PER_ITEM, takesClaims, whyNoClaims } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { keepOwnPhotos, photoIdsIn } from "../photos/attach";
+import { attachPhotos, newPhotoIds } from "../photos/attach";
 import { lockAndRead } from "../poolAccess/lock";
 import { checkIncidentDate, checkSharedDay, findOwnItem, requireCovered } from "./admission";
 import { benchAfter } from "./bench";
@@ -11,7 +11,7 @@ import { openHearing } from "./hearing";
 import { paidMemberIds } from "./seats";
 
 export async function fileClaim(tx: Transaction, poolId: string, userId: string, input: NewClaim) {
-  const [pool, [ownItem, history, paidIds]] = await lockAndRead(
+  const [pool, [ownItem, history, paidIds, newIds]] = await lockAndRead(
     tx,
     { by: "pool", id: poolId, userId },
     () =>
@@ -19,10 +19,12 @@ export async function fileClaim(tx: Transaction, poolId: string, userId: string,
         findOwnItem(tx, poolId, input.itemId, userId),
         claimsOfItem(tx, input.itemId),
         paidMemberIds(tx, poolId),
+        newPhotoIds(tx, userId, input.photoUrls),
       ]),
   );
   if (!takesClaims(pool, tx.now)) throw new Refusal(whyNoClaims(pool.status));
-  const room = claimRoom(requireCovered(ownItem), history, pool, tx.now);
+  const item = requireCovered(ownItem);
+  const room = claimRoom(item, history, pool, tx.now);
 
   if (room.openClaimId) throw new Refusal("claim_already_open", { field: "itemId" });
   if (history.length >= MAX_CLAIMS_PER_ITEM) {
@@ -35,12 +37,8 @@ export async function fileClaim(tx: Transaction, poolId: string, userId: string,
     throw new Refusal("amount_above_cover", { field: "amountRequested", params });
   }
 
-  const photoIds = photoIdsIn(input.photoUrls);
+  const photoIds = await attachPhotos(tx, userId, input.photoUrls, newIds);
   const bench = await benchAfter(tx, history, null);
-  const submission = { claimantId: userId, photoIds, ...input };
-  const [, claim] = await Promise.all([
-    keepOwnPhotos(tx, userId, photoIds),
-    openHearing(tx, pool, submission, { paidMemberIds: paidIds, ...bench }),
-  ]);
-  return claim;
+  const submission = { claimantId: userId, item, photoIds, ...input };
+  return openHearing(tx, pool, submission, { paidMemberIds: paidIds, ...bench });
 }

@@ -1,59 +1,18 @@
-import { randomUUID } from "node:crypto";
-import type { ClaimType } from "@rainpot/contract";
-import { drawJury, firstVoteDeadline, fullPayout, upcomingClaimStep } from "@rainpot/rules";
+import { drawJury, tally, upcomingClaimStep } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { recordActivity } from "../activity/record";
 import { changeReserve } from "../ledger/reserve";
-import { wakePoolAt } from "../poolAccess/due";
-import type { PoolRow } from "../poolAccess/poolRow";
+import { isDue, wakePoolAt } from "../poolAccess/due";
+import { loadPool, type PoolRow } from "../poolAccess/poolRow";
 import type { Bench } from "./bench";
 import type { ClaimRow } from "./claimRow";
 import { addEvidence } from "./evidence";
+import { newClaim, viewOfNewClaim, type Submission } from "./newClaim";
 import { aboutClaim, publishClaimChange } from "./news";
 import { viewClaim } from "./queries";
 import { appoint } from "./seats";
-import { countVotes } from "./verdict";
-
-export interface Submission {
-  itemId: string;
-  claimantId: string;
-  type: ClaimType;
-  incidentDate: string;
-  description: string;
-  policeReference?: string | null;
-  amountRequested: number;
-  photoIds: string[];
-  appealOf?: string;
-  appealReason?: string;
-}
-
-/** The row as the table's defaults will make it, so that the insert need not be waited for. */
-const newClaim = (
-  poolId: string,
-  { itemId, claimantId, amountRequested, appealOf }: Submission,
-  jurorCount: number,
-  now: Date,
-): ClaimRow => ({
-  id: randomUUID(),
-  poolId,
-  itemId,
-  claimantId,
-  amountRequested,
-  fullPayout: fullPayout(amountRequested),
-  createdAt: now,
-  status: "in_review",
-  jurorCount,
-  approvals: 0,
-  denials: 0,
-  voteDeadline: firstVoteDeadline(now),
-  reminded: false,
-  extendedAt: null,
-  escalatedAt: null,
-  decidedAt: null,
-  barsRefiling: false,
-  appealOf: appealOf ?? null,
-  appealId: null,
-});
+import { escalate } from "./verdict";
+import { presentClaim } from "./view";
 
 const insertClaim = (tx: Transaction, claim: ClaimRow, submission: Submission) =>
   tx.run(
@@ -101,7 +60,11 @@ export async function openHearing(
   publishClaimChange(tx, claim);
 
   await appoint(tx, claim, jurorIds);
-  await wakePoolAt(tx, pool.id, upcomingClaimStep(claim).dueAt);
-  await countVotes(tx, pool, claim);
-  return viewClaim(tx, claim.id, claimantId);
+  if (tally(claim) === "escalated") {
+    await escalate(tx, await loadPool(tx, pool.id), claim);
+    return viewClaim(tx, claim.id, claimantId);
+  }
+  const { dueAt } = upcomingClaimStep(claim);
+  if (!isDue(pool, dueAt)) await wakePoolAt(tx, pool.id, dueAt);
+  return presentClaim(tx.context.settings, viewOfNewClaim(pool, claim, submission));
 }

@@ -11,19 +11,19 @@ interface ShortClaim extends Pick<PoolRow, "fundBalance" | "reserved"> {
 }
 
 /**
- * To be called whenever a locked pool's fund has grown or its reserve has shrunk, with the pool as
- * it was before. Gives what its approved claims were still owed.
+ * To be called when a locked pool's fund has grown, or an amount is about to be released from its
+ * reserve, with the pool as it was before. Gives what its approved claims were still owed.
  */
-export async function payShortClaims(tx: Transaction, before: PoolRow) {
+export async function payShortClaims(tx: Transaction, before: PoolRow, released = 0) {
   // They would have had this money.
   if (freeMoney(before) > 0) return 0;
   const short = await tx.rows<ShortClaim>(
     `SELECT c.id AS claim_id, c.claimant_id AS user_id, c.full_payout - c.payout AS shortfall,
-            p.fund_balance, p.reserved
+            p.fund_balance, p.reserved - $2 AS reserved
      FROM claims c JOIN pools p ON p.id = c.pool_id
      WHERE c.pool_id = $1 AND c.payout < c.full_payout
      ORDER BY c.decided_at, c.position`,
-    [before.id],
+    [before.id, released],
   );
   const [fund] = short;
   const payouts = fund ? allocatePayouts(fund, short) : [];

@@ -1,5 +1,5 @@
 import type { DecidedBy } from "@rainpot/contract";
-import { decisionDeadline, payoutOnApproval, tally } from "@rainpot/rules";
+import { decisionDeadline, payoutOnApproval, tally, type ClaimState } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { recordActivity } from "../activity/record";
 import { changeReserve } from "../ledger/reserve";
@@ -11,15 +11,26 @@ import { aboutClaim, publishClaimChange } from "./news";
 import { payShortClaims } from "./payouts";
 
 /**
- * Frees what was held for a claim that ends, which may let others be paid or the pool close. Gives
- * what is left for the claim itself.
+ * Frees what was held for a claim that ends, which may let others be paid or the pool close. Pays
+ * an approved claim after those, and gives that amount. The pool's totals must be current.
  */
-export async function releaseHold(tx: Transaction, pool: PoolRow, claim: ClaimRow) {
-  await changeReserve(tx, pool.id, -claim.amountRequested);
-  const earlierShortfall = await payShortClaims(tx, pool);
+export async function releaseHold(
+  tx: Transaction,
+  pool: PoolRow,
+  claim: ClaimRow,
+  outcome: ClaimState,
+) {
+  const { id: claimId, claimantId: userId, amountRequested: released } = claim;
+  const earlierShortfall = await payShortClaims(tx, pool, released);
+  const amount = outcome === "approved" ? payoutOnApproval(pool, claim, earlierShortfall) : null;
+  if (amount) {
+    await sendTransfers(tx, pool.id, [{ kind: "payout", claimId, userId, amount, released }]);
+  } else {
+    await changeReserve(tx, pool.id, -released);
+  }
   if (pool.status === "closing") await wakePoolAt(tx, pool.id, tx.now);
   publishClaimChange(tx, claim);
-  return payoutOnApproval(pool, claim, earlierShortfall);
+  return amount;
 }
 
 interface Verdict {
@@ -35,19 +46,16 @@ export async function passVerdict(
   verdict: Verdict,
 ) {
   const { outcome, by, organizerReason } = verdict;
-  const { id: claimId, claimantId: userId, approvals, denials } = claim;
-  const payable = await releaseHold(tx, pool, claim);
-  const payout = outcome === "approved" ? payable : null;
+  const { id, approvals, denials } = claim;
+  const payout = await releaseHold(tx, pool, claim, outcome);
   const organizerId = by === "organizer" ? pool.organizerId : null;
   await tx.run(
     `UPDATE claims
      SET status = $2, payout = $3, approvals = $4, denials = $5, decided_at = $6,
          decided_by = $7, deciding_organizer_id = $8, organizer_reason = $9
      WHERE id = $1`,
-    [claimId, outcome, payout, approvals, denials, tx.now, by, organizerId, organizerReason],
+    [id, outcome, payout, approvals, denials, tx.now, by, organizerId, organizerReason],
   );
-  if (payout)
-    await sendTransfers(tx, pool.id, [{ kind: "payout", claimId, userId, amount: payout }]);
   const about = aboutClaim(claim, { amount: claim.fullPayout });
   recordActivity(tx, { type: `own_claim_${outcome}`, to: [claim.claimantId], ...about });
   recordActivity(tx, { type: `claim_${outcome}`, except: claim.claimantId, ...about });

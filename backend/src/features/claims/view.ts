@@ -4,19 +4,20 @@ import { isoInstant, objectOf } from "../../shared/database/json";
 import { packed } from "../../shared/database/rows";
 import type { Settings } from "../../shared/settings";
 import { photoUrls } from "../photos/links";
+import type { PoolStamp } from "../poolAccess/read";
 
-export interface ClaimViewRow {
+export interface ClaimView {
   stored: Omit<Claim, "photoUrls" | "decisionDeadline" | "partial" | "myRole" | "myVote" | "can">;
-  poolId: string;
   photoIds: string[];
   escalatedAt: Date | null;
-  nextDueAt: Date | null;
   isClaimant: boolean;
   isOrganizer: boolean;
   isJuror: boolean;
   myDecision: Decision | null;
   myReason: string | null;
 }
+
+export type ClaimViewRow = ClaimView & PoolStamp;
 
 /** A claim is paid once its transfers have arrived and no more can follow. Needs `pools p`. */
 export const shownStatus = (claim: string) => `
@@ -58,12 +59,12 @@ export const VIEW_SOURCE = `
   LEFT JOIN jury_seats seat
     ON seat.claim_id = c.id AND seat.juror_id = $1 AND seat.recused_at IS NULL`;
 
-function roleOf({ isClaimant, isJuror }: ClaimViewRow) {
+function roleOf({ isClaimant, isJuror }: ClaimView) {
   if (isClaimant) return "claimant";
   return isJuror ? "juror" : "member";
 }
 
-export function presentClaim(settings: Settings, row: ClaimViewRow): Claim {
+export function presentClaim(settings: Settings, row: ClaimView): Claim {
   const { stored, escalatedAt, isClaimant, isOrganizer, isJuror, myDecision, myReason } = row;
   const escalated = stored.status === "escalated";
   const sitting = isJuror && stored.status === "in_review";

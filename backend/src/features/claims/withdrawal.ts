@@ -20,6 +20,6 @@ export async function withdrawClaim(
     [claimId, tx.now, reason],
   );
   recordActivity(tx, { type: "claim_withdrawn", actorId: userId, ...aboutClaim(claim, {}) });
-  await releaseHold(tx, pool, claim);
+  await releaseHold(tx, pool, claim, "withdrawn");
   return viewClaim(tx, claimId, userId);
 }

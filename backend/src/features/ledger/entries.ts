@@ -1,10 +1,20 @@
 import type { Transfer } from "@rainpot/contract";
+import { sumBy } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { publish } from "../realtime/publish";
 
-type Entry = { userId: string; amount: number } & (
-  { kind: "premium"; chargeId: string } | { kind: Transfer["kind"] | "arrival"; transferId: string }
-);
+export interface Movement {
+  userId: string;
+  amount: number;
+  /** What was held for a claim until this, its first payout. */
+  released?: number;
+}
+
+type Entry = Movement &
+  (
+    | { kind: "premium"; chargeId: string }
+    | { kind: Transfer["kind"] | "arrival"; transferId: string }
+  );
 
 const APPEND_AND_TOTAL = `
   WITH entries AS (
@@ -16,11 +26,13 @@ const APPEND_AND_TOTAL = `
   )
   UPDATE pools
   SET fund_balance = fund_balance + (SELECT sum(fund_change) FROM entries),
-      paid_out = paid_out + (SELECT coalesce(sum(amount), 0) FROM entries WHERE kind = 'payout')
+      paid_out = paid_out + (SELECT coalesce(sum(amount), 0) FROM entries WHERE kind = 'payout'),
+      reserved = reserved - $4
   WHERE id = $1`;
 
 /** Books one or more movements in a locked pool, and moves its totals with them. */
 export async function book(tx: Transaction, poolId: string, entries: Entry[]) {
-  await tx.run(APPEND_AND_TOTAL, [poolId, JSON.stringify(entries), tx.now]);
+  const released = sumBy(entries, (entry) => entry.released ?? 0);
+  await tx.run(APPEND_AND_TOTAL, [poolId, JSON.stringify(entries), tx.now, released]);
   publish(tx, { type: "pool.changed", poolId });
 }

@@ -1,4 +1,4 @@
-import { withTimeout } from "es-toolkit";
+import pTimeout from "p-timeout";
 import { z } from "zod";
 import type { Context } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
@@ -19,7 +19,7 @@ export function requirePayments(context: Context) {
 
 /** The operator's module is not ours: an answer that is late or malformed counts as none. */
 export const receiptOf = async (call: () => Promise<PaymentReceipt>) =>
-  receipt.parse(await withTimeout(call, PROVIDER_TIMEOUT_MS));
+  receipt.parse(await pTimeout(Promise.resolve(call()), { milliseconds: PROVIDER_TIMEOUT_MS }));
 
 export const statusOf = (service: PaymentService, id: string) =>
   receiptOf(async () => ({ id, status: await service.status(id) }));

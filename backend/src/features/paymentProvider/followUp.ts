@@ -1,4 +1,4 @@
-import { withTimeout } from "es-toolkit";
+import pTimeout from "p-timeout";
 import type { Context } from "../../shared/context";
 import { NotYet, type Job } from "../../shared/jobs/job";
 
@@ -20,6 +20,6 @@ export const followUpJob = (
 
 /** Lets a request answer with the outcome if that comes quickly. Otherwise the job finds it. */
 export const waitBriefly = (context: Context, following: Promise<unknown>) =>
-  withTimeout(() => following, REQUEST_PATIENCE_MS).catch((err: unknown) =>
+  pTimeout(following, { milliseconds: REQUEST_PATIENCE_MS }).catch((err: unknown) =>
     context.log.warn({ err }, "payment left to its follow-up job"),
   );

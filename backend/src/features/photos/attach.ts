@@ -1,29 +1,38 @@
 import { photoIdOf } from "@rainpot/contract";
-import { compact } from "es-toolkit";
+import { compact, difference, uniq } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 
-const unknownPhoto = () => new Refusal("unknown_photo", { field: "photoUrls" });
+const MARK_AS_USED = "UPDATE photos SET last_used_at = now() WHERE id = ANY($2) AND owner_id = $1";
 
-/** Signatures do not matter here, since a form may have been open for longer than they last. */
-export function photoIdsIn(photoUrls: string[]) {
-  const photoIds = compact(photoUrls.map(photoIdOf));
-  if (photoIds.length < photoUrls.length) throw unknownPhoto();
-  return photoIds;
-}
+const photoIdsIn = (photoUrls: string[]) => compact(photoUrls.map(photoIdOf));
 
-/** Refuses all but the user's own uploads, and keeps a sweep that runs just now away from them. */
-export async function keepOwnPhotos(tx: Transaction, userId: string, photoIds: string[]) {
-  const owned = await tx.count(
-    "UPDATE photos SET last_used_at = now() WHERE id = ANY($2) AND owner_id = $1",
-    [userId, photoIds],
+/** Those of the user's photos that are too new for any sweep to take. */
+export async function newPhotoIds(tx: Transaction, userId: string, photoUrls: string[]) {
+  const photos = await tx.rows<{ id: string }>(
+    `SELECT id FROM photos
+     WHERE id = ANY($2) AND owner_id = $1 AND last_used_at > now() - interval '1 hour'`,
+    [userId, photoIdsIn(photoUrls)],
   );
-  if (owned < new Set(photoIds).size) throw unknownPhoto();
+  return photos.map((photo) => photo.id);
 }
 
-/** The ids of the user's own uploads that the links name. */
-export async function attachPhotos(tx: Transaction, userId: string, photoUrls: string[]) {
+/**
+ * The ids of the user's own uploads that the links name. Signatures do not matter here, since a
+ * form may have been open for longer than they last.
+ */
+export async function attachPhotos(
+  tx: Transaction,
+  userId: string,
+  photoUrls: string[],
+  knownAsNew: string[] = [],
+) {
   const photoIds = photoIdsIn(photoUrls);
-  if (photoIds.length > 0) await keepOwnPhotos(tx, userId, photoIds);
+  const unchecked = uniq(difference(photoIds, knownAsNew));
+  // Marking them as used keeps a sweep that runs just now away from them.
+  const owned = unchecked.length && (await tx.count(MARK_AS_USED, [userId, unchecked]));
+  if (photoIds.length < photoUrls.length || owned < unchecked.length) {
+    throw new Refusal("unknown_photo", { field: "photoUrls" });
+  }
   return photoIds;
 }

@@ -2,6 +2,7 @@ import type { membership } from "@rainpot/contract";
 import type { z } from "zod";
 import type { Transaction } from "../../shared/context";
 import type { Queryable } from "../../shared/database/queries";
+import { packed } from "../../shared/database/rows";
 import { Refusal } from "../../shared/refusal";
 import { releaseMembers } from "../items/refunds";
 import { POOL_OF_MEMBER } from "../poolAccess/poolRow";
@@ -20,9 +21,11 @@ export const CHARGE_PENDING = `EXISTS (
   SELECT FROM charges c
   WHERE c.user_id = m.user_id AND c.pool_id = m.pool_id AND c.status = 'pending')`;
 
-export const MEMBERSHIP_COLUMNS = `
-  m.id AS membership_id, m.pool_id, m.user_id, ${MEMBER_ROLE} AS role, m.joined_at, m.premium_due,
-  m.premium_paid, m.payment_status, ${CHARGE_PENDING} AS charge_pending, m.refund_amount`;
+export const MEMBERSHIP_COLUMNS = packed(
+  `m.pool_id, m.user_id, m.joined_at, m.premium_due, m.premium_paid, m.payment_status,
+   m.refund_amount`,
+  { membership_id: "m.id", role: MEMBER_ROLE, charge_pending: CHARGE_PENDING },
+);
 
 export const toMembership = (row: MembershipRow): Membership => ({
   id: row.membershipId,

@@ -2,15 +2,13 @@ import { randomUUID } from "node:crypto";
 import type { Transfer } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
 import { enqueue } from "../../shared/jobs/job";
-import { book } from "../ledger/entries";
+import { book, type Movement } from "../ledger/entries";
 import { requirePayments } from "../paymentProvider/ask";
 import { transferFollowUp } from "./jobs";
 import { getTransfer } from "./queries";
 
-interface TransferOrder {
+interface TransferOrder extends Movement {
   kind: Transfer["kind"];
-  userId: string;
-  amount: number;
   claimId?: string;
 }
 

@@ -15,6 +15,10 @@ const CONNECT_TIMEOUT_MS = 20_000;
 // After a failover a connection may stay open and never answer.
 const ANSWER_TIMEOUT_MS = 60_000;
 
+// A new connection must plan every statement again. This outlasts the pause between recurring jobs,
+// so that a quiet server keeps one ready, and ends before firewalls forget a connection.
+const IDLE_TIMEOUT_MS = 180_000;
+
 // A machine that vanishes in mid-transaction would otherwise keep its pool locked for hours.
 const SESSION_LIMITS = "SET idle_in_transaction_session_timeout = '30s'";
 
@@ -45,6 +49,7 @@ export function openPool(url: string, options: pg.PoolConfig, log: Logger) {
   const pool = new pg.Pool({
     ...optionsFor(url),
     query_timeout: ANSWER_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     onConnect: setUpSession,
     ...options,
   });

@@ -1,3 +1,4 @@
+import { addHours } from "date-fns/addHours";
 import { differenceInHours } from "date-fns/differenceInHours";
 import { max } from "date-fns/max";
 import { min } from "date-fns/min";
@@ -8,8 +9,8 @@ export const APPEAL_DAYS = 7;
 export const EARLY_COVER_DAYS = 7;
 export const MAX_CLAIMS_PER_ITEM = 20;
 
-/** Where each new day begins first. */
-const EARLIEST_ZONE = "Pacific/Kiritimati";
+/** Each new day begins first on Kiritimati, 14 hours ahead of UTC. */
+const newestDateOnEarth = (now: Date) => addHours(now, 14).toISOString().slice(0, 10);
 
 export type ClaimState = "in_review" | "escalated" | "approved" | "denied" | "withdrawn";
 
@@ -68,7 +69,7 @@ export function claimRoom(item: CoveredItem, claims: PastClaim[], pool: CoverPer
   const heardUntil = barredAt.length > 0 ? calendarDay(max(barredAt), pool.timeZone) : null;
   const firstCoveredDate = calendarDay(item.coveredFrom, pool.timeZone);
   const lastCoveredDate = calendarDay(pool.endAt, pool.timeZone);
-  const newestDate = calendarDay(now, EARLIEST_ZONE);
+  const newestDate = newestDateOnEarth(now);
   const appealable = claims.filter((claim) => appealChance(claim, pool.endAt, now).deadline);
   return {
     coverStarted: item.coveredFrom <= now,

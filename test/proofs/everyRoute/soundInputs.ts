@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { photoIdOf } from "@rainpot/contract";
+import { api, photoIdOf } from "@rainpot/contract";
 import { issueCode } from "../../../backend/src/features/accounts/mailedCodes";
 import { vote } from "../../support/claims";
 import { photoOf } from "../../support/photos";
@@ -8,6 +8,14 @@ import { poolDetails } from "../../support/pools";
 const reason = "I went through the photos and the account.";
 const idOf = async (record) => ({ id: (await record).id });
 const none = () => ({});
+
+const ENDS_A_SIGN_IN = ["deleteMe", "signOutEverywhere"];
+
+/** Someone who may call the route. */
+export function callerOf({ server, people }, route) {
+  if (ENDS_A_SIGN_IN.includes(route)) return server.signUp();
+  return { ...people, public: server.anonymous, user: people.owner }[api[route].access];
+}
 
 function accountInputs({ server, people: { owner } }) {
   const { email, password } = owner;

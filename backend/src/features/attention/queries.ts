@@ -3,6 +3,7 @@ import { decisionDeadline, payBy, type PaymentCalendar } from "@rainpot/rules";
 import { pick, sortBy } from "es-toolkit";
 import type { z } from "zod";
 import type { Context } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import { UNREAD_COUNT } from "../activity/queries";
 import { readCaughtUp, type PoolStamp } from "../poolAccess/read";
 
@@ -12,12 +13,12 @@ const VOTES = `
   SELECT 'vote', c.pool_id, c.id, c.amount_requested
   FROM jury_seats seat JOIN claims c ON c.id = seat.claim_id
   WHERE seat.juror_id = $1 AND seat.decision IS NULL AND seat.recused_at IS NULL
-    AND c.status = 'in_review'`;
+    AND ${unindexed("c.status")} = 'in_review'`;
 
 const DECISIONS = `
   SELECT 'decide', c.pool_id, c.id, c.amount_requested
   FROM pools p JOIN claims c ON c.pool_id = p.id
-  WHERE p.organizer_id = $1 AND c.status = 'escalated'`;
+  WHERE p.organizer_id = $1 AND ${unindexed("c.status")} = 'escalated'`;
 
 const QUESTIONS = `
   SELECT 'answer', c.pool_id, c.id, NULL
@@ -38,7 +39,7 @@ const PAYMENTS = `
 
 const TRANSFERS = `
   SELECT 'retry_transfer', pool_id, NULL, sum(amount)
-  FROM transfers WHERE user_id = $1 AND status = 'failed' GROUP BY pool_id`;
+  FROM transfers WHERE user_id = $1 AND ${unindexed("status")} = 'failed' GROUP BY pool_id`;
 
 // Not a task yet: a deadline that has passed unnoticed may turn out to bring one.
 const OVERDUE_POOLS = `

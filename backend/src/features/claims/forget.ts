@@ -1,17 +1,18 @@
 import type { DeletionBlocker } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import type { Queryable } from "../../shared/database/queries";
 
 export const claimBlockers = (db: Queryable, userId: string) =>
   db.rows<DeletionBlocker>(
     `SELECT 'open_claim' AS reason, c.pool_id, p.name AS pool_name, c.id AS claim_id
      FROM claims c JOIN pools p ON p.id = c.pool_id
-     WHERE c.claimant_id = $1 AND c.status IN ('in_review', 'escalated')
+     WHERE c.claimant_id = $1 AND c.decided_at IS NULL
      UNION ALL
      SELECT 'pending_vote', c.pool_id, p.name, c.id
      FROM jury_seats seat JOIN claims c ON c.id = seat.claim_id JOIN pools p ON p.id = c.pool_id
      WHERE seat.juror_id = $1 AND seat.decision IS NULL AND seat.recused_at IS NULL
-       AND c.status = 'in_review'`,
+       AND ${unindexed("c.status")} = 'in_review'`,
     [userId],
   );
 

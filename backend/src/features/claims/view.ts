@@ -23,7 +23,7 @@ export type ClaimViewRow = ClaimView & PoolStamp;
 export const shownStatus = (claim: string) => `
   CASE WHEN ${claim}.status = 'approved'
         AND (${claim}.payout = ${claim}.full_payout OR p.status = 'closed')
-        AND NOT EXISTS (SELECT FROM transfers t WHERE t.claim_id = ${claim}.id AND t.status <> 'paid')
+        AND 'paid' = ALL (SELECT status FROM transfers WHERE claim_id = ${claim}.id)
        THEN 'paid' ELSE ${claim}.status END`;
 
 export const FILED_PHOTO_IDS = `

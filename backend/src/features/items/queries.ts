@@ -24,7 +24,7 @@ const OWN_ITEMS = `
          (SELECT coalesce(sum(c.amount_requested), 0) >= i.declared_value FROM claims c
           WHERE c.item_id = i.id AND c.status = 'approved') AS cover_used_up,
          (SELECT c.id FROM claims c
-          WHERE c.item_id = i.id AND c.status IN ('in_review', 'escalated')) AS open_claim_id,
+          WHERE c.item_id = i.id AND c.decided_at IS NULL) AS open_claim_id,
          p.currency, p.status = 'forming' AS pool_is_forming, p.next_due_at
   FROM items i JOIN pools p ON p.id = i.pool_id
   WHERE i.owner_id = $1`;

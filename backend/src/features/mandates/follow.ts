@@ -1,9 +1,9 @@
 import type { Context } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import { inTransaction } from "../../shared/transaction";
 import { lockUser } from "../accounts/lock";
 import { askProvider, requirePayments, statusOf } from "../paymentProvider/ask";
 import type { Progress } from "../paymentProvider/followUp";
-import { isStillPending } from "../paymentProvider/pending";
 import { mandateInUse } from "./queries";
 
 // A replacement that fails leaves the earlier mandate in use.
@@ -12,7 +12,7 @@ const RECORD_ANSWER = `
     UPDATE mandates
     SET status = $2, provider_id = $3,
         approval_url = CASE WHEN $2 = 'pending' THEN coalesce($4, approval_url) END
-    WHERE id = $1 AND ${isStillPending()}
+    WHERE id = $1 AND ${unindexed("status")} = 'pending'
     RETURNING user_id
   )
   UPDATE users

@@ -1,5 +1,5 @@
+import { unindexed } from "../../shared/database/plans";
 import type { Queryable } from "../../shared/database/queries";
-import { isStillPending } from "../paymentProvider/pending";
 
 export interface Charge {
   id: string;
@@ -20,10 +20,13 @@ const CHARGES = `
   FROM charges c JOIN pools p ON p.id = c.pool_id`;
 
 export const findPendingCharge = (db: Queryable, chargeId: string) =>
-  db.first<Charge>(`${CHARGES} WHERE c.id = $1 AND ${isStillPending("c.status")}`, [chargeId]);
+  db.first<Charge>(`${CHARGES} WHERE c.id = $1 AND ${unindexed("c.status")} = 'pending'`, [
+    chargeId,
+  ]);
 
 export const pendingChargesOf = (db: Queryable, userId: string) =>
   db.rows<Charge>(
-    `${CHARGES} WHERE c.user_id = $1 AND c.status = 'pending' ORDER BY c.created_at DESC`,
+    `${CHARGES} WHERE c.user_id = $1 AND ${unindexed("c.status")} = 'pending'
+     ORDER BY c.created_at DESC`,
     [userId],
   );

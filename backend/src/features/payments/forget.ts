@@ -1,5 +1,6 @@
 import type { DeletionBlocker } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import type { Queryable } from "../../shared/database/queries";
 import { forgetItems } from "../items/forget";
 
@@ -9,8 +10,10 @@ export const moneyBlockers = (db: Queryable, userId: string) =>
      FROM (
        SELECT 'paid_cover', pool_id FROM memberships
        WHERE user_id = $1 AND premium_paid > 0 AND payment_status <> 'refunded'
-       UNION SELECT 'money_in_transit', pool_id FROM charges WHERE user_id = $1 AND status = 'pending'
-       UNION SELECT 'money_in_transit', pool_id FROM transfers WHERE user_id = $1 AND status <> 'paid'
+       UNION SELECT 'money_in_transit', pool_id FROM charges
+       WHERE user_id = $1 AND ${unindexed("status")} = 'pending'
+       UNION SELECT 'money_in_transit', pool_id FROM transfers
+       WHERE user_id = $1 AND ${unindexed("status")} <> 'paid'
      ) AS blocker (reason, pool_id)
      JOIN pools p ON p.id = pool_id
      ORDER BY p.name, reason`,

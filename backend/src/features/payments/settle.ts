@@ -1,5 +1,6 @@
 import { coverBought } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import { enqueue } from "../../shared/jobs/job";
 import { recordActivity } from "../activity/record";
 import { payShortClaims } from "../claims/payouts";
@@ -9,7 +10,6 @@ import { refreshStanding } from "../items/standing";
 import { book } from "../ledger/entries";
 import { mandateRecheck } from "../mandates/jobs";
 import type { OrderAnswer } from "../paymentProvider/order";
-import { isStillPending } from "../paymentProvider/pending";
 import { lockPool } from "../poolAccess/lock";
 import type { PoolRow } from "../poolAccess/poolRow";
 import { recountPaidMembers } from "../pools/activation";
@@ -26,7 +26,7 @@ export async function recordAnswer(
 ) {
   const pool = await lockPool(tx, charge.poolId);
   const recorded = await tx.count(
-    `UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND ${isStillPending()}`,
+    `UPDATE charges SET status = $2, provider_id = $3 WHERE id = $1 AND ${unindexed("status")} = 'pending'`,
     [charge.id, status, providerId],
   );
   if (!recorded || status === "pending") return;

@@ -1,6 +1,7 @@
 import type { membership } from "@rainpot/contract";
 import type { z } from "zod";
 import type { Transaction } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import type { Queryable } from "../../shared/database/queries";
 import { packed } from "../../shared/database/rows";
 import { Refusal } from "../../shared/refusal";
@@ -19,7 +20,7 @@ export const MEMBER_ROLE = "CASE m.user_id WHEN p.organizer_id THEN 'organizer' 
 
 export const CHARGE_PENDING = `EXISTS (
   SELECT FROM charges c
-  WHERE c.user_id = m.user_id AND c.pool_id = m.pool_id AND c.status = 'pending')`;
+  WHERE c.user_id = m.user_id AND c.pool_id = m.pool_id AND ${unindexed("c.status")} = 'pending')`;
 
 export const MEMBERSHIP_COLUMNS = packed(
   `m.pool_id, m.user_id, m.joined_at, m.premium_due, m.premium_paid, m.payment_status,

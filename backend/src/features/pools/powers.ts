@@ -18,7 +18,7 @@ export const SITUATION_COLUMNS = `${POOL_COLUMNS},
     AS others_have_paid,
   EXISTS (SELECT FROM claims WHERE pool_id = p.id) AS has_claims,
   EXISTS (SELECT FROM claims
-          WHERE pool_id = p.id AND claimant_id = m.user_id AND status IN ('in_review', 'escalated'))
+          WHERE pool_id = p.id AND claimant_id = m.user_id AND decided_at IS NULL)
     AS has_own_undecided_claim,
   EXISTS (SELECT FROM pools WHERE renewal_of = p.id) AS renewed`;
 

@@ -1,10 +1,10 @@
 import type { Context, Transaction } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import type { MoneyOrder } from "../../shared/services/payments";
 import { recordActivity } from "../activity/record";
 import { book } from "../ledger/entries";
 import type { Progress } from "../paymentProvider/followUp";
 import { followOrder, type OrderAnswer } from "../paymentProvider/order";
-import { isStillPending } from "../paymentProvider/pending";
 import { lockPool } from "../poolAccess/lock";
 import { publish } from "../realtime/publish";
 
@@ -22,7 +22,7 @@ export async function followTransfer(context: Context, transferId: string): Prom
     `SELECT t.id AS transfer_id, t.pool_id, t.user_id, t.claim_id, t.provider_id,
             t.mandate_id, t.amount, p.currency, t.attempt_key AS key
      FROM transfers t JOIN pools p ON p.id = t.pool_id
-     WHERE t.id = $1 AND ${isStillPending("t.status")}`,
+     WHERE t.id = $1 AND ${unindexed("t.status")} = 'pending'`,
     [transferId],
   );
   if (!attempt) return "ended";
@@ -45,7 +45,7 @@ async function recordAnswer(
   // The key keeps a late answer about an earlier attempt away from its retry.
   const recorded = await tx.count(
     `UPDATE transfers SET status = $3, provider_id = $4, paid_at = $5
-     WHERE id = $1 AND attempt_key = $2 AND ${isStillPending()}`,
+     WHERE id = $1 AND attempt_key = $2 AND ${unindexed("status")} = 'pending'`,
     [transferId, attempt.key, status, providerId, status === "paid" ? tx.now : null],
   );
   if (!recorded || status === "pending") return;

@@ -1,6 +1,7 @@
 import { id, timestamp, type transfer } from "@rainpot/contract";
 import { z } from "zod";
 import { PAGE_SIZE, readCursor, toPage } from "../../shared/database/paging";
+import { unindexed } from "../../shared/database/plans";
 import type { Queryable } from "../../shared/database/queries";
 import { Refusal } from "../../shared/refusal";
 
@@ -25,7 +26,10 @@ export async function listTransfers(db: Queryable, userId: string, cursor?: stri
 }
 
 export const listFailedTransfers = (db: Queryable, userId: string) =>
-  db.rows<Transfer>(`${OWN_TRANSFERS} AND t.status = 'failed' ORDER BY t.created_at`, [userId]);
+  db.rows<Transfer>(
+    `${OWN_TRANSFERS} AND ${unindexed("t.status")} = 'failed' ORDER BY t.created_at`,
+    [userId],
+  );
 
 export async function getTransfer(db: Queryable, userId: string, transferId: string) {
   const found = await db.first<Transfer>(`${OWN_TRANSFERS} AND t.id = $2`, [userId, transferId]);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Transfer } from "@rainpot/contract";
 import type { Transaction } from "../../shared/context";
+import { unindexed } from "../../shared/database/plans";
 import { enqueue } from "../../shared/jobs/job";
 import { book, type Movement } from "../ledger/entries";
 import { requirePayments } from "../paymentProvider/ask";
@@ -45,7 +46,7 @@ export async function retryTransfer(tx: Transaction, userId: string, transferId:
     `UPDATE transfers
      SET status = 'pending', attempt_key = gen_random_uuid(), provider_id = NULL,
          mandate_id = (SELECT mandate_id FROM users WHERE id = $2)
-     WHERE id = $1 AND user_id = $2 AND status = 'failed'`,
+     WHERE id = $1 AND user_id = $2 AND ${unindexed("status")} = 'failed'`,
     [transferId, userId],
   );
   if (restarted) enqueue(tx, transferFollowUp, { id: transferId });

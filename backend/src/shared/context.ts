@@ -41,9 +41,12 @@ export interface Transaction extends Queryable {
   readonly now: Date;
   /** The same transaction as of another instant, for a step that fell due earlier. */
   at(instant: Date): Transaction;
+  /**
+   * Sends what `write` runs as one statement. So none of it sees the rest, no row may be changed
+   * twice, and foreign keys are checked at the end.
+   */
+  together(write: (tx: Transaction) => Promise<void>): Promise<void>;
   /** Hands the entry to `writer` just before the commit. */
   collect<Entry>(writer: BatchWriter<Entry>, entry: Entry): void;
-  /** For a last check, which travels with those batches. If it fails, all is rolled back. */
-  beforeCommit(step: () => Promise<void>): void;
   onCommit(listener: () => void): void;
 }

@@ -1,8 +1,9 @@
 import { retry } from "es-toolkit";
 import pg from "pg";
 import type { BatchWriter, Context, Transaction } from "./context";
-import { Pipeline } from "./database/pipeline";
+import { Pipeline, type Line } from "./database/pipeline";
 import { Queries, type Values } from "./database/queries";
+import { WriteGroup } from "./database/writeGroup";
 
 const DEADLOCK_RETRIES = 3;
 
@@ -20,14 +21,13 @@ export const inTransaction = <Result>(context: Context, work: Work<Result>) =>
 /** What is left to do once the work is done. */
 interface Ending {
   batches: Map<BatchWriter<never>, unknown[]>;
-  lastSteps: (() => Promise<void>)[];
   commitListeners: (() => void)[];
 }
 
 class OpenTransaction extends Queries implements Transaction {
   constructor(
     readonly context: Context,
-    private readonly pipeline: Pipeline,
+    private readonly line: Line,
     private readonly ending: Ending,
     private instant?: Date,
   ) {
@@ -35,11 +35,11 @@ class OpenTransaction extends Queries implements Transaction {
   }
 
   protected send(sql: string, values?: Values) {
-    return this.pipeline.ask(sql, values);
+    return this.line.ask(sql, values);
   }
 
   override run(sql: string, values?: Values) {
-    return this.pipeline.tell(sql, values);
+    return this.line.tell(sql, values);
   }
 
   get now() {
@@ -47,17 +47,19 @@ class OpenTransaction extends Queries implements Transaction {
   }
 
   at(instant: Date) {
-    return new OpenTransaction(this.context, this.pipeline, this.ending, instant);
+    return new OpenTransaction(this.context, this.line, this.ending, instant);
+  }
+
+  async together(write: Work<void>) {
+    const group = new WriteGroup();
+    await write(new OpenTransaction(this.context, group, this.ending, this.now));
+    await group.sendOver(this.line);
   }
 
   collect<Entry>(writer: BatchWriter<Entry>, entry: Entry) {
     const entries = this.ending.batches.get(writer) ?? [];
     entries.push(entry);
     this.ending.batches.set(writer, entries);
-  }
-
-  beforeCommit(step: () => Promise<void>) {
-    this.ending.lastSteps.push(step);
   }
 
   onCommit(listener: () => void) {
@@ -67,14 +69,15 @@ class OpenTransaction extends Queries implements Transaction {
 
 async function tryTransaction<Result>(context: Context, work: Work<Result>) {
   const pipeline = new Pipeline(await context.db.connections.connect());
-  const ending: Ending = { batches: new Map(), lastSteps: [], commitListeners: [] };
+  const ending: Ending = { batches: new Map(), commitListeners: [] };
   const tx = new OpenTransaction(context, pipeline, ending);
 
   let result: Result;
   try {
     result = await work(tx);
-    for (const [writer, entries] of ending.batches) await writer(tx, entries as never[]);
-    for (const step of ending.lastSteps) await step();
+    await tx.together(async (tx) => {
+      for (const [writer, entries] of ending.batches) await writer(tx, entries as never[]);
+    });
     await pipeline.commit();
   } catch (error) {
     await pipeline.rollBack();

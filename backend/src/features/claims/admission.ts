@@ -4,32 +4,6 @@ import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { lockUser } from "../accounts/lock";
 
-/** What a claim is shown with. */
-export interface ClaimedItem {
-  itemId: string;
-  itemName: string;
-  claimantName: string;
-}
-
-interface OwnItem extends ClaimedItem {
-  declaredValue: number;
-  coveredFrom: Date | null;
-}
-
-export const findOwnItem = (tx: Transaction, poolId: string, itemId: string, userId: string) =>
-  tx.first<OwnItem>(
-    `SELECT id AS item_id, name AS item_name, declared_value, covered_from,
-            (SELECT display_name FROM users WHERE id = $3) AS claimant_name
-     FROM items WHERE id = $1 AND pool_id = $2 AND owner_id = $3`,
-    [itemId, poolId, userId],
-  );
-
-export function requireCovered(item: OwnItem | undefined) {
-  if (!item) throw new Refusal("not_the_claimant", { field: "itemId" });
-  if (!item.coveredFrom) throw new Refusal("item_not_covered", { field: "itemId" });
-  return { ...item, coveredFrom: item.coveredFrom };
-}
-
 export function checkIncidentDate(date: string, room: ClaimRoom) {
   const refusal = (code: ErrorCode, params?: MessageParams) =>
     new Refusal(code, { field: "incidentDate", params });

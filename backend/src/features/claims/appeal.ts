@@ -3,13 +3,12 @@ import { union } from "es-toolkit";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
 import { attachPhotos } from "../photos/attach";
-import { findOwnItem, requireCovered } from "./admission";
 import { benchAfter } from "./bench";
+import { findClaimedItem, requireCovered } from "./claimedItem";
 import { claimsOfItem } from "./claimRow";
 import { openHearing } from "./hearing";
 import { lockOwnClaim } from "./lock";
 import type { Submission } from "./newClaim";
-import { paidMemberIds } from "./seats";
 import { FILED_PHOTO_IDS } from "./view";
 
 const FIRST_SUBMISSION = `
@@ -30,7 +29,8 @@ export async function appealClaim(
   // Another claim on the item may have been filed, or even approved, since the denial.
   const history = await claimsOfItem(tx, claim.itemId);
   if (history.some(({ status }) => isUndecided(status))) throw new Refusal("claim_already_open");
-  const item = requireCovered(await findOwnItem(tx, pool.id, claim.itemId, userId));
+  const item = await findClaimedItem(tx, pool.id, userId, { itemId: claim.itemId, ...input });
+  requireCovered(item);
   const left = coverLeft(item, history);
   if (left === 0) {
     throw new Refusal("amount_above_cover", { params: { coverLeft: 0, currency: pool.currency } });
@@ -41,13 +41,12 @@ export async function appealClaim(
     ...first,
     item,
     amountRequested: Math.min(first.amountRequested, left),
-    photoIds: union(first.photoIds, await attachPhotos(tx, userId, input.photoUrls)),
+    photoIds: union(
+      first.photoIds,
+      await attachPhotos(tx, userId, input.photoUrls, item.newPhotoIds),
+    ),
     appealOf: claimId,
     appealReason: input.reason,
   };
-  const bench = await benchAfter(tx, history, claimId);
-  return openHearing(tx, pool, appeal, {
-    paidMemberIds: await paidMemberIds(tx, pool.id),
-    ...bench,
-  });
+  return openHearing(tx, pool, appeal, await benchAfter(tx, history, claimId));
 }

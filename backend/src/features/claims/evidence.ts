@@ -6,21 +6,20 @@ const LOOKS_THE_SAME = `bit_count(known.fingerprint # added.fingerprint) <= ${SA
 
 const ADD_PHOTOS = `
   INSERT INTO claim_photos (claim_id, photo_id, statement_id, matched_item_id, matched_claim_id)
-  SELECT c.id, added.id, $3,
+  SELECT $1::uuid, added.id, $3,
     (SELECT i.id
      FROM items i JOIN photos known ON known.id = ANY(i.photo_ids)
-     WHERE i.pool_id = c.pool_id AND i.paid_at IS NOT NULL AND ${LOOKS_THE_SAME}
-     ORDER BY i.id = c.item_id DESC LIMIT 1),
+     WHERE i.pool_id = $4 AND i.paid_at IS NOT NULL AND ${LOOKS_THE_SAME}
+     ORDER BY i.id = $5 DESC LIMIT 1),
     (SELECT other.id
      FROM claims other
      JOIN claim_photos shown ON shown.claim_id = other.id
      JOIN photos known ON known.id = shown.photo_id
-     WHERE other.pool_id = c.pool_id AND other.id <> c.id
-       AND other.id IS DISTINCT FROM c.appeal_of AND ${LOOKS_THE_SAME}
+     WHERE other.pool_id = $4 AND other.id <> $1
+       AND other.id IS DISTINCT FROM $6 AND ${LOOKS_THE_SAME}
      ORDER BY other.position LIMIT 1)
-  FROM claims c, unnest($2::uuid[]) WITH ORDINALITY AS given (photo_id, place)
+  FROM unnest($2::uuid[]) WITH ORDINALITY AS given (photo_id, place)
   JOIN photos added ON added.id = given.photo_id
-  WHERE c.id = $1
   ORDER BY given.place`;
 
 /** Adds photos to a claim, noting for each where the pool has seen the same picture before. */
@@ -29,4 +28,5 @@ export const addEvidence = (
   claim: ClaimRow,
   photoIds: string[],
   statementId?: string,
-) => tx.run(ADD_PHOTOS, [claim.id, photoIds, statementId]);
+) =>
+  tx.run(ADD_PHOTOS, [claim.id, photoIds, statementId, claim.poolId, claim.itemId, claim.appealOf]);

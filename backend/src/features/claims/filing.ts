@@ -2,28 +2,21 @@ import type { NewClaim } from "@rainpot/contract";
 import { claimRoom, MAX_CLAIMS_PER_ITEM, takesClaims, whyNoClaims } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { attachPhotos, newPhotoIds } from "../photos/attach";
+import { attachPhotos } from "../photos/attach";
 import { lockAndRead } from "../poolAccess/lock";
-import { checkIncidentDate, checkSharedDay, findOwnItem, requireCovered } from "./admission";
+import { checkIncidentDate, checkSharedDay } from "./admission";
 import { benchAfter } from "./bench";
+import { findClaimedItem, requireCovered } from "./claimedItem";
 import { claimsOfItem } from "./claimRow";
 import { openHearing } from "./hearing";
-import { paidMemberIds } from "./seats";
 
 export async function fileClaim(tx: Transaction, poolId: string, userId: string, input: NewClaim) {
-  const [pool, [ownItem, history, paidIds, newIds]] = await lockAndRead(
-    tx,
-    { by: "pool", id: poolId, userId },
-    () =>
-      Promise.all([
-        findOwnItem(tx, poolId, input.itemId, userId),
-        claimsOfItem(tx, input.itemId),
-        paidMemberIds(tx, poolId),
-        newPhotoIds(tx, userId, input.photoUrls),
-      ]),
+  const [pool, item] = await lockAndRead(tx, { by: "pool", id: poolId, userId }, () =>
+    findClaimedItem(tx, poolId, userId, input),
   );
   if (!takesClaims(pool, tx.now)) throw new Refusal(whyNoClaims(pool.status));
-  const item = requireCovered(ownItem);
+  requireCovered(item);
+  const history = item.hasClaims ? await claimsOfItem(tx, item.id) : [];
   const room = claimRoom(item, history, pool, tx.now);
 
   if (room.openClaimId) throw new Refusal("claim_already_open", { field: "itemId" });
@@ -37,8 +30,8 @@ export async function fileClaim(tx: Transaction, poolId: string, userId: string,
     throw new Refusal("amount_above_cover", { field: "amountRequested", params });
   }
 
-  const photoIds = await attachPhotos(tx, userId, input.photoUrls, newIds);
+  const photoIds = await attachPhotos(tx, userId, input.photoUrls, item.newPhotoIds);
   const bench = await benchAfter(tx, history, null);
   const submission = { claimantId: userId, item, photoIds, ...input };
-  return openHearing(tx, pool, submission, { paidMemberIds: paidIds, ...bench });
+  return openHearing(tx, pool, submission, bench);
 }

@@ -44,14 +44,14 @@ export async function openHearing(
   tx: Transaction,
   pool: PoolRow,
   submission: Submission,
-  bench: Bench & { paidMemberIds: string[] },
+  bench: Bench,
 ) {
-  const { claimantId } = submission;
-  const jurorIds = drawJury({ claimantId, ...bench }, tx.context.randomBelow);
+  const { claimantId, item } = submission;
+  const jurorIds = drawJury(
+    { claimantId, paidMemberIds: item.paidMemberIds, ...bench },
+    tx.context.randomBelow,
+  );
   const claim = newClaim(pool.id, submission, jurorIds.length, tx.now);
-  await insertClaim(tx, claim, submission);
-  await addEvidence(tx, claim, submission.photoIds);
-  await changeReserve(tx, pool.id, claim.amountRequested);
   recordActivity(tx, {
     type: claim.appealOf ? "claim_appealed" : "claim_filed",
     actorId: claimantId,
@@ -59,7 +59,12 @@ export async function openHearing(
   });
   publishClaimChange(tx, claim);
 
-  await appoint(tx, claim, jurorIds);
+  await tx.together(async (tx) => {
+    await insertClaim(tx, claim, submission);
+    await addEvidence(tx, claim, submission.photoIds);
+    await appoint(tx, claim, jurorIds);
+    await changeReserve(tx, pool.id, claim.amountRequested);
+  });
   if (tally(claim) === "escalated") {
     await escalate(tx, await loadPool(tx, pool.id), claim);
     return viewClaim(tx, claim.id, claimantId);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { ClaimType } from "@rainpot/contract";
 import { firstVoteDeadline, fullPayout } from "@rainpot/rules";
 import type { PoolRow } from "../poolAccess/poolRow";
-import type { ClaimedItem } from "./admission";
+import type { ClaimedItem } from "./claimedItem";
 import type { ClaimRow } from "./claimRow";
 import type { ClaimView } from "./view";
 
@@ -22,13 +22,13 @@ export interface Submission {
 /** The row as the table's defaults will make it, so that the insert need not be waited for. */
 export const newClaim = (
   poolId: string,
-  { item: { itemId }, claimantId, amountRequested, appealOf }: Submission,
+  { item, claimantId, amountRequested, appealOf }: Submission,
   jurorCount: number,
   now: Date,
 ): ClaimRow => ({
   id: randomUUID(),
   poolId,
-  itemId,
+  itemId: item.id,
   claimantId,
   amountRequested,
   fullPayout: fullPayout(amountRequested),
@@ -58,10 +58,10 @@ export const viewOfNewClaim = (
     poolId: pool.id,
     poolName: pool.name,
     currency: pool.currency,
-    itemId: item.itemId,
-    itemName: item.itemName,
+    itemId: item.id,
+    itemName: item.name,
     claimantId: claim.claimantId,
-    claimantName: item.claimantName,
+    claimantName: item.ownerName,
     incidentDate,
     type,
     description,

@@ -21,15 +21,13 @@ export const seatsOf = async (tx: Transaction, claimId: string) =>
 
 export const holdersOf = (seats: Seat[]) => seats.map((seat) => seat.jurorId);
 
-export async function paidMemberIds(tx: Transaction, poolId: string) {
-  const { userIds } = await tx.one<{ userIds: string[] }>(
-    `SELECT to_json(ARRAY(
-       SELECT user_id FROM memberships
-       WHERE pool_id = $1 AND payment_status = 'paid' ORDER BY join_order)) AS user_ids`,
-    [poolId],
-  );
-  return userIds;
-}
+/** Of pool `$1`. */
+export const PAID_MEMBER_IDS = `to_json(ARRAY(
+  SELECT user_id FROM memberships
+  WHERE pool_id = $1 AND payment_status = 'paid' ORDER BY join_order))`;
+
+export const paidMemberIds = async (tx: Transaction, poolId: string) =>
+  (await tx.one<{ ids: string[] }>(`SELECT ${PAID_MEMBER_IDS} AS ids`, [poolId])).ids;
 
 export async function appoint(tx: Transaction, claim: ClaimRow, jurorIds: string[]) {
   await tx.run("INSERT INTO jury_seats (claim_id, juror_id) SELECT $1, unnest($2::uuid[])", [

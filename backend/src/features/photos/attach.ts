@@ -5,17 +5,10 @@ import { Refusal } from "../../shared/refusal";
 
 const MARK_AS_USED = "UPDATE photos SET last_used_at = now() WHERE id = ANY($2) AND owner_id = $1";
 
-const photoIdsIn = (photoUrls: string[]) => compact(photoUrls.map(photoIdOf));
+export const photoIdsIn = (photoUrls: string[]) => compact(photoUrls.map(photoIdOf));
 
-/** Those of the user's photos that are too new for any sweep to take. */
-export async function newPhotoIds(tx: Transaction, userId: string, photoUrls: string[]) {
-  const photos = await tx.rows<{ id: string }>(
-    `SELECT id FROM photos
-     WHERE id = ANY($2) AND owner_id = $1 AND last_used_at > now() - interval '1 hour'`,
-    [userId, photoIdsIn(photoUrls)],
-  );
-  return photos.map((photo) => photo.id);
-}
+/** Holds for a photo that is too new for any sweep to take. */
+export const IS_NEW_PHOTO = "last_used_at > now() - interval '1 hour'";
 
 /**
  * The ids of the user's own uploads that the links name. Signatures do not matter here, since a

@@ -1,8 +1,13 @@
 import pg from "pg";
 import { statementOf, type Answer, type Values } from "./queries";
 
-// A SELECT that is sent for its effect, such as queueing a job, goes through `tell`.
-const READ = /^\s*SELECT\b/;
+export interface Line {
+  ask(sql: string, values?: Values): Promise<Answer>;
+  /** Does not wait for the answer. A SELECT that is sent for its effect goes this way. */
+  tell(sql: string, values?: Values): Promise<void>;
+}
+
+export const isSelect = (sql: string) => /^\s*SELECT\b/.test(sql);
 
 export const isViolation = (error: unknown): error is pg.DatabaseError =>
   error instanceof pg.DatabaseError && /^23/.test(error.code ?? "");
@@ -18,7 +23,7 @@ function holdOutputForATick({ connection: { stream } }: pg.PoolClient) {
  * A transaction whose statements leave without waiting for earlier answers, which keeps round
  * trips, and so the time under a lock, low. PostgreSQL still runs them one after another.
  */
-export class Pipeline {
+export class Pipeline implements Line {
   private readonly failures: Error[] = [];
   private readonly begun: Promise<Answer>;
   private hasEnded = false;
@@ -57,7 +62,7 @@ export class Pipeline {
 
   // If BEGIN is cancelled, a write behind it would commit by itself. So only reads travel with it.
   async ask(sql: string, values?: Values) {
-    if (!READ.test(sql)) await this.checked(this.begun);
+    if (!isSelect(sql)) await this.checked(this.begun);
     return await this.checked(this.inLine(sql, values));
   }
 

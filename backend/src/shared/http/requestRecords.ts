@@ -1,6 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+import type { Transaction } from "../context";
 import { isViolation } from "../database/pipeline";
-import type { Queryable } from "../database/queries";
+import type { Queryable, Values } from "../database/queries";
 import { keyedHash } from "../keys";
 import { Refusal } from "../refusal";
 
@@ -79,17 +80,19 @@ const RECORD_WRITE = `
   INSERT INTO request_records (user_id, key_hash, request_hash, sealed_reply)
   VALUES ((${SIGNED_IN_USER}), $2, $3, $4)`;
 
+const recordWrite = (db: Queryable, [values]: Values[]) => db.run(RECORD_WRITE, values);
+
 /**
  * Holds the sign-in open until the commit and adds the record, if there is a key. The commit need
  * not wait for that, since the table refuses both an ended sign-in and a second record.
  */
 export async function confirmWrite(
-  tx: Queryable,
+  tx: Transaction,
   sessionId: string,
   key: RequestKey | undefined,
   answer: FirstAnswer,
 ) {
-  if (key) await tx.run(RECORD_WRITE, [sessionId, key.keyHash, key.requestHash, seal(key, answer)]);
+  if (key) tx.collect(recordWrite, [sessionId, key.keyHash, key.requestHash, seal(key, answer)]);
   else if (!(await tx.count(SIGNED_IN_USER, [sessionId]))) throw new Refusal("not_signed_in");
 }
 

@@ -37,8 +37,7 @@ async function commitOnce(context: Context, route: WriteRoute, call: AnyCall, ke
     return await inTransaction(context, async (tx) => {
       const reply = await route.change(tx, call as never);
       const answer = { reply, isUnfinished: route.afterCommit !== undefined };
-      const { sessionId } = call;
-      if (sessionId) tx.beforeCommit(() => confirmWrite(tx, sessionId, key, answer));
+      if (call.sessionId) await confirmWrite(tx, call.sessionId, key, answer);
       return answer;
     });
   } catch (failure) {

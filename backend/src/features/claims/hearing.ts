@@ -4,15 +4,14 @@ import { recordActivity } from "../activity/record";
 import { changeReserve } from "../ledger/reserve";
 import { isDue, wakePoolAt } from "../poolAccess/due";
 import { loadPool, type PoolRow } from "../poolAccess/poolRow";
+import { answerWith } from "./answer";
 import type { Bench } from "./bench";
 import type { ClaimRow } from "./claimRow";
 import { addEvidence } from "./evidence";
-import { newClaim, viewOfNewClaim, type Submission } from "./newClaim";
+import { newClaim, type Submission } from "./newClaim";
 import { aboutClaim, publishClaimChange } from "./news";
-import { viewClaim } from "./queries";
 import { appoint } from "./seats";
 import { escalate } from "./verdict";
-import { presentClaim } from "./view";
 
 const insertClaim = (tx: Transaction, claim: ClaimRow, submission: Submission) =>
   tx.run(
@@ -65,11 +64,8 @@ export async function openHearing(
     await appoint(tx, claim, jurorIds);
     await changeReserve(tx, pool.id, claim.amountRequested);
   });
-  if (tally(claim) === "escalated") {
-    await escalate(tx, await loadPool(tx, pool.id), claim);
-    return viewClaim(tx, claim.id, claimantId);
-  }
   const { dueAt } = upcomingClaimStep(claim);
   if (!isDue(pool, dueAt)) await wakePoolAt(tx, pool.id, dueAt);
-  return presentClaim(tx.context.settings, viewOfNewClaim(pool, claim, submission));
+  if (tally(claim) === "escalated") await escalate(tx, await loadPool(tx, pool.id), claim);
+  return answerWith(tx, pool, claim, { userId: claimantId, vote: null });
 }

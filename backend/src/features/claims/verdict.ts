@@ -56,6 +56,7 @@ export async function passVerdict(
      WHERE id = $1`,
     [id, outcome, payout, approvals, denials, tx.now, by, organizerId, organizerReason],
   );
+  Object.assign(claim, { status: outcome, payout, decidedAt: tx.now, decidedBy: by });
   const about = aboutClaim(claim, { amount: claim.fullPayout });
   recordActivity(tx, { type: `own_claim_${outcome}`, to: [claim.claimantId], ...about });
   recordActivity(tx, { type: `claim_${outcome}`, except: claim.claimantId, ...about });
@@ -66,6 +67,8 @@ export async function escalate(tx: Transaction, pool: PoolRow, claim: ClaimRow) 
     claim.id,
     tx.now,
   ]);
+  claim.status = "escalated";
+  claim.escalatedAt = tx.now;
   if (claim.claimantId === pool.organizerId) {
     recordActivity(tx, { type: "organizer_own_claim", ...aboutClaim(claim, {}) });
     return passVerdict(tx, pool, claim, { outcome: "denied", by: "own_claim_rule" });

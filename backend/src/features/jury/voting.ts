@@ -2,7 +2,7 @@ import type { Decision } from "@rainpot/contract";
 import { isUndecided, tally } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { Refusal } from "../../shared/refusal";
-import { viewClaim } from "../claims/queries";
+import { answerWith } from "../claims/answer";
 import { countVotes } from "../claims/verdict";
 import { publish } from "../realtime/publish";
 import { lockClaimAsJuror } from "./seat";
@@ -37,5 +37,5 @@ export async function castVote(
     jurorCount: claim.jurorCount,
   });
   await countVotes(tx, pool, claim);
-  return viewClaim(tx, claimId, userId);
+  return answerWith(tx, pool, claim, { userId, vote: { decision, reason } });
 }

@@ -1,4 +1,3 @@
-import compression from "compression";
 import cookieParser from "cookie-parser";
 import express from "express";
 import type { Context } from "../context";
@@ -8,11 +7,9 @@ import { answerFailures } from "./failures";
 import { createMonitoring } from "./monitoring";
 import { mountRoutes } from "./mountRoutes";
 import type { Route } from "./route";
+import { compressLongReplies } from "./sendAnswer";
 import { webApp } from "./webApp";
 import { wellKnownFiles } from "./wellKnown";
-
-// Anything smaller arrives in one flight of packets anyway.
-const COMPRESS_FROM = "14kb";
 
 export function createApp(context: Context, routes: Route[], webAppDir: string) {
   const { settings } = context;
@@ -20,10 +17,10 @@ export function createApp(context: Context, routes: Route[], webAppDir: string) 
   const app = express().disable("etag").set("trust proxy", settings.proxyHops);
 
   app.use(monitoring.recordRequest, ...browserRules(settings));
-  app.use(compression({ threshold: COMPRESS_FROM }));
   app.use("/auth", cookieParser());
   mountRoutes(app, context, routes);
 
+  app.use(compressLongReplies);
   app.get("/metrics", monitoring.showMetrics);
   app.get("/", (_request, response) => response.redirect(`${settings.appUrl}/`));
   app.use("/app", webApp(webAppDir));

@@ -44,10 +44,11 @@ const readParams = (request: Request) =>
   });
 
 async function readJson(request: Request, response: Response, maxBytes = MAX_BODY_BYTES) {
+  await jsonParser(maxBytes)(request, response);
+  if (request.body !== undefined) return request.body as unknown;
   const isOtherContent = request.is("json") === false && request.get("Content-Length") !== "0";
   if (isOtherContent) throw new Refusal("not_json");
-  await jsonParser(maxBytes)(request, response);
-  return (request.body as unknown) ?? {};
+  return {};
 }
 
 async function readFile(request: Request, response: Response, maxBytes: number) {

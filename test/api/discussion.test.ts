@@ -136,7 +136,10 @@ describe("a socket", () => {
 
     const failing = inTransaction(server.context, async (tx) => {
       publish(tx, { type: "pool.changed", poolId });
-      tx.beforeCommit(() => Promise.reject(new Error("after the notice")));
+      tx.collect(
+        (db, [text]) => db.run("SELECT WHERE $1::text::boolean", [text]),
+        "after the notice",
+      );
     });
     await expect(failing).rejects.toThrow("after the notice");
     await inTransaction(server.context, async (tx) =>

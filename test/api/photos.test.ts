@@ -3,8 +3,9 @@ import { MAX_PHOTO_BYTES, photoIdOf, thumbnailUrl } from "@rainpot/contract";
 import sharp from "sharp";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { UPLOADS_PER_PERSON } from "../../backend/src/features/photos/routes";
+import { fileClaim } from "../support/claims";
 import { photoOf, pictureOf, uploadPhoto } from "../support/photos";
-import { addItem, poolDetails } from "../support/pools";
+import { activePool, addItem, poolDetails } from "../support/pools";
 import { useServer } from "../support/server";
 
 const server = useServer();
@@ -118,6 +119,21 @@ describe("links", () => {
         fields: { photoUrls: expect.any(String) },
       });
     }
+  });
+
+  test("a claim takes its claimant's new and old uploads, and nobody else's", async () => {
+    const { pool, members } = await activePool(server);
+    const [olga, ana] = members;
+    const old = await uploadPhoto(ana);
+    await server.db.run("UPDATE photos SET last_used_at = now() - interval '23 hours'");
+    const photoUrls = [await uploadPhoto(ana), old];
+
+    for (const foreign of [await uploadPhoto(olga), "file:///DCIM/0001.jpg"]) {
+      const filing = fileClaim(ana, pool, { photoUrls: [...photoUrls, foreign] });
+      await expect(filing).rejects.toMatchObject({ code: "unknown_photo" });
+    }
+    const claim = await fileClaim(ana, pool, { photoUrls });
+    expect(claim.photoUrls.map(photoIdOf)).toEqual(photoUrls.map(photoIdOf));
   });
 });
 

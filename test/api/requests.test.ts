@@ -39,6 +39,18 @@ test("a client that offers to upgrade to HTTP/2, as Java's does, gets its answer
   expect(await json(response)).toMatchObject({ user: { email } });
 });
 
+test.each([
+  ["/openapi.json", "gzip", "gzip"],
+  ["/openapi.json", "identity", null],
+  ["/health", "gzip", null],
+])("%s, for a client that accepts %s, is encoded with %s", async (path, accepted, encoding) => {
+  const response = await fetch(server.url + path, { headers: { "Accept-Encoding": accepted } });
+
+  expect(response.headers.get("Content-Encoding")).toBe(encoding);
+  expect(response.headers.get("Content-Type")).toBe("application/json; charset=utf-8");
+  expect(await response.json()).toBeTypeOf("object");
+});
+
 describe("a write with an Idempotency-Key", () => {
   test("happens once, however many repeats arrive together or later", async () => {
     const kim = await server.signUp();

@@ -1,5 +1,6 @@
 import pg from "pg";
 import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { packed } from "../../backend/src/shared/database/rows";
 import { inTransaction } from "../../backend/src/shared/transaction";
 import { useServer } from "../support/server";
 
@@ -58,6 +59,39 @@ test.each(["run", "count", "rows"])("if BEGIN fails, %s writes nothing", async (
   await expect(writing).rejects.toThrow("division by zero");
   expect(failing.mock.calls.map(([sql]) => sql)).toEqual(["BEGIN", "ROLLBACK"]);
   expect(await marks()).toEqual([]);
+});
+
+test("writes that are sent together all happen, also a SELECT that is run for its effect", async () => {
+  const setting = await inTransaction(server.context, async (tx) => {
+    await tx.together(async (tx) => {
+      await tx.run("INSERT INTO marks VALUES ($2), ($1)", [2, 1]);
+      await tx.run("SELECT set_config('test.effect', $1, true)", ["costs $1"]);
+      await tx.run(ADD, [3]);
+    });
+    return tx.one("SELECT current_setting('test.effect') AS effect");
+  });
+  expect([setting.effect, (await marks()).sort()]).toEqual(["costs $1", [1, 2, 3]]);
+});
+
+test("a read among writes that are sent together is refused, as it would not see them", async () => {
+  const writing = inTransaction(server.context, (tx) =>
+    tx.together((tx) => tx.run(ADD, [1]).then(() => tx.rows("TABLE marks"))),
+  );
+  await expect(writing).rejects.toThrow("give no answers");
+  expect(await marks()).toEqual([]);
+});
+
+test.each(["UTC", "Asia/Kathmandu"])("packed columns read like plain ones in %s", async (zone) => {
+  const columns = "t.id, t.amount, t.day, t.steps, t.paid_at, t.vote_deadline";
+  const source = `(
+    SELECT md5('')::uuid AS id, 9007199254740991 AS amount, date '2027-02-28' AS day,
+           ARRAY['a,"b'] AS steps, NULL::timestamptz AS paid_at, now() AS vote_deadline) t`;
+  const [plain, unpacked] = await inTransaction(server.context, async (tx) => {
+    await tx.run("SELECT set_config('TimeZone', $1, true)", [zone]);
+    const read = (selected) => tx.one(`SELECT ${selected} FROM ${source}`);
+    return Promise.all([read(columns), read(packed(columns))]);
+  });
+  expect(unpacked).toStrictEqual(plain);
 });
 
 test("a transaction that has ended takes no more statements", async () => {

@@ -5,11 +5,11 @@ import type { Queryable } from "../../shared/database/queries";
 import { CHANNEL, packNotices, type Notice } from "./notices";
 
 const RECIPIENTS_PER_NOTICE = 100;
-const NOTIFY = `SELECT FROM pg_notify('${CHANNEL}', $1)`;
+// JSON holds no line break, so one can part the payloads.
+const NOTIFY = `SELECT pg_notify('${CHANNEL}', payload) FROM string_to_table($1, chr(10)) payload`;
 
-async function notify(db: Queryable, notices: Notice[]) {
-  for (const payload of packNotices(notices)) await db.run(NOTIFY, [payload]);
-}
+const notify = (db: Queryable, notices: Notice[]) =>
+  db.run(NOTIFY, [packNotices(notices).join("\n")]);
 
 /** Once the transaction commits, sends the event to the pool's members, or only `to` these users. */
 export function publish(tx: Transaction, event: SocketEvent, to?: string[]) {

@@ -94,6 +94,22 @@ test.each(["UTC", "Asia/Kathmandu"])("packed columns read like plain ones in %s"
   expect(unpacked).toStrictEqual(plain);
 });
 
+test("PostgreSQL gives up a write that takes too long, and the COMMIT behind it does nothing", async () => {
+  const { limit } = await server.db.one(
+    "SELECT setting::int AS limit FROM pg_settings WHERE name = 'statement_timeout'",
+  );
+  expect(limit).toBeGreaterThan(0);
+  expect(limit).toBeLessThan(server.db.connections.options.query_timeout);
+
+  const writing = inTransaction(server.context, async (tx) => {
+    await tx.run(ADD, [1]);
+    await tx.run("SET LOCAL statement_timeout = 50");
+    await tx.run("SELECT pg_sleep(5)");
+  });
+  await expect(writing).rejects.toThrow("statement timeout");
+  expect(await marks()).toEqual([]);
+});
+
 test("a transaction that has ended takes no more statements", async () => {
   const ended = await inTransaction(server.context, async (tx) => tx);
   await expect(ended.count(ADD, [1])).rejects.toThrow("has ended");

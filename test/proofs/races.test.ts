@@ -145,7 +145,7 @@ describe.each(rounds)("two processes, round %i, %s", (_round, start) => {
     const [, ana] = members;
     const claim = { incidentDate: pool.endAt.slice(0, 10), photoUrls: [await uploadPhoto(ana)] };
     // Filing locks a photo of this age, and does so after it has looked at the other period.
-    await server.db.run("UPDATE photos SET last_used_at = now() - interval '2 hours'");
+    await server.db.run("UPDATE photos SET last_used_at = now() - interval '23 hours'");
 
     const outcomes = await race(
       ["photos", "owner_id", ana.id],

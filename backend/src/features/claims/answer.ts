@@ -6,8 +6,8 @@ import { presentClaim } from "./view";
 
 type Texts = Pick<Claim, "itemName" | "claimantName" | "incidentDate" | "type" | "description">;
 
-/** A claim that a request is changing. Whatever writes to its row keeps this in step. */
-export interface HeldClaim extends ClaimRow, Texts, Pick<Claim, "decidedBy" | "payout"> {
+/** A claim that a request is changing. A vote, verdict or escalation keeps it in step. */
+export interface HeldClaim extends ClaimRow, Texts {
   photoIds: string[];
 }
 

@@ -1,3 +1,4 @@
+import type { DecidedBy } from "@rainpot/contract";
 import type { ClaimState } from "@rainpot/rules";
 import type { Transaction } from "../../shared/context";
 import { packed } from "../../shared/database/rows";
@@ -20,6 +21,8 @@ export interface ClaimRow {
   extendedAt: Date | null;
   escalatedAt: Date | null;
   decidedAt: Date | null;
+  decidedBy: DecidedBy | null;
+  payout: number | null;
   barsRefiling: boolean;
   appealOf: string | null;
   appealId: string | null;
@@ -30,7 +33,7 @@ export const CLAIM_COLUMNS = packed(
   `
   c.id, c.pool_id, c.item_id, c.claimant_id, c.amount_requested, c.full_payout, c.created_at,
   c.status, c.juror_count, c.approvals, c.denials, c.vote_deadline, c.reminded, c.extended_at,
-  c.escalated_at, c.decided_at, c.bars_refiling, c.appeal_of`,
+  c.escalated_at, c.decided_at, c.decided_by, c.payout, c.bars_refiling, c.appeal_of`,
   { appeal_id: "(SELECT appeal.id FROM claims appeal WHERE appeal.appeal_of = c.id)" },
 );
 

@@ -1,7 +1,8 @@
 import type { Transaction } from "../../shared/context";
 import { packed } from "../../shared/database/rows";
 import { Refusal } from "../../shared/refusal";
-import { IS_NEW_PHOTO, photoIdsIn } from "../photos/attach";
+import { photoIdsIn } from "../photos/attach";
+import { IS_NEW_PHOTO } from "../photos/jobs";
 import { PAID_MEMBER_IDS } from "./seats";
 
 /** An item, with all else that has to be read before a claim on it can be heard. */

@@ -7,7 +7,7 @@ import { CLAIM_COLUMNS } from "./claimRow";
 import { SEATS, type Seat } from "./seats";
 import { FILED_PHOTO_IDS } from "./view";
 
-const DETAILS = packed("c.incident_date, c.type, c.description, c.decided_by, c.payout", {
+const DETAILS = packed("c.incident_date, c.type, c.description", {
   item_name: "(SELECT name FROM items WHERE id = c.item_id)",
   claimant_name: "(SELECT display_name FROM users WHERE id = c.claimant_id)",
   photo_ids: FILED_PHOTO_IDS,

@@ -15,7 +15,7 @@ interface ShortClaim extends Pick<PoolRow, "fundBalance" | "reserved"> {
  * reserve, with the pool as it was before. Gives what its approved claims were still owed.
  */
 export async function payShortClaims(tx: Transaction, before: PoolRow, released = 0) {
-  // They would have had this money.
+  // Free money goes to short claims at once, so where some was left there are none.
   if (freeMoney(before) > 0) return 0;
   const short = await tx.rows<ShortClaim>(
     `SELECT c.id AS claim_id, c.claimant_id AS user_id, c.full_payout - c.payout AS shortfall,

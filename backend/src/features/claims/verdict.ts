@@ -46,8 +46,11 @@ export async function passVerdict(
   verdict: Verdict,
 ) {
   const { outcome, by, organizerReason } = verdict;
-  const { id, approvals, denials } = claim;
-  const payout = await releaseHold(tx, pool, claim, outcome);
+  claim.payout = await releaseHold(tx, pool, claim, outcome);
+  claim.status = outcome;
+  claim.decidedAt = tx.now;
+  claim.decidedBy = by;
+  const { id, payout, approvals, denials } = claim;
   const organizerId = by === "organizer" ? pool.organizerId : null;
   await tx.run(
     `UPDATE claims
@@ -56,7 +59,6 @@ export async function passVerdict(
      WHERE id = $1`,
     [id, outcome, payout, approvals, denials, tx.now, by, organizerId, organizerReason],
   );
-  Object.assign(claim, { status: outcome, payout, decidedAt: tx.now, decidedBy: by });
   const about = aboutClaim(claim, { amount: claim.fullPayout });
   recordActivity(tx, { type: `own_claim_${outcome}`, to: [claim.claimantId], ...about });
   recordActivity(tx, { type: `claim_${outcome}`, except: claim.claimantId, ...about });

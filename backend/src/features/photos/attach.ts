@@ -7,9 +7,6 @@ const MARK_AS_USED = "UPDATE photos SET last_used_at = now() WHERE id = ANY($2) 
 
 export const photoIdsIn = (photoUrls: string[]) => compact(photoUrls.map(photoIdOf));
 
-/** Holds for a photo that is too new for any sweep to take. */
-export const IS_NEW_PHOTO = "last_used_at > now() - interval '1 hour'";
-
 /**
  * The ids of the user's own uploads that the links name. Signatures do not matter here, since a
  * form may have been open for longer than they last.

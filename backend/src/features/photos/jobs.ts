@@ -7,6 +7,9 @@ import { removePhotoFiles } from "./files";
 const UNATTACHED_HOURS = 24;
 const PHOTOS_PER_JOB = 500;
 
+/** Holds for a photo that is too new for any sweep to take. */
+export const IS_NEW_PHOTO = `last_used_at > now() - interval '${UNATTACHED_HOURS / 2} hours'`;
+
 const removeFiles: Job<{ photoIds: string[] }> = {
   name: "remove_photo_files",
   async run({ photoStore }, { photoIds }) {

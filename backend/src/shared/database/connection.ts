@@ -19,8 +19,10 @@ const ANSWER_TIMEOUT_MS = 60_000;
 // so that a quiet server keeps one ready, and ends before firewalls forget a connection.
 const IDLE_TIMEOUT_MS = 180_000;
 
-// A machine that vanishes in mid-transaction would otherwise keep its pool locked for hours.
-const SESSION_LIMITS = "SET idle_in_transaction_session_timeout = '30s'";
+// A machine that vanishes in mid-transaction would otherwise keep its pool locked for hours. And
+// PostgreSQL gives a statement up before we do, or the COMMIT behind it could still take effect.
+const SESSION_LIMITS =
+  "SET idle_in_transaction_session_timeout = '30s'; SET statement_timeout = '50s'";
 
 // Planning takes longer than running our statements, so each is planned once. That plan should use
 // an index even while a table is still small, as the job queue is until a burst.

@@ -73,8 +73,8 @@ export class Pipeline implements Line {
 
   async commit() {
     this.hasEnded = true;
-    // A statement that could not be sent has failed by now. After any other failure, PostgreSQL
-    // answers a COMMIT by rolling back.
+    // A statement that could not be sent has failed by now. After one that PostgreSQL refuses,
+    // it answers a COMMIT by rolling back.
     this.throwFirstFailure();
     await this.checked(this.post("COMMIT"));
     this.connection.release();

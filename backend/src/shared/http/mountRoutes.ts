@@ -1,6 +1,6 @@
 import type { Endpoint } from "@rainpot/contract";
 import { partition } from "es-toolkit";
-import type { Express, Request, Response } from "express";
+import type { Express, Request } from "express";
 import type { Context } from "../context";
 import { readCall } from "./readCall";
 import type { Route } from "./route";

@@ -33,14 +33,14 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: "2",
+    buildNumber: "3",
     supportsTablet: true,
     associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: RAIN_BLUE },
     blockedPermissions: [
